@@ -1,0 +1,38 @@
+import reactNative from '@react-native/eslint-config/flat';
+import globals from 'globals';
+
+// Flow is not used here, and its plugin does not run on this ESLint.
+const withoutFlow = reactNative.filter(config => !config.plugins?.['ft-flow']);
+
+export default [
+  {
+    ignores: [
+      '**/dist/',
+      'android/',
+      'ios/',
+      '.data/',
+      'test-results/',
+      '**/*.generated.*',
+    ],
+  },
+  ...withoutFlow,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      'no-void': ['error', { allowAsStatement: true }],
+      // Colours come from the theme's classes; only measured sizes are inline.
+      'react-native/no-inline-styles': 'off',
+    },
+  },
+  {
+    files: ['App.tsx', '{src,web,server/src,packages/*/src}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/consistent-type-imports': [
+        'error',
+        { fixStyle: 'inline-type-imports', disallowTypeAnnotations: false },
+      ],
+    },
+  },
+];

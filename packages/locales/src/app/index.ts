@@ -1,0 +1,51 @@
+import { account } from './account';
+import { admin } from './admin';
+import { answers } from './answers';
+import { articles } from './articles';
+import { ask } from './ask';
+import { auth } from './auth';
+import { calculators } from './calculators';
+import { categories } from './categories';
+import { chat } from './chat';
+import { common } from './common';
+import { community } from './community';
+import { device } from './device';
+import { drafts } from './drafts';
+import { emergency } from './emergency';
+import { home } from './home';
+import { images } from './images';
+import { inbox } from './inbox';
+import { more } from './more';
+import { questions } from './questions';
+import { safety } from './safety';
+import { search } from './search';
+import { terms } from './terms';
+import { writers } from './writers';
+import { fields } from '../fields';
+
+export const appMessages = {
+  account,
+  admin,
+  answers,
+  articles,
+  ask,
+  auth,
+  calculators,
+  categories,
+  chat,
+  common,
+  community,
+  device,
+  drafts,
+  emergency,
+  home,
+  images,
+  inbox,
+  more,
+  questions,
+  safety,
+  search,
+  terms,
+  writers,
+  fields,
+};

@@ -1,0 +1,2 @@
+export { appMessages } from './app';
+export { toResources, type InEnglish } from './define-messages';

@@ -1,0 +1,39 @@
+export type TextLimit = { readonly min: number; readonly max: number };
+
+/** Lengths in characters as a reader counts them; see `countCharacters`. */
+export const TEXT_LIMITS = {
+  displayName: { min: 2, max: 30 },
+  bio: { min: 0, max: 500 },
+  questionTitle: { min: 5, max: 120 },
+  questionBody: { min: 20, max: 5000 },
+  altText: { min: 0, max: 250 },
+  answerBody: { min: 20, max: 10000 },
+  followUpBody: { min: 1, max: 1000 },
+  postBody: { min: 1, max: 2000 },
+  commentBody: { min: 1, max: 1000 },
+  messageText: { min: 1, max: 1000 },
+  reportNote: { min: 0, max: 500 },
+  adminReason: { min: 0, max: 500 },
+  watchedTerm: { min: 2, max: 50 },
+  articleTitle: { min: 2, max: 120 },
+  articleBody: { min: 20, max: 20000 },
+  sourceTitle: { min: 1, max: 200 },
+  searchQuery: { min: 1, max: 200 },
+} as const satisfies Record<string, TextLimit>;
+
+/** A family emoji takes 11 code units, so only stacked marks can pass this. */
+export const MAX_CODE_UNITS_PER_CHARACTER = 16;
+
+export const MAX_DRAFTS = 20;
+export const MAX_IMAGES = 4;
+export const MAX_IMAGE_SIDE_PX = 1600;
+export const MAX_UPLOAD_BYTES = 5 * 1024 * 1024;
+export const MIN_VOICE_SEC = 1;
+export const MAX_VOICE_SEC = 120;
+export const MAX_LINKED_ARTICLES = 5;
+export const MAX_ARTICLE_SOURCES = 20;
+export const MAX_FOLLOW_UPS_PER_ANSWER = 50;
+export const DEFAULT_PAGE_SIZE = 20;
+export const MAX_PAGE_SIZE = 100;
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFE_MIN = 15;

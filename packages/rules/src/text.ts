@@ -1,0 +1,71 @@
+import { countGraphemes, graphemeSegments } from 'unicode-segmenter/grapheme';
+
+import { MAX_CODE_UNITS_PER_CHARACTER, type TextLimit } from './limits';
+
+// Blank Braille is no "ignorable" to Unicode, but shows as nothing.
+const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/u;
+// PostgreSQL stores neither NUL nor half of a surrogate pair.
+const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
+
+/** Text as it is stored: trimmed, with one kind of line break, and empty if nothing shows. */
+export function tidyText(text: string): string {
+  return VISIBLE_CHARACTER.test(text)
+    ? text.replace(/\r\n?/g, '\n').trim()
+    : '';
+}
+
+/** Counts as a reader would: 𨋢 and a family emoji are one character each. */
+export function countCharacters(text: string): number {
+  return countGraphemes(tidyText(text).normalize('NFC'));
+}
+
+export function isStorable(text: string): boolean {
+  return !UNSTORABLE_CHARACTER.test(text);
+}
+
+/** `count` is how many characters are missing, or how many are too many. */
+export type TextProblem =
+  | { code: 'required' | 'unstorable' | 'oversized' }
+  | { code: 'too_short' | 'too_long'; count: number; limit: number };
+
+export function findTextProblem(
+  text: string,
+  { min, max }: TextLimit,
+): TextProblem | undefined {
+  if (text.length > max * MAX_CODE_UNITS_PER_CHARACTER) {
+    return { code: 'oversized' };
+  }
+  if (!isStorable(text)) {
+    return { code: 'unstorable' };
+  }
+  const length = countCharacters(text);
+  if (length > max) {
+    return { code: 'too_long', count: length - max, limit: max };
+  }
+  if (length >= min) {
+    return undefined;
+  }
+  return length === 0
+    ? { code: 'required' }
+    : { code: 'too_short', count: min - length, limit: min };
+}
+
+/** A draft may be as short as it likes. */
+export function maximumOnly(limit: TextLimit): TextLimit {
+  return { min: 0, max: limit.max };
+}
+
+/** The opening of a text on one line, never cut inside a character. */
+export function excerptOf(text: string, maxCharacters: number): string {
+  const line = text.replace(/\s+/g, ' ').trim();
+  if (line.length <= maxCharacters) {
+    return line;
+  }
+  let seen = 0;
+  for (const { index } of graphemeSegments(line)) {
+    if (seen++ === maxCharacters) {
+      return `${line.slice(0, index).trimEnd()}…`;
+    }
+  }
+  return line;
+}

@@ -1,0 +1,82 @@
+export const CATEGORIES = [
+  'housing',
+  'money_tax',
+  'health',
+  'work',
+  'transport',
+  'relationships',
+  'documents',
+  'fraud',
+] as const;
+export type Category = (typeof CATEGORIES)[number];
+
+export const ROLES = ['member', 'writer', 'admin'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const ACCOUNT_STATUSES = ['active', 'disabled'] as const;
+export type AccountStatus = (typeof ACCOUNT_STATUSES)[number];
+
+export const SUBMITTED_STATUSES = ['awaiting', 'replied', 'resolved'] as const;
+export type SubmittedStatus = (typeof SUBMITTED_STATUSES)[number];
+export type QuestionStatus = SubmittedStatus | 'draft';
+
+export const VISIBILITIES = ['public', 'hidden'] as const;
+export type Visibility = (typeof VISIBILITIES)[number];
+
+export const ARTICLE_TYPES = ['tip', 'in_depth'] as const;
+export type ArticleType = (typeof ARTICLE_TYPES)[number];
+
+export const MEDIA_PARENT_TYPES = ['question', 'post', 'message'] as const;
+export type MediaParentType = (typeof MEDIA_PARENT_TYPES)[number];
+
+export const MEDIA_KINDS = ['image', 'voice'] as const;
+export type MediaKind = (typeof MEDIA_KINDS)[number];
+
+export const MESSAGE_KINDS = ['text', ...MEDIA_KINDS] as const;
+export type MessageKind = (typeof MESSAGE_KINDS)[number];
+
+/** What members write, and administrators can hide. */
+export const CONTENT_TYPES = [
+  'question',
+  'answer',
+  'follow_up',
+  'post',
+  'comment',
+  'message',
+] as const;
+export type ContentType = (typeof CONTENT_TYPES)[number];
+
+export const REPORT_TARGET_TYPES = [...CONTENT_TYPES, 'user'] as const;
+export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
+
+export const REPORT_REASONS = [
+  'spam',
+  'scam',
+  'abuse',
+  'privacy',
+  'other',
+] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
+export type ReportStatus = (typeof REPORT_STATUSES)[number];
+
+export const NOTICE_TYPES = [
+  'new_answer',
+  'best_answer',
+  'follow_up',
+  'writer_update',
+  'report_result',
+] as const;
+export type NoticeType = (typeof NOTICE_TYPES)[number];
+
+export const NOTICE_TARGET_TYPES = [
+  'answer',
+  'follow_up',
+  'article',
+  'report',
+] as const;
+export type NoticeTargetType = (typeof NOTICE_TARGET_TYPES)[number];
+
+export const WATCHED_TERM_ACTIONS = ['refuse', 'report'] as const;
+export type WatchedTermAction = (typeof WATCHED_TERM_ACTIONS)[number];
