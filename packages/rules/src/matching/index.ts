@@ -1,0 +1,2 @@
+export { foldText, type TextRange } from './fold';
+export * from './watched-terms';
