@@ -11,7 +11,7 @@ import taiwanToStandard from 'opencc-js/dict/TWVariantsRev';
 // character typed as its homophone (咗 as 左) is not here: 左 is a word too.
 const VARIANTS =
   '著 着|账 帐|覆 复|份 分|甚 什|咭 卡|呎 尺|吋 寸|妳 你|牠 它|谘 咨|菸 烟|' +
-  '俬 私|畀 俾|噉 咁|搵 揾|癐 攰|𠱁 氹|凼 氹|䢂 𨋢|濶 阔|舘 馆|麽 么|祇 只|' +
+  '俬 私|畀 俾|噉 咁|搵 揾|癐 攰|𠱁 氹|凼 氹|䢂 𨋢|濶 阔|舘 馆|麽 么|幺 么|祇 只|' +
   '姊 姐|砲 炮|嚮 向|証 证|劵 券|粧 妆|搾 榨|瘉 愈|痺 痹|嚐 尝|儍 傻';
 
 const pairsOf = (...dictionaries) =>
@@ -20,16 +20,23 @@ const pairsOf = (...dictionaries) =>
     .map(entry => entry.split(' '))
     .filter(([from, to]) => from !== to);
 
-const simplifications = pairsOf(traditionalToSimplified, VARIANTS);
-const simplified = new Set(simplifications.map(([, to]) => to));
-// A regional form that is also the Simplified one (税) needs no detour.
-const regional = pairsOf(taiwanToStandard, hongKongToStandard).filter(
-  ([from]) => !simplified.has(from),
-);
-const steps = new Map([...regional, ...simplifications]);
+const steps = new Map();
 
 function settle(character) {
   return steps.has(character) ? settle(steps.get(character)) : character;
+}
+
+// The first step given for a character wins, and none may lead back to it:
+// 稅 becomes 税, so Hong Kong's 税 must not become 稅.
+for (const [from, to] of pairsOf(
+  VARIANTS,
+  traditionalToSimplified,
+  hongKongToStandard,
+  taiwanToStandard,
+)) {
+  if (!steps.has(from) && settle(to) !== from) {
+    steps.set(from, to);
+  }
 }
 
 const changing = [...steps.keys()].sort();
