@@ -1,0 +1,3 @@
+export function deviceLanguageTags(): string[] {
+  return [...navigator.languages];
+}
