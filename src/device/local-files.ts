@@ -1,0 +1,20 @@
+import { FILE_EXTENSIONS, type LocalFile } from './file-types';
+import { pathOf, removePath, SCRATCH_FOLDER } from './phone-paths';
+
+export type { LocalFile };
+
+/** Adds the multipart field `file`, which the server wants after the others. */
+export function appendFile(form: FormData, { uri, type }: LocalFile): void {
+  form.append('file', { uri, type, name: `upload.${FILE_EXTENSIONS[type]}` });
+}
+
+/** Frees a picked or recorded file once it is sent or kept. A kept file is spared. */
+export async function discardFile({ uri }: LocalFile): Promise<void> {
+  if (pathOf(uri).startsWith(SCRATCH_FOLDER)) {
+    await removePath(pathOf(uri));
+  }
+}
+
+export async function discardAllFiles(): Promise<void> {
+  await removePath(SCRATCH_FOLDER);
+}

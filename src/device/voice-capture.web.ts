@@ -1,0 +1,35 @@
+import { addressOf } from './browser-blobs.web';
+import type { VoiceCapture } from './voice-capture';
+
+export async function captureVoice(): Promise<VoiceCapture> {
+  const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
+  const freeMicrophone = (): void =>
+    stream.getTracks().forEach(track => track.stop());
+  let recorder: MediaRecorder;
+  try {
+    recorder = new MediaRecorder(stream);
+    recorder.start();
+  } catch (error) {
+    freeMicrophone();
+    throw error;
+  }
+  const recorded = new Promise<Blob>(resolve => {
+    recorder.ondataavailable = event => resolve(event.data);
+  });
+  const stop = async (): Promise<void> => {
+    recorder.stop();
+    freeMicrophone();
+  };
+  // A megabyte of encoder, fetched while the person speaks.
+  const encoder = import('./aac-encoding.web');
+  encoder.catch(() => {});
+
+  return {
+    abandon: stop,
+    finish: async () => {
+      await stop();
+      const aac = await (await encoder).toAac(await recorded);
+      return aac && { uri: addressOf(aac), type: 'audio/mp4' };
+    },
+  };
+}
