@@ -1,0 +1,63 @@
+import { maximumOnly, TEXT_LIMITS } from '@hk-life-q/rules';
+import { z } from 'zod';
+
+import { CategoryChoice, IdParams, PageQuery, typedText } from './inputs';
+import { ImageList } from './media';
+import { Done, pageOf, RecordId, Time } from './records';
+import { defineRoutes } from './route';
+
+export const DraftVersion = z.int().min(0).max(1_000_000_000);
+
+export const Draft = z.object({
+  id: RecordId,
+  askerId: RecordId,
+  status: z.literal('draft'),
+  category: CategoryChoice.nullable(),
+  title: z.string(),
+  body: z.string(),
+  images: z.array(
+    z.object({
+      id: RecordId,
+      altText: z.string().nullable(),
+      url: z.string(),
+      thumbnailUrl: z.string(),
+    }),
+  ),
+  version: z.number(),
+  createdAt: Time,
+  updatedAt: Time,
+});
+export type Draft = z.output<typeof Draft>;
+
+export const draftRoutes = defineRoutes({
+  'GET /drafts': {
+    summary: 'My drafts, last saved first',
+    access: 'member',
+    query: PageQuery,
+    reply: pageOf(Draft),
+  },
+  'PUT /drafts/:id': {
+    summary:
+      'Save a draft, giving the version last seen, or 0 for a new one (409: draft_conflict, draft_gone, draft_cap)',
+    access: 'member',
+    params: IdParams,
+    body: z.object({
+      category: CategoryChoice.nullish(),
+      title: typedText(maximumOnly(TEXT_LIMITS.questionTitle)).default(''),
+      body: typedText(maximumOnly(TEXT_LIMITS.questionBody)).default(''),
+      images: ImageList.default([]),
+      version: DraftVersion,
+    }),
+    reply: Draft,
+  },
+  'DELETE /drafts/:id': {
+    summary:
+      'Delete a draft for good; with a version, only if no later one was saved',
+    access: 'member',
+    params: IdParams,
+    query: z.object({
+      version: z.coerce.number().pipe(DraftVersion).optional(),
+    }),
+    reply: Done,
+  },
+});

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import type { NoticeSignal } from './inbox';
+import { Id } from './inputs';
+import { Done, type ErrorReply } from './records';
+
+const QuestionRef = z.object({ questionId: Id });
+
+/** What a client emits. Each is acknowledged with its reply or an `ErrorReply`. */
+export const clientEvents = {
+  'question:watch': { payload: QuestionRef, reply: Done },
+  'question:unwatch': { payload: QuestionRef, reply: Done },
+};
+
+type ClientEvents = typeof clientEvents;
+export type ClientEventName = keyof ClientEvents;
+export type ClientEventPayload<Name extends ClientEventName> = z.input<
+  ClientEvents[Name]['payload']
+>;
+export type CheckedEventPayload<Name extends ClientEventName> = z.output<
+  ClientEvents[Name]['payload']
+>;
+export type ClientEventReply<Name extends ClientEventName> = z.output<
+  ClientEvents[Name]['reply']
+>;
+export type Acknowledgement<Name extends ClientEventName> =
+  ClientEventReply<Name> | ErrorReply;
+
+/** What the server emits, by name, with its payload. */
+export type ServerEvents = {
+  'inbox:new': NoticeSignal;
+  /** To the asker, and to whoever watches the question. */
+  'question:changed': { questionId: string };
+  /** One's own role, expertise or blocks changed, so what one may see and do has too. */
+  'account:changed': Record<string, never>;
+};

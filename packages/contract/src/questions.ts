@@ -1,0 +1,158 @@
+import { SUBMITTED_STATUSES, TEXT_LIMITS } from '@hk-life-q/rules';
+import { z } from 'zod';
+
+import { Answer, EarlierVersion } from './answers';
+import { DraftVersion } from './drafts';
+import {
+  CategoryChoice,
+  Flag,
+  Id,
+  IdParams,
+  PageQuery,
+  typedText,
+} from './inputs';
+import { ImageList, MediaItem } from './media';
+import { pageOf, Person, RecordId, Time, VisibilityChoice } from './records';
+import { defineRoutes } from './route';
+
+const StatusChoice = z.enum(SUBMITTED_STATUSES);
+
+export const QuestionSummary = z.object({
+  id: RecordId,
+  askerId: RecordId,
+  asker: Person,
+  category: CategoryChoice,
+  title: z.string(),
+  excerpt: z.string(),
+  status: StatusChoice,
+  bestAnswerId: RecordId.nullable(),
+  answerCount: z.number(),
+  imageCount: z.number(),
+  visibility: VisibilityChoice,
+  withdrawn: z.boolean(),
+  createdAt: Time,
+  submittedAt: Time,
+  resolvedAt: Time.nullable(),
+});
+export type QuestionSummary = z.output<typeof QuestionSummary>;
+
+export const Question = QuestionSummary.extend({
+  body: z.string(),
+  images: z.array(MediaItem),
+  /** The best answer first, then oldest first. */
+  answers: z.array(Answer),
+  answeredAt: Time.nullable(),
+  editedAt: Time.nullable(),
+  can: z.object({
+    answer: z.boolean(),
+    pickBest: z.boolean(),
+    edit: z.boolean(),
+    changeCategory: z.boolean(),
+    withdraw: z.boolean(),
+    readVersions: z.boolean(),
+    report: z.boolean(),
+  }),
+});
+export type Question = z.output<typeof Question>;
+
+const QuestionContent = z.object({
+  category: CategoryChoice,
+  title: typedText(TEXT_LIMITS.questionTitle),
+  body: typedText(TEXT_LIMITS.questionBody),
+  images: ImageList,
+});
+
+const QuestionPage = pageOf(QuestionSummary);
+
+export const questionRoutes = defineRoutes({
+  'POST /questions': {
+    summary: "Ask; the id is the draft's, if there is one",
+    access: 'member',
+    body: QuestionContent.extend({
+      id: Id,
+      images: ImageList.default([]),
+      /** If given, a later save from another device makes this a 409 `draft_conflict`. */
+      draftVersion: DraftVersion.optional(),
+    }),
+    reply: Question,
+  },
+  'GET /questions': {
+    summary:
+      'Questions, newest first; resolved ones by when they were resolved',
+    access: 'anyone',
+    query: PageQuery.extend({
+      category: CategoryChoice.optional(),
+      status: StatusChoice.optional(),
+    }),
+    reply: QuestionPage,
+  },
+  'GET /me/questions': {
+    summary: 'My submitted questions',
+    access: 'member',
+    query: PageQuery,
+    reply: QuestionPage,
+  },
+  'GET /queue': {
+    summary:
+      'Open questions in my expertise that I have not answered, oldest first',
+    access: 'member',
+    query: PageQuery.extend({
+      category: CategoryChoice.optional(),
+      unanswered: Flag.optional(),
+    }),
+    reply: QuestionPage,
+  },
+  'GET /queue/counts': {
+    summary: 'How many wait in my queue; counting stops at `cap`',
+    access: 'member',
+    reply: z.object({
+      cap: z.number(),
+      categories: z.array(
+        z.object({
+          category: CategoryChoice,
+          open: z.number(),
+          unanswered: z.number(),
+        }),
+      ),
+    }),
+  },
+  'GET /questions/:id': {
+    summary: 'A question with its answers',
+    access: 'anyone',
+    params: IdParams,
+    reply: Question,
+  },
+  'PATCH /questions/:id': {
+    summary: 'Edit my question',
+    access: 'member',
+    params: IdParams,
+    body: QuestionContent.partial(),
+    reply: Question,
+  },
+  'POST /questions/:id/withdrawal': {
+    summary: 'Withdraw my question for good',
+    access: 'member',
+    params: IdParams,
+    reply: Question,
+  },
+  'GET /questions/:id/versions': {
+    summary: "A question's earlier versions, for its asker and administrators",
+    access: 'member',
+    params: IdParams,
+    query: PageQuery,
+    reply: pageOf(EarlierVersion),
+  },
+  'PUT /questions/:id/best-answer': {
+    summary: 'Pick or change the best answer to my question',
+    access: 'member',
+    params: IdParams,
+    body: z.object({ answerId: Id }),
+    reply: Question,
+  },
+  'GET /links/questions/:id': {
+    summary:
+      'A link to share: the app opens it, and a browser goes on to the browser build',
+    access: 'open',
+    params: IdParams,
+  },
+});

@@ -1,0 +1,30 @@
+import type { z } from 'zod';
+
+/**
+ * Who may call a route.
+ * - `open`: the token is not read.
+ * - `anyone`: guests too, but a token that is sent must be good.
+ * - `account`: signed in, even before choosing a name and accepting the terms.
+ * - `member`: signed in; writing also needs the name and the terms.
+ */
+export type Access = 'open' | 'anyone' | 'account' | 'member' | 'admin';
+
+export type RouteSpec = {
+  summary: string;
+  access: Access;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  /** The text fields of a multipart request, which come before its `file`. */
+  form?: z.ZodType;
+  /** Left out when the reply is a file or a page. */
+  reply?: z.ZodType;
+};
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+export function defineRoutes<
+  const Specs extends Record<`${Method} /${string}`, RouteSpec>,
+>(specs: Specs): Specs {
+  return specs;
+}
