@@ -1,7 +1,70 @@
 import { defineMessages } from '../define-messages';
 
 export const categories = defineMessages({
-  en: {},
-  'zh-Hant': {},
-  'zh-Hans': {},
+  en: {
+    name: {
+      housing: 'Housing and property',
+      money_tax: 'Money and tax',
+      health: 'Health and medical',
+      work: 'Work and business',
+      transport: 'Transport',
+      relationships: 'Relationships and etiquette',
+      documents: 'Documents and government',
+      fraud: 'Digital fraud prevention',
+    },
+    short: {
+      housing: 'Housing',
+      money_tax: 'Money & tax',
+      health: 'Health',
+      work: 'Work',
+      transport: 'Transport',
+      relationships: 'Relationships',
+      documents: 'Documents',
+      fraud: 'Scams',
+    },
+  },
+  'zh-Hant': {
+    name: {
+      housing: '住屋與物業',
+      money_tax: '理財與稅務',
+      health: '健康與醫療',
+      work: '工作與營商',
+      transport: '交通出行',
+      relationships: '人際與禮儀',
+      documents: '證件與政府服務',
+      fraud: '網絡防騙',
+    },
+    short: {
+      housing: '住屋',
+      money_tax: '理財稅務',
+      health: '醫療',
+      work: '工作',
+      transport: '交通',
+      relationships: '人際',
+      documents: '證件',
+      fraud: '防騙',
+    },
+  },
+  'zh-Hans': {
+    name: {
+      housing: '住房与物业',
+      money_tax: '理财与税务',
+      health: '健康与医疗',
+      work: '工作与营商',
+      transport: '交通出行',
+      relationships: '人际与礼仪',
+      documents: '证件与政府服务',
+      fraud: '网络防骗',
+    },
+    short: {
+      housing: '住房',
+      money_tax: '理财税务',
+      health: '医疗',
+      work: '工作',
+      transport: '交通',
+      relationships: '人际',
+      documents: '证件',
+      fraud: '防骗',
+    },
+  },
 });

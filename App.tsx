@@ -1,0 +1,40 @@
+import './global.css';
+
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ThemeProvider } from '@/components/shell/ThemeProvider';
+import { ConfirmOutlet } from '@/components/ui/confirm-outlet';
+import { CrashBoundary } from '@/components/ui/crash-boundary';
+import { ToastOutlet } from '@/components/ui/toast-outlet';
+import { startCrashReports } from '@/device/crash-reports';
+import { AppNavigation } from '@/navigation/AppNavigation';
+import { restoreSettings } from '@/stores/settings-store';
+
+startCrashReports();
+
+export function App() {
+  // The splash stays up until then, so the wrong language never flashes.
+  const [restored, setRestored] = useState(false);
+  useEffect(() => {
+    void restoreSettings().then(() => setRestored(true));
+  }, []);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ThemeProvider>
+            <CrashBoundary>
+              {restored && <AppNavigation />}
+              <ConfirmOutlet />
+              <ToastOutlet />
+            </CrashBoundary>
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,3 @@
+export function EmergencyButton() {
+  return null;
+}

@@ -1,0 +1,45 @@
+import type { NativeStackHeaderProps } from '@react-navigation/native-stack';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+
+export function StackHeader({
+  navigation,
+  options,
+  back,
+}: NativeStackHeaderProps) {
+  const { t } = useTranslation();
+  const { top, left, right } = useSafeAreaInsets();
+  const canGoBack = back !== undefined && options.headerBackVisible !== false;
+  return (
+    <View
+      role="banner"
+      className="bg-background"
+      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+    >
+      <View className="min-h-14 flex-row items-center gap-3 px-4 py-2">
+        {canGoBack && (
+          <IconButton
+            icon={ChevronLeft}
+            label={t('common.back')}
+            variant="outline"
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <Text
+          variant="heading"
+          aria-level={1}
+          numberOfLines={2}
+          className="flex-1"
+        >
+          {options.title}
+        </Text>
+        {options.headerRight?.({ canGoBack })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,122 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Icon } from 'phosphor-react-native';
+import { useState } from 'react';
+import { View, type LayoutRectangle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withSpring,
+} from 'react-native-reanimated';
+
+import { CountBadge } from '@/components/ui/badge';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { Glass } from '@/device/glass';
+import { DOCK_HEIGHT_PT } from '@/hooks/ui/use-bottom-room';
+import { FLOATING_SHADOW, useColors } from '@/lib/theme/theme';
+
+const SPRING = { duration: 320, dampingRatio: 0.82 };
+
+type ActiveDiscProps = { frame: LayoutRectangle };
+
+function ActiveDisc({ frame: { x, width, height } }: ActiveDiscProps) {
+  const colors = useColors();
+  const motion = useAnimatedStyle(() => ({
+    width: withSpring(width, SPRING),
+    transform: [{ translateX: withSpring(x, SPRING) }],
+  }));
+  return (
+    <Animated.View
+      style={[
+        {
+          position: 'absolute',
+          left: 0,
+          height,
+          borderRadius: height / 2,
+          backgroundColor: colors['accent-soft'],
+        },
+        motion,
+      ]}
+    />
+  );
+}
+
+type TabCapsuleProps = BottomTabBarProps & { icons: Icon[] };
+
+export function TabCapsule({
+  state,
+  descriptors,
+  navigation,
+  icons,
+}: TabCapsuleProps) {
+  const colors = useColors();
+  const [frames, setFrames] = useState<Record<number, LayoutRectangle>>({});
+  const activeFrame = frames[state.index];
+
+  function open({ key, name }: { key: string; name: string }): void {
+    // Lists listen for this to scroll back to their top.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <View className="rounded-full" style={FLOATING_SHADOW}>
+      <Glass
+        fill={colors.card}
+        style={{
+          height: DOCK_HEIGHT_PT,
+          padding: 4,
+          borderRadius: DOCK_HEIGHT_PT / 2,
+          borderWidth: 1,
+          borderColor: colors.border,
+        }}
+      >
+        <View role="tablist" className="flex-1 flex-row">
+          {activeFrame && <ActiveDisc frame={activeFrame} />}
+          {state.routes.map((route, index) => {
+            const { title, tabBarBadge } =
+              descriptors[route.key]?.options ?? {};
+            const active = index === state.index;
+            const color = active ? 'accent' : 'muted-foreground';
+            const TabIcon = icons[index];
+            return (
+              <Touchable
+                key={route.key}
+                role="tab"
+                aria-label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}
+                aria-selected={active}
+                feedback="grow"
+                className="min-w-11 shrink grow items-center justify-center gap-0.5 rounded-full px-1"
+                onPress={() => open(route)}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setFrames(known => ({ ...known, [index]: layout }))
+                }
+              >
+                <View aria-hidden>
+                  {TabIcon && (
+                    <TabIcon
+                      size={24}
+                      color={colors[color]}
+                      weight={active ? 'duotone' : 'regular'}
+                    />
+                  )}
+                  <CountBadge
+                    count={Number(tabBarBadge ?? 0)}
+                    className="absolute -top-1 left-4"
+                  />
+                </View>
+                <Text
+                  color={color}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  className="text-2xs font-medium"
+                >
+                  {title}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </Glass>
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+
+type TabHeaderProps = { title: string; actions?: ReactNode };
+
+export function TabHeader({ title, actions }: TabHeaderProps) {
+  return (
+    <View className="min-h-16 flex-row items-center gap-2 px-4 pb-2 pt-3">
+      <Text variant="display" className="flex-1">
+        {title}
+      </Text>
+      {actions}
+    </View>
+  );
+}

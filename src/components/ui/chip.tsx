@@ -1,0 +1,105 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { ScrollView, View } from 'react-native';
+
+import type { Tone } from '@/lib/theme/palette';
+import { useColors } from '@/lib/theme/theme';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+type ChipLook = { label: string; icon?: LucideIcon; tone?: Tone };
+
+type ChipProps = ChipLook & {
+  onPress: () => void;
+  selected?: boolean;
+  disabled?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+};
+
+export function Chip({
+  label,
+  icon,
+  tone = 'accent',
+  selected,
+  role = selected === undefined ? 'button' : 'checkbox',
+  ...props
+}: ChipProps) {
+  const colors = useColors();
+  const ink = selected ? 'primary-foreground' : 'foreground';
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'button' ? undefined : selected}
+      feedback="grow"
+      className="min-w-11 max-w-full justify-center rounded-full"
+      {...props}
+    >
+      <View
+        className="min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5"
+        style={{
+          backgroundColor: colors[selected ? tone : 'card'],
+          borderColor: colors[selected ? tone : 'border'],
+          opacity: props.disabled && !selected ? 0.5 : 1,
+        }}
+      >
+        {icon && <Icon as={icon} size={16} color={selected ? ink : tone} />}
+        <Text color={ink} className="shrink text-sm font-medium">
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export type ChipOption<Value> = ChipLook & { value: Value };
+
+type ChipRowProps<Value> = {
+  /** What is being chosen, for screen readers. */
+  label: string;
+  options: readonly ChipOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Wraps inside its parent. Otherwise it scrolls sideways, and brings its own gutters. */
+  wrap?: boolean;
+};
+
+/** One choice among chips. */
+export function ChipRow<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  wrap = false,
+}: ChipRowProps<Value>) {
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={wrap ? 'flex-row flex-wrap gap-x-2' : 'flex-row gap-2 px-4'}
+    >
+      {options.map(({ value: option, ...look }) => (
+        <Chip
+          key={look.label}
+          role="radio"
+          selected={option === value}
+          onPress={() => onChange(option)}
+          {...look}
+        />
+      ))}
+    </View>
+  );
+  return wrap ? (
+    chips
+  ) : (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ flexGrow: 0, flexShrink: 0 }}
+    >
+      {chips}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Modal, Platform, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FullWindowOverlay } from 'react-native-screens';
+
+import { ToastOutlet } from './toast-outlet';
+
+type OverlayProps = { label: string; onClose: () => void; children: ReactNode };
+
+/** A dialog over the whole app. Escape, Android's back and VoiceOver's scrub close it. */
+export function Overlay({ label, onClose, children }: OverlayProps) {
+  const content = (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <View className="flex-1" onAccessibilityEscape={onClose}>
+        {children}
+        <ToastOutlet />
+      </View>
+    </GestureHandlerRootView>
+  );
+  // iOS presents one Modal at a time, and a sheet may open another.
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
+      {content}
+    </FullWindowOverlay>
+  ) : (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {content}
+    </Modal>
+  );
+}

@@ -1,0 +1,161 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '@/lib/theme/palette';
+import { cn } from '@/lib/ui/cn';
+
+import { Icon, IconDisc } from './icon';
+import { Text } from './text';
+import { Touchable, type TouchableProps } from './touchable';
+
+type RowGroupProps = {
+  title?: string;
+  note?: string;
+  role?: 'radiogroup';
+  children: ReactNode;
+};
+
+export function RowGroup({ title, note, role, children }: RowGroupProps) {
+  return (
+    <View className="gap-1.5">
+      {title && (
+        <Text variant="heading" className="px-1 text-sm text-muted-foreground">
+          {title}
+        </Text>
+      )}
+      <View
+        role={role}
+        aria-label={role && title}
+        className="overflow-hidden rounded-xl border border-border bg-card"
+      >
+        {Children.toArray(children).map((row, index) => (
+          <View key={(row as { key: string }).key}>
+            {index > 0 && <View className="ml-4 h-px bg-border" />}
+            {row}
+          </View>
+        ))}
+      </View>
+      {note && (
+        <Text variant="caption" className="px-1">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+type RowContent = {
+  label: string;
+  hint?: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+  /** In place of the icon, such as an avatar. */
+  leading?: ReactNode;
+  destructive?: boolean;
+  disabled?: boolean;
+};
+
+type RowProps = RowContent & TouchableProps;
+
+/** Its children stand at the end. With no `onPress` it is not a control, and they may be. */
+export function Row({
+  label,
+  hint,
+  icon,
+  tone,
+  leading,
+  destructive = false,
+  children,
+  ...props
+}: RowProps) {
+  const className = cn(
+    'min-h-[52px] flex-row items-center gap-3 px-4 py-2.5 web:!-outline-offset-2',
+    props.disabled && 'opacity-50',
+  );
+  const content = (
+    <>
+      {leading}
+      {icon && (
+        <IconDisc icon={icon} tone={destructive ? 'red' : tone} size={32} />
+      )}
+      <View className="flex-1">
+        <Text color={destructive ? 'red' : undefined}>{label}</Text>
+        {hint && <Text variant="muted">{hint}</Text>}
+      </View>
+      {children}
+    </>
+  );
+  return props.onPress ? (
+    <Touchable className={className} {...props}>
+      {content}
+    </Touchable>
+  ) : (
+    <View className={className}>{content}</View>
+  );
+}
+
+type LinkRowProps = RowContent & { value?: string; onPress: () => void };
+
+export function LinkRow({ value, ...props }: LinkRowProps) {
+  return (
+    <Row {...props}>
+      {value && (
+        <Text variant="muted" className="max-w-[45%] text-right">
+          {value}
+        </Text>
+      )}
+      <Icon as={ChevronRight} size={18} color="muted-foreground" />
+    </Row>
+  );
+}
+
+type CheckRowProps = RowContent & {
+  checked: boolean;
+  onPress: () => void;
+  role?: 'radio' | 'checkbox';
+};
+
+export function CheckRow({ checked, role = 'radio', ...props }: CheckRowProps) {
+  return (
+    <Row role={role} aria-checked={checked} {...props}>
+      <View
+        className={cn(
+          'h-6 w-6 items-center justify-center border',
+          role === 'radio' ? 'rounded-full' : 'rounded-md',
+          checked ? 'border-primary bg-primary' : 'border-input',
+        )}
+      >
+        {checked && <Icon as={Check} size={16} color="primary-foreground" />}
+      </View>
+    </Row>
+  );
+}
+
+type SwitchRowProps = RowContent & {
+  value: boolean;
+  onChange: (value: boolean) => void;
+};
+
+/** The whole row is the switch, so it is one large target and one stop for a screen reader. */
+export function SwitchRow({ value, onChange, ...props }: SwitchRowProps) {
+  return (
+    <Row
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      {...props}
+    >
+      <View
+        className={cn(
+          'w-12 rounded-full p-[3px]',
+          value ? 'items-end bg-primary' : 'items-start bg-input',
+        )}
+      >
+        <View className="h-[22px] w-[22px] rounded-full bg-card" />
+      </View>
+    </Row>
+  );
+}

@@ -1,0 +1,35 @@
+import { useState, type ReactNode } from 'react';
+
+import { Overlay } from './overlay';
+import { SheetPanel } from './sheet-panel';
+
+type SheetProps = {
+  open: boolean;
+  /** Called when the person dismisses it; set `open` to false. */
+  onClose: () => void;
+  title: string;
+  children: ReactNode;
+};
+
+/** As tall as its content, which scrolls if need be and is mounted only while it shows. */
+export function Sheet({ open, onClose, title, children }: SheetProps) {
+  const [showing, setShowing] = useState(open);
+  if (open && !showing) {
+    setShowing(true);
+  }
+  if (!showing) {
+    return null;
+  }
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <SheetPanel
+        open={open}
+        title={title}
+        onClose={onClose}
+        onGone={() => setShowing(false)}
+      >
+        {children}
+      </SheetPanel>
+    </Overlay>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { cn } from '@/lib/ui/cn';
+
+const PRESSED: Record<'grow' | 'dim', ViewStyle> = {
+  grow: { transform: [{ scale: 1.05 }] },
+  dim: { opacity: 0.7 },
+};
+
+export type TouchableProps = Omit<PressableProps, 'style' | 'children'> & {
+  /** Small controls grow. Wide ones dim, as they have no room to. */
+  feedback?: keyof typeof PRESSED;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  ref?: Ref<View>;
+};
+
+/** The base of every control: a role, a 44-point target and an answer to the press. */
+export function Touchable({
+  feedback = 'dim',
+  className,
+  style,
+  onPressIn,
+  onPressOut,
+  ...props
+}: TouchableProps) {
+  const [pressed, setPressed] = useState(false);
+  const reducedMotion = useReducedMotion();
+  return (
+    <Pressable
+      role="button"
+      className={cn(
+        'min-h-11 web:transition-[transform,opacity] web:duration-100',
+        className,
+      )}
+      style={[style, pressed && PRESSED[reducedMotion ? 'dim' : feedback]]}
+      onPressIn={event => {
+        setPressed(true);
+        onPressIn?.(event);
+      }}
+      onPressOut={event => {
+        setPressed(false);
+        onPressOut?.(event);
+      }}
+      {...props}
+    />
+  );
+}

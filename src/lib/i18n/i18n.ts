@@ -1,0 +1,36 @@
+import { appMessages, toResources, type InEnglish } from '@hk-life-q/locales';
+import type { Language } from '@hk-life-q/rules';
+import i18next, { type ParseKeys } from 'i18next';
+import { initReactI18next, useTranslation } from 'react-i18next';
+
+import { currentLanguage, useSettingsStore } from '@/stores/settings-store';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: InEnglish<typeof appMessages> };
+  }
+}
+
+export type MessageKey = ParseKeys;
+
+/** For code outside components; components take `t` from `useTranslation`. */
+export const i18n = i18next;
+
+void i18n.use(initReactI18next).init({
+  resources: toResources(appMessages),
+  lng: currentLanguage(),
+  fallbackLng: 'en',
+  initAsync: false,
+  // React shows text as text already.
+  interpolation: { escapeValue: false, skipOnVariables: true },
+});
+
+useSettingsStore.subscribe(() => {
+  if (i18n.language !== currentLanguage()) {
+    void i18n.changeLanguage(currentLanguage());
+  }
+});
+
+export function useLanguage(): Language {
+  return useTranslation().i18n.language as Language;
+}

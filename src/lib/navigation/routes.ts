@@ -1,0 +1,71 @@
+import type { Category, SubmittedStatus } from '@hk-life-q/rules';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Home: undefined;
+  Questions:
+    | { section?: 'all' | 'mine' | 'queue'; status?: SubmittedStatus }
+    | undefined;
+  Encyclopedia: undefined;
+  Community: { section?: 'feed' | 'rooms' } | undefined;
+  More: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  SignIn: { token?: string } | undefined;
+  Welcome: undefined;
+  Terms: undefined;
+
+  Ask: { draftId?: string; title?: string; category?: Category } | undefined;
+  EditQuestion: { questionId: string };
+
+  Question: { questionId: string; answerId?: string; followUpId?: string };
+
+  Answer: { questionId: string; answerId?: string };
+  Writer: { writerId: string };
+
+  Inbox: undefined;
+  NotificationSettings: undefined;
+
+  Search: { q?: string } | undefined;
+
+  Articles: { category: Category };
+  Article: { articleId: string };
+  ArticleEditor: { articleId?: string } | undefined;
+
+  Post: { postId: string };
+  NewPost: undefined;
+
+  Room: { roomId: string };
+
+  BlockedUsers: undefined;
+  MyReports: undefined;
+
+  Admin: undefined;
+
+  Profile: undefined;
+  Settings: undefined;
+  About: undefined;
+  Calculators: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> =
+  NativeStackScreenProps<StackParams, Name>;
+
+export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  NativeStackScreenProps<StackParams>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

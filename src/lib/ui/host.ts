@@ -1,0 +1,12 @@
+import type { Language } from '@hk-life-q/rules';
+import { AccessibilityInfo } from 'react-native';
+
+import type { Theme } from '@/lib/theme/theme';
+
+/** Has a screen reader say this, without moving its focus. */
+export function announce(message: string): void {
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Only a browser has a page round the app. */
+export function dressPage(_theme: Theme, _language: Language): void {}

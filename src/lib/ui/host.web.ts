@@ -1,0 +1,32 @@
+/// <reference lib="dom" />
+import type { Language } from '@hk-life-q/rules';
+
+import type { Theme } from '@/lib/theme/theme';
+
+const ANNOUNCEMENT_LIFE_MS = 5000;
+
+// Screen readers only watch a region that was there before it changed.
+const liveRegion = document.body.appendChild(document.createElement('div'));
+liveRegion.className = 'sr-only';
+liveRegion.setAttribute('aria-live', 'polite');
+
+export function announce(message: string): void {
+  const line = liveRegion.appendChild(document.createElement('div'));
+  line.textContent = message;
+  setTimeout(() => line.remove(), ANNOUNCEMENT_LIFE_MS);
+}
+
+const PAGE_LANGUAGES: Record<Language, string> = {
+  en: 'en-HK',
+  'zh-Hant': 'zh-Hant-HK',
+  'zh-Hans': 'zh-Hans',
+};
+
+/** Sheets live outside the app's root, and the language picks the Chinese glyphs. */
+export function dressPage(theme: Theme, language: Language): void {
+  const page = document.documentElement;
+  page.lang = PAGE_LANGUAGES[language];
+  for (const [name, value] of Object.entries(theme.variables)) {
+    page.style.setProperty(name, value);
+  }
+}

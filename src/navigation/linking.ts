@@ -1,0 +1,30 @@
+import {
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
+
+import type { StackParams } from '@/lib/navigation/routes';
+
+import { stackScreens, tabScreens } from './screens';
+
+function pathsOf(
+  screens: { name: string; path: string }[],
+): Record<string, string> {
+  return Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+}
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ['hklifeq://'],
+  config: {
+    // Keeps the tabs underneath a screen that a link opens.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: pathsOf(tabScreens) },
+      ...pathsOf(stackScreens),
+    },
+  },
+  getStateFromPath: (path, config) =>
+    getStateFromPath(path.replace(/^\/?app(?=[/?]|$)/, ''), config),
+  getPathFromState: (state, config) => `/app${getPathFromState(state, config)}`,
+};

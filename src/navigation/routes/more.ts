@@ -1,0 +1,35 @@
+import { DotsThreeCircleIcon } from 'phosphor-react-native/src/icons/DotsThreeCircle';
+
+import { notBuilt } from '../not-built';
+import type { StackRoutes, TabRoute } from '../route-types';
+
+export const moreTab: TabRoute<'More'> = {
+  title: 'common.tabs.more',
+  path: 'more',
+  icon: DotsThreeCircleIcon,
+  load: async () => (await import('@/screens/more/MoreScreen')).MoreScreen,
+};
+
+export const moreRoutes: StackRoutes = {
+  Profile: {
+    title: 'common.screens.profile',
+    path: 'profile',
+    load: notBuilt,
+  },
+  Settings: {
+    title: 'common.screens.settings',
+    path: 'settings',
+    load: async () =>
+      (await import('@/screens/more/SettingsScreen')).SettingsScreen,
+  },
+  About: {
+    title: 'common.screens.about',
+    path: 'about',
+    load: notBuilt,
+  },
+  Calculators: {
+    title: 'common.screens.calculators',
+    path: 'calculators',
+    load: notBuilt,
+  },
+};

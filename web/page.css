@@ -1,0 +1,38 @@
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  overflow: hidden;
+  background: rgb(var(--background));
+}
+
+#root {
+  display: flex;
+}
+
+:focus-visible {
+  outline: 2px solid rgb(var(--primary));
+  outline-offset: 2px;
+}
+
+/* A field's frame shows its focus. */
+input:focus-visible,
+textarea:focus-visible {
+  outline: none;
+}
+
+textarea {
+  field-sizing: content;
+}
+
+/*
+ * The navigator covers a screen with display: none, which loses its scroll
+ * position and makes a list of no height mount every row.
+ */
+[aria-hidden='true']:has(main) {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,0 +1,51 @@
+import { fileURLToPath } from 'node:url';
+
+import autoprefixer from 'autoprefixer';
+import tailwindcss from 'tailwindcss';
+import { defineConfig } from 'vite';
+import { rnw } from 'vite-plugin-rnw';
+
+const pathTo = (path: string): string =>
+  fileURLToPath(new URL(path, import.meta.url));
+
+const { PORT = '5173', API_URL = 'http://127.0.0.1:3000' } = process.env;
+
+// Only these libraries hold worklets; the rest need no pass through Babel.
+const NEEDS_WORKLETS =
+  /node_modules\/(react-native-(reanimated|worklets|gesture-handler|keyboard-controller)|@gorhom)\//;
+
+export default defineConfig({
+  root: pathTo('.'),
+  base: '/app/',
+  plugins: [
+    rnw({
+      jsxImportSource: 'nativewind',
+      exclude: /\/node_modules\/(?!react-native|@react-native|@gorhom)/,
+      babel: (id: string) => {
+        if (!id.includes('/node_modules/')) {
+          return {
+            plugins: [
+              'babel-plugin-react-compiler',
+              'react-native-worklets/plugin',
+            ],
+          };
+        }
+        return NEEDS_WORKLETS.test(id)
+          ? { plugins: ['react-native-worklets/plugin'] }
+          : {};
+      },
+    }),
+  ],
+  resolve: { alias: { '@': pathTo('../src') } },
+  css: { postcss: { plugins: [tailwindcss(), autoprefixer()] } },
+  build: {
+    chunkSizeWarningLimit: 2500,
+    rolldownOptions: { checks: { bundlerTimings: false } },
+  },
+  server: {
+    host: '127.0.0.1',
+    port: Number(PORT),
+    strictPort: true,
+    proxy: { '^/(?!app/)': { target: API_URL, ws: true } },
+  },
+});
