@@ -2,6 +2,7 @@ import BlobUtil from 'react-native-blob-util';
 
 import type { LocalFile } from './file-types';
 import {
+  listFolder,
   makeFolder,
   pathOf,
   removePath,
@@ -49,10 +50,7 @@ export async function findKeptFile(
 }
 
 export async function listKeptFiles(accountId: string): Promise<string[]> {
-  const folder = folderOf(accountId);
-  const names = (await BlobUtil.fs.exists(folder))
-    ? await BlobUtil.fs.ls(folder)
-    : [];
+  const names = await listFolder(folderOf(accountId));
   return names.map(name => name.slice(0, -SUFFIX.length));
 }
 

@@ -1,5 +1,5 @@
 import { FILE_EXTENSIONS, type LocalFile } from './file-types';
-import { pathOf, removePath, SCRATCH_FOLDER } from './phone-paths';
+import { listFolder, pathOf, removePath, SCRATCH_FOLDER } from './phone-paths';
 
 export type { LocalFile };
 
@@ -16,5 +16,7 @@ export async function discardFile({ uri }: LocalFile): Promise<void> {
 }
 
 export async function discardAllFiles(): Promise<void> {
-  await removePath(SCRATCH_FOLDER);
+  // File by file, since a download under way would make removing the folder fail.
+  const names = await listFolder(SCRATCH_FOLDER);
+  await Promise.all(names.map(name => removePath(`${SCRATCH_FOLDER}/${name}`)));
 }

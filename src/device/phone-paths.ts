@@ -23,9 +23,17 @@ export async function makeFolder(path: string): Promise<void> {
 }
 
 export async function removePath(path: string): Promise<void> {
-  if (await BlobUtil.fs.exists(path)) {
+  try {
     await BlobUtil.fs.unlink(path);
+  } catch (error) {
+    if (await BlobUtil.fs.exists(path)) {
+      throw error;
+    }
   }
+}
+
+export async function listFolder(path: string): Promise<string[]> {
+  return (await BlobUtil.fs.exists(path)) ? BlobUtil.fs.ls(path) : [];
 }
 
 let lastRunSwept: Promise<void> | undefined;

@@ -1,0 +1,57 @@
+const preset = require('@react-native/jest-preset');
+
+/** Packages that ship only ES modules or untranspiled source. */
+const TRANSPILED = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@callstack',
+  '@gorhom',
+  '@shopify',
+  '[^/]+-react-native',
+  'markdown-it-cjk-friendly',
+  'get-east-asian-width',
+  'nativewind',
+  'uuid',
+];
+
+function project(platform, testMatch) {
+  return {
+    ...preset,
+    displayName: platform,
+    haste: { ...preset.haste, defaultPlatform: platform },
+    roots: ['<rootDir>'],
+    testMatch,
+    modulePathIgnorePatterns: ['<rootDir>/(server|web|\\.data)/(.*/)?dist/'],
+    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/(server|packages)/'],
+    resolver: '<rootDir>/jest/resolver.js',
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '\\.css$': '<rootDir>/jest/mocks/stylesheet.js',
+      '^@/(.*)$': '<rootDir>/src/$1',
+    },
+    transform: { ...preset.transform, '\\.(mjs|jsx)$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!(${TRANSPILED.join('|')})/)`],
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+      '<rootDir>/jest/native-modules.js',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/jest/after-env.js'],
+  };
+}
+
+// What renders or touches the phone runs as both; plain logic runs once.
+const ON_BOTH = [
+  '<rootDir>/{src,__tests__}/**/*.test.tsx',
+  '<rootDir>/src/device/*.test.ts',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    project('ios', ['<rootDir>/{src,__tests__}/**/*.test.{ts,tsx}']),
+    project('android', ON_BOTH),
+  ],
+};

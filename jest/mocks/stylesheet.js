@@ -1,0 +1,2 @@
+// NativeWind compiles the stylesheet in Metro, so classes have no effect here.
+module.exports = {};
