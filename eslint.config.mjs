@@ -24,6 +24,7 @@ export default [
       'react-native/no-inline-styles': 'off',
     },
   },
+  { files: ['jest/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['App.tsx', '{src,web,server/src,packages/*/src}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],

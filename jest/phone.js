@@ -11,9 +11,9 @@ const { phoneFolder } = require('./phone-folder');
 
 /** Each photo is `{ bytes, width?, height? }`; the next library pick gives them. */
 function choosePhotos(photos) {
-  mkdirSync(phoneFolder, { recursive: true });
+  mkdirSync(`${phoneFolder}/Caches`, { recursive: true });
   const assets = photos.map(({ bytes, width = 800, height = 600 }) => {
-    const path = `${phoneFolder}/${randomUUID()}.jpg`;
+    const path = `${phoneFolder}/Caches/${randomUUID()}.jpg`;
     writeFileSync(path, bytes);
     return { uri: pathToFileURL(path).href, width, height };
   });

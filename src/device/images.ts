@@ -67,6 +67,14 @@ async function compress({
   };
 }
 
+async function removePickersCopy({ uri = '' }: Asset): Promise<void> {
+  const path = pathOf(uri);
+  // An old Android gallery may hand over the person's own file instead of a copy.
+  if (Platform.OS === 'ios' || path.startsWith(BlobUtil.fs.dirs.CacheDir)) {
+    await removePath(path);
+  }
+}
+
 async function takePhoto(): Promise<ImagePickerResponse> {
   // Android borrows the camera app and needs no permission.
   const access =
@@ -102,9 +110,6 @@ export async function pickImages(
     return { status: 'cancelled' };
   }
   const outcome = await compressChosen(assets, room, compress);
-  // Each is the picker's own copy, never the photo in the library.
-  await Promise.allSettled(
-    assets.map(({ uri }) => uri && removePath(pathOf(uri))),
-  );
+  await Promise.allSettled(assets.map(removePickersCopy));
   return outcome;
 }
