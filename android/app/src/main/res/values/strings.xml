@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">HongKongLifeQ</string>
+    <string name="app_name">Hong Kong Life Q</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">香港生活問</string>
+</resources>

@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#121615</color>
+    <color name="primary">#3DAE79</color>
+</resources>
