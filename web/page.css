@@ -36,3 +36,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* Focus lands in a sheet while it is still sliding in, and must not scroll its frame. */
+[aria-modal] div[style*='overflow'] {
+  overflow: clip !important;
+}

@@ -1,3 +1,43 @@
+import Phone from 'lucide-react-native/icons/phone';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/components/ui/icon';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { FLOATING_SHADOW } from '@/lib/theme/theme';
+
+import { HotlineList } from './HotlineList';
+
 export function EmergencyButton() {
-  return null;
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={t('emergency.title')}
+        feedback="grow"
+        className="h-14 w-14 items-center justify-center gap-0.5 rounded-full bg-destructive"
+        style={FLOATING_SHADOW}
+        onPress={() => setOpen(true)}
+      >
+        <Icon as={Phone} color="destructive-foreground" />
+        <Text
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="text-2xs font-bold text-destructive-foreground"
+        >
+          {t('emergency.button')}
+        </Text>
+      </Touchable>
+      <Sheet
+        open={open}
+        title={t('emergency.title')}
+        onClose={() => setOpen(false)}
+      >
+        <HotlineList />
+      </Sheet>
+    </>
+  );
 }

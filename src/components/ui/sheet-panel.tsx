@@ -34,7 +34,7 @@ function Ground() {
   return (
     <View
       pointerEvents="none"
-      className="absolute inset-0 rounded-t-sheet border border-b-0 border-border bg-background"
+      className="absolute inset-0 rounded-t-sheet border-t border-border bg-background"
     />
   );
 }
@@ -115,9 +115,10 @@ export function SheetPanel({
           >
             <BottomSheetScrollView
               keyboardShouldPersistTaps="handled"
+              stickyHeaderIndices={[0]}
               contentContainerStyle={{ paddingBottom: bottom + PADDING_PT }}
             >
-              <View className="flex-row items-center gap-2 pb-2 pl-5 pr-2">
+              <View className="flex-row items-center gap-2 bg-background pb-2 pl-5 pr-2">
                 <Text variant="title" className="flex-1 text-xl">
                   {title}
                 </Text>

@@ -31,7 +31,7 @@ function heightOf(lines: number): number {
   return lines * LINE_HEIGHT_PT + 2 * PADDING_PT;
 }
 
-type TextFieldProps<Values extends FieldValues> = Omit<
+export type TextFieldProps<Values extends FieldValues> = Omit<
   TextInputProps,
   'value' | 'defaultValue' | 'maxLength' | 'style'
 > & {

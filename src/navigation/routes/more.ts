@@ -30,6 +30,8 @@ export const moreRoutes: StackRoutes = {
   Calculators: {
     title: 'common.screens.calculators',
     path: 'calculators',
-    load: notBuilt,
+    load: async () =>
+      (await import('@/screens/calculators/CalculatorsScreen'))
+        .CalculatorsScreen,
   },
 };

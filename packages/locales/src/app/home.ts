@@ -3,7 +3,7 @@ import { defineMessages } from '../define-messages';
 export const home = defineMessages({
   en: {
     headline: 'What do you need to sort out?',
-    tagline: 'Everyday questions, answered by accountable writers.',
+    tagline: 'Ask, and an accountable writer answers.',
     tiles: {
       ask: {
         title: 'Ask',
