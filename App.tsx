@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AccountScope } from '@/components/auth/AccountScope';
 import { ThemeProvider } from '@/components/shell/ThemeProvider';
 import { ConfirmOutlet } from '@/components/ui/confirm-outlet';
 import { CrashBoundary } from '@/components/ui/crash-boundary';
@@ -28,7 +29,11 @@ export function App() {
         <KeyboardProvider>
           <ThemeProvider>
             <CrashBoundary>
-              {restored && <AppNavigation />}
+              {restored && (
+                <AccountScope>
+                  <AppNavigation />
+                </AccountScope>
+              )}
               <ConfirmOutlet />
               <ToastOutlet />
             </CrashBoundary>

@@ -16,6 +16,7 @@ import { useTheme } from '@/lib/theme/theme';
 import { linking } from './linking';
 import { MainTabs } from './MainTabs';
 import { prefetchScreens, stackScreens } from './screens';
+import { showSignInIfLapsed, useStartingState } from './session-routing';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -26,15 +27,18 @@ function renderHeader(props: NativeStackHeaderProps): ReactElement {
 function handleReady(): void {
   hideSplash();
   prefetchScreens();
+  showSignInIfLapsed();
 }
 
 export function AppNavigation() {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
+  const startingState = useStartingState();
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      initialState={startingState}
       onReady={handleReady}
       documentTitle={{
         formatter: options =>

@@ -1,7 +1,258 @@
 import { defineMessages } from '../define-messages';
 
 export const auth = defineMessages({
-  en: {},
-  'zh-Hant': {},
-  'zh-Hans': {},
+  en: {
+    signIn: 'Sign in',
+    continue: 'Continue',
+    adminsOnly: 'This is for administrators',
+    gate: {
+      title: 'Sign in to continue',
+      hint: 'It takes an email address or a phone number, and no password.',
+    },
+    unfinished: {
+      title: 'Finish setting up',
+      hint: 'Choose a display name and accept the terms first.',
+    },
+    start: {
+      title: 'Sign in or join',
+      hint: 'We send you a one-time code. There is no password to remember.',
+      email: 'Email',
+      phone: 'Phone',
+      emailLabel: 'Email address',
+      phoneLabel: 'Phone number',
+      phoneHint: 'Add the country code if it is not +852.',
+      send: 'Send code',
+      privacy: 'Your email and phone number are never shown to other members.',
+    },
+    code: {
+      title: 'Enter the code',
+      email:
+        'We sent a code and a link to {{address}}. Use either within {{minutes}} minutes.',
+      phone:
+        'We sent a code to {{address}}. Use it within {{minutes}} minutes.',
+      label: 'Six-digit code',
+      resend: 'Send a new code',
+      resendIn: 'New code in {{seconds}} s',
+      resent: 'A new code is on its way.',
+      change: 'Use another email or number',
+      local:
+        'This server sends no mail. The code is printed in the terminal where it runs, and kept in mailbox.jsonl in its data folder.',
+    },
+    link: {
+      title: 'Sign in on this device?',
+      hint: 'Continue only if you asked for this link yourself.',
+      switching:
+        'You are signed in now. If the link is for another account, this switches to it, and your drafts stay locked to the present one.',
+      other: 'Use a code instead',
+    },
+    expired: {
+      title: 'Your sign-in has expired',
+      hint: 'Sign in again to carry on. Your drafts and what you were typing are still here.',
+      leave: 'Leave without signing in?',
+      leaveHint:
+        'Your drafts stay on this device for your next sign-in. Any other text that you have not sent will be lost.',
+      leaveConfirm: 'Leave',
+    },
+    disabled: {
+      title: 'Account disabled',
+      hint: 'An administrator has disabled this account. You can still read as a guest.',
+      contact: 'To ask why, or to dispute it, write to {{email}}.',
+    },
+    demo: {
+      title: 'Sample accounts',
+      member: 'Member',
+      'housing-writer': 'Writer: housing',
+      'transport-writer': 'Writer: transport',
+      admin: 'Administrator',
+      disabled: 'Disabled',
+    },
+    welcome: {
+      title: 'What should we call you?',
+      name: 'Display name',
+      nameHint: 'Everyone sees it. A nickname is fine.',
+      points: 'Before you start',
+      read: 'Read the terms and privacy notice',
+      accept: 'Accept and continue',
+      consent:
+        'By continuing you accept the terms of use and the privacy notice.',
+    },
+    signOut: {
+      label: 'Sign out',
+      title: 'Sign out?',
+      hint: 'Everything private is removed from this device. What is saved to your account will be there when you sign in again.',
+      unsynced: 'Some drafts are not synced',
+      unsyncedHint:
+        'They exist only on this device, and signing out deletes them for good. To keep them, stay signed in until they have synced.',
+      anyway: 'Delete them and sign out',
+      done: 'Signed out',
+    },
+  },
+  'zh-Hant': {
+    signIn: '登入',
+    continue: '繼續',
+    adminsOnly: '此頁只限管理員使用',
+    gate: {
+      title: '請先登入',
+      hint: '只需電郵地址或電話號碼，毋須密碼。',
+    },
+    unfinished: {
+      title: '完成帳戶設定',
+      hint: '請先設定顯示名稱並接受條款。',
+    },
+    start: {
+      title: '登入或註冊',
+      hint: '我們會傳送一次性驗證碼給你，毋須記密碼。',
+      email: '電郵',
+      phone: '電話',
+      emailLabel: '電郵地址',
+      phoneLabel: '電話號碼',
+      phoneHint: '如非 +852 號碼，請加上國家或地區號碼。',
+      send: '傳送驗證碼',
+      privacy: '其他會員不會看到你的電郵及電話號碼。',
+    },
+    code: {
+      title: '輸入驗證碼',
+      email:
+        '驗證碼及登入連結已傳送至 {{address}}，請在 {{minutes}} 分鐘內使用其中一項。',
+      phone: '驗證碼已傳送至 {{address}}，請在 {{minutes}} 分鐘內使用。',
+      label: '六位數字驗證碼',
+      resend: '重新傳送驗證碼',
+      resendIn: '{{seconds}} 秒後可重新傳送',
+      resent: '已傳送新的驗證碼。',
+      change: '改用其他電郵或號碼',
+      local:
+        '此伺服器不會寄出電郵。驗證碼會顯示在伺服器的終端機，並記錄於資料夾內的 mailbox.jsonl。',
+    },
+    link: {
+      title: '在此裝置登入？',
+      hint: '請確定這個連結是你本人要求的，才繼續登入。',
+      switching:
+        '你目前已登入。如連結屬於另一個帳戶，將會切換至該帳戶；你的草稿仍只限目前的帳戶查看。',
+      other: '改用驗證碼',
+    },
+    expired: {
+      title: '登入已過期',
+      hint: '重新登入即可繼續，你的草稿及正在輸入的內容仍然保留。',
+      leave: '不登入便離開？',
+      leaveHint:
+        '草稿會留在此裝置，下次登入便可取回；其他未送出的文字將會遺失。',
+      leaveConfirm: '離開',
+    },
+    disabled: {
+      title: '帳戶已停用',
+      hint: '管理員已停用此帳戶。你仍可以訪客身分瀏覽。',
+      contact: '如欲查詢原因或提出異議，請電郵至 {{email}}。',
+    },
+    demo: {
+      title: '示範帳戶',
+      member: '會員',
+      'housing-writer': '答主：住屋',
+      'transport-writer': '答主：交通',
+      admin: '管理員',
+      disabled: '已停用',
+    },
+    welcome: {
+      title: '怎樣稱呼你？',
+      name: '顯示名稱',
+      nameHint: '所有人都會看到，用暱稱也可以。',
+      points: '開始之前',
+      read: '閱讀條款及私隱聲明',
+      accept: '接受並繼續',
+      consent: '繼續即表示你接受使用條款及私隱聲明。',
+    },
+    signOut: {
+      label: '登出',
+      title: '確定登出？',
+      hint: '此裝置上的私人資料會全部清除。已儲存至帳戶的內容，再次登入後仍可查看。',
+      unsynced: '有草稿尚未同步',
+      unsyncedHint:
+        '這些草稿只存於此裝置，登出後會永久刪除。如要保留，請待同步完成後才登出。',
+      anyway: '刪除草稿並登出',
+      done: '已登出',
+    },
+  },
+  'zh-Hans': {
+    signIn: '登录',
+    continue: '继续',
+    adminsOnly: '此页仅限管理员使用',
+    gate: {
+      title: '请先登录',
+      hint: '只需邮箱地址或电话号码，无需密码。',
+    },
+    unfinished: {
+      title: '完成账户设置',
+      hint: '请先设置显示名称并接受条款。',
+    },
+    start: {
+      title: '登录或注册',
+      hint: '我们会向你发送一次性验证码，无需记密码。',
+      email: '邮箱',
+      phone: '电话',
+      emailLabel: '邮箱地址',
+      phoneLabel: '电话号码',
+      phoneHint: '如非 +852 号码，请加上国家或地区代码。',
+      send: '发送验证码',
+      privacy: '其他会员不会看到你的邮箱和电话号码。',
+    },
+    code: {
+      title: '输入验证码',
+      email:
+        '验证码和登录链接已发送至 {{address}}，请在 {{minutes}} 分钟内使用其中一项。',
+      phone: '验证码已发送至 {{address}}，请在 {{minutes}} 分钟内使用。',
+      label: '六位数字验证码',
+      resend: '重新发送验证码',
+      resendIn: '{{seconds}} 秒后可重新发送',
+      resent: '已发送新的验证码。',
+      change: '改用其他邮箱或号码',
+      local:
+        '此服务器不会发出邮件。验证码会显示在服务器的终端，并记录在数据文件夹内的 mailbox.jsonl。',
+    },
+    link: {
+      title: '在此设备登录？',
+      hint: '请确认这个链接是你本人请求的，再继续登录。',
+      switching:
+        '你当前已登录。如链接属于另一个账户，将会切换至该账户；你的草稿仍仅限当前账户查看。',
+      other: '改用验证码',
+    },
+    expired: {
+      title: '登录已过期',
+      hint: '重新登录即可继续，你的草稿和正在输入的内容仍然保留。',
+      leave: '不登录就离开？',
+      leaveHint:
+        '草稿会留在此设备，下次登录即可取回；其他未发送的文字将会丢失。',
+      leaveConfirm: '离开',
+    },
+    disabled: {
+      title: '账户已停用',
+      hint: '管理员已停用此账户。你仍可以访客身份浏览。',
+      contact: '如需查询原因或提出异议，请发邮件至 {{email}}。',
+    },
+    demo: {
+      title: '示例账户',
+      member: '会员',
+      'housing-writer': '答主：住房',
+      'transport-writer': '答主：交通',
+      admin: '管理员',
+      disabled: '已停用',
+    },
+    welcome: {
+      title: '怎么称呼你？',
+      name: '显示名称',
+      nameHint: '所有人都会看到，用昵称也可以。',
+      points: '开始之前',
+      read: '阅读条款和隐私声明',
+      accept: '接受并继续',
+      consent: '继续即表示你接受使用条款和隐私声明。',
+    },
+    signOut: {
+      label: '退出登录',
+      title: '确定退出登录？',
+      hint: '此设备上的私人数据会全部清除。已保存至账户的内容，再次登录后仍可查看。',
+      unsynced: '有草稿尚未同步',
+      unsyncedHint:
+        '这些草稿只保存在此设备，退出后会永久删除。如要保留，请等同步完成后再退出。',
+      anyway: '删除草稿并退出',
+      done: '已退出登录',
+    },
+  },
 });

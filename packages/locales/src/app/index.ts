@@ -19,6 +19,7 @@ import { more } from './more';
 import { questions } from './questions';
 import { safety } from './safety';
 import { search } from './search';
+import { states } from './states';
 import { terms } from './terms';
 import { writers } from './writers';
 import { fields } from '../fields';
@@ -45,6 +46,7 @@ export const appMessages = {
   questions,
   safety,
   search,
+  states,
   terms,
   writers,
   fields,

@@ -1,0 +1,112 @@
+import type { Page } from '@hk-life-q/contract';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { RefreshControl, View } from 'react-native';
+
+import { EmptyState, type EmptyStateProps } from '@/components/ui/empty-state';
+import type { PagedQuery } from '@/hooks/queries/use-paged-query';
+import { useRefetchOnReturn } from '@/hooks/queries/use-refetch-on-return';
+import { useBottomRoom } from '@/hooks/ui/use-bottom-room';
+import { itemsOf } from '@/lib/queries';
+import { useColors } from '@/lib/theme/theme';
+
+import { NextPageFooter } from './NextPageFooter';
+import { type NoDataLook, NoDataState } from './NoDataState';
+import { isGone } from './query-state';
+import { StaleBanner } from './StaleBanner';
+
+function Gap() {
+  return <View className="h-3" />;
+}
+
+type PagedListProps<Item> = Omit<NoDataLook, 'compact'> &
+  Omit<FlashListProps<Item>, 'data' | 'renderItem'> & {
+    query: PagedQuery<Page<Item>>;
+    /** Rows are recycled, so they should hold no state of their own. */
+    renderItem: (item: Item, index: number) => ReactElement;
+    empty: EmptyStateProps;
+    /** Scrolls with the list and stays mounted in every state. It brings its own gutters. */
+    header?: ReactNode;
+    /** More room at the end, for a floating button. */
+    extraBottomRoom?: number;
+    listRef?: Ref<FlashListRef<Item>>;
+  };
+
+/** A list that pages as it scrolls. Put it in a `FixedScreen`, never in a scrolling one. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  skeleton,
+  gone,
+  extraBottomRoom = 0,
+  listRef,
+  ...listProps
+}: PagedListProps<Item>) {
+  const colors = useColors();
+  const bottomRoom = useBottomRoom();
+  const [isPulled, setIsPulled] = useState(false);
+  useRefetchOnReturn(query);
+
+  const data = isGone(query.error) ? undefined : query.data;
+
+  function refresh(): void {
+    setIsPulled(true);
+    void query.refetch().finally(() => setIsPulled(false));
+  }
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetching && !query.isError) {
+      void query.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={itemsOf(data)}
+      keyExtractor={item => item.id}
+      renderItem={({ item, index }) => (
+        <View className="px-4">{renderItem(item, index)}</View>
+      )}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={
+        <View className="gap-3 pb-3">
+          {header}
+          {data && <StaleBanner query={query} className="mx-4" />}
+        </View>
+      }
+      ListEmptyComponent={
+        <View className="px-4">
+          {data ? (
+            <EmptyState {...empty} />
+          ) : (
+            <NoDataState query={query} skeleton={skeleton} gone={gone} />
+          )}
+        </View>
+      }
+      ListFooterComponent={data && <NextPageFooter query={query} />}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={
+        <RefreshControl
+          refreshing={isPulled && !query.isPaused}
+          onRefresh={refresh}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.card}
+        />
+      }
+      // Otherwise a new first row would arrive above the top edge, unseen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: bottomRoom + extraBottomRoom }}
+      {...listProps}
+    />
+  );
+}

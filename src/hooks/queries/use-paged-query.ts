@@ -1,0 +1,45 @@
+import type { Page, Reply, RouteName } from '@hk-life-q/contract';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import { api, type RouteInput } from '@/lib/api';
+
+type PagedRoute = {
+  [Name in RouteName]: Reply<Name> extends Page<unknown> ? Name : never;
+}[RouteName];
+
+export type PagedQuery<Paged> = UseInfiniteQueryResult<InfiniteData<Paged>>;
+
+type PagedOptions = {
+  /** It must hold whatever `params` and `query` vary by. */
+  queryKey: QueryKey;
+  enabled?: boolean;
+  staleTime?: number;
+  /** Leaves the last list on screen while a new key loads, as in a search. */
+  keepPrevious?: boolean;
+};
+
+// The route and its input were checked together at the hook's own signature.
+const fetchPage = api as (route: RouteName, input: object) => Promise<unknown>;
+
+/** Any route that answers `{ items, nextCursor }`, a page at a time. */
+export function usePagedQuery<Name extends PagedRoute>(
+  route: Name,
+  options: PagedOptions & RouteInput<Name>,
+): PagedQuery<Reply<Name>> {
+  const { params, query, keepPrevious, ...queryOptions } =
+    options as PagedOptions & { params?: object; query?: object };
+  return useInfiniteQuery({
+    ...queryOptions,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    initialPageParam: undefined as string | undefined,
+    queryFn: ({ pageParam: cursor, signal }) =>
+      fetchPage(route, { params, query: { ...query, cursor }, signal }),
+    getNextPageParam: page => (page as Page<unknown>).nextCursor,
+  }) as PagedQuery<Reply<Name>>;
+}

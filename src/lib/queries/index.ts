@@ -1,0 +1,3 @@
+export { itemsOf, mapPagedItems } from './pages';
+export { currentQueryClient, renewCache } from './query-client';
+export { startRefetchTriggers } from './refetch-triggers';

@@ -1,0 +1,92 @@
+import type { SignedIn } from '@hk-life-q/contract';
+
+import type { MediaAccess } from '@/device/private-media';
+import { ApiError, isRefusal } from '@/lib/api/api-error';
+import { send } from '@/lib/api/transport';
+import { i18n } from '@/lib/i18n/i18n';
+import type { Lapse } from '@/stores/session-store';
+
+import { changeSignIn, heldSignIn, type SignIn } from './stored-sign-in';
+
+/** The refresh under way for each refused token. */
+const renewals = new Map<string, Promise<void>>();
+
+export function currentAccountId(): string | null {
+  return heldSignIn()?.user.id ?? null;
+}
+
+export function assertStillAccount(accountId: string): void {
+  if (currentAccountId() !== accountId) {
+    throw new ApiError('cancelled');
+  }
+}
+
+function lapseError(lapse: Lapse): ApiError {
+  const message = i18n.t(`auth.${lapse}.title`);
+  return lapse === 'disabled'
+    ? new ApiError('refused', { code: 'account_disabled', message }, 403)
+    : new ApiError('refused', { code: 'not_signed_in', message }, 401);
+}
+
+/** That account's own token, and never another's. A guest has none. */
+export function tokenOf(accountId: string): string;
+export function tokenOf(accountId: string | null): string | null;
+export function tokenOf(accountId: string | null): string | null {
+  if (accountId === null) {
+    return null;
+  }
+  assertStillAccount(accountId);
+  const signIn = heldSignIn() as SignIn;
+  if (signIn.lapse) {
+    throw lapseError(signIn.lapse);
+  }
+  return signIn.accessToken;
+}
+
+/** Does nothing if the refused token has been replaced since. */
+export function lapseSignIn(refused: string, lapse: Lapse): Promise<void> {
+  return changeSignIn(current =>
+    current?.accessToken === refused ? { user: current.user, lapse } : current,
+  );
+}
+
+async function refreshed({ refreshToken, user }: SignedIn): Promise<SignIn> {
+  try {
+    return await send('POST /auth/refresh', { body: { refreshToken } });
+  } catch (error) {
+    // Only the server's own verdict ends a sign-in. After anything else the token is still good.
+    if (isRefusal(error, 'account_disabled')) {
+      return { user, lapse: 'disabled' };
+    }
+    if (isRefusal(error, 401) && error.code !== 'unavailable') {
+      return { user, lapse: 'expired' };
+    }
+    throw error;
+  }
+}
+
+/** The successor of a refused token. All who ask share one refresh. */
+export async function renewToken(
+  accountId: string,
+  refused: string,
+): Promise<string> {
+  const renewal =
+    renewals.get(refused) ??
+    changeSignIn(current =>
+      current && !current.lapse && current.accessToken === refused
+        ? refreshed(current)
+        : current,
+    ).finally(() => renewals.delete(refused));
+  renewals.set(refused, renewal);
+  await renewal;
+  return tokenOf(accountId);
+}
+
+/** What `loadPrivateMedia` needs to fetch as this account. */
+export function mediaAccessOf(accountId: string | null): MediaAccess {
+  return {
+    accountId,
+    getToken: () => tokenOf(accountId),
+    refreshToken: async refused => accountId && renewToken(accountId, refused),
+  };
+}

@@ -1,0 +1,15 @@
+export {
+  accountKey,
+  type AccountStorage,
+  accountStorage,
+} from './account-storage';
+export { currentAccountId, mediaAccessOf } from './credentials';
+export { hasUnsyncedWork, joinSignOut } from './private-data';
+export {
+  abandonLapsedSession,
+  beginSession,
+  refreshMe,
+  rememberMe,
+  restoreSession,
+  signOut,
+} from './session';
