@@ -8,8 +8,8 @@ const QuestionRef = z.object({ questionId: Id });
 
 /** What a client emits. Each is acknowledged with its reply or an `ErrorReply`. */
 export const clientEvents = {
-  'question:watch': { payload: QuestionRef, reply: Done },
-  'question:unwatch': { payload: QuestionRef, reply: Done },
+  'question:watch': { payload: QuestionRef, reply: Done, writes: false },
+  'question:unwatch': { payload: QuestionRef, reply: Done, writes: false },
 };
 
 type ClientEvents = typeof clientEvents;

@@ -16,7 +16,7 @@ export type RouteSpec = {
   query?: z.ZodType;
   body?: z.ZodType;
   /** The text fields of a multipart request, which come before its `file`. */
-  form?: z.ZodType;
+  form?: z.ZodObject;
   /** Left out when the reply is a file or a page. */
   reply?: z.ZodType;
 };

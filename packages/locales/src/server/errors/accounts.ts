@@ -1,0 +1,41 @@
+import { defineMessages } from '../../define-messages';
+
+export const accounts = defineMessages({
+  en: {
+    not_signed_in: 'Please sign in.',
+    account_disabled: 'Account disabled. To ask why, write to {{contact}}.',
+    welcome_needed: 'Choose a display name and accept the terms first.',
+    wrong_code:
+      'That code is wrong or has expired. Check it, or ask for a new one.',
+    link_expired:
+      'This link has expired or was already used. Ask for a new one.',
+    too_many_codes:
+      'Too many codes were sent to this address. Use the latest one, or try later.',
+    code_not_sent:
+      'The code could not be sent just now. Please try again soon.',
+    phone_sign_in_off:
+      'This server does not send text messages. Sign in by email.',
+  },
+  'zh-Hant': {
+    not_signed_in: '請先登入。',
+    account_disabled: '帳戶已停用。如有疑問，請電郵至 {{contact}}。',
+    welcome_needed: '請先設定顯示名稱並同意條款。',
+    wrong_code: '驗證碼不正確或已過期。請再核對，或重新索取。',
+    link_expired: '連結已過期或已使用，請重新索取。',
+    too_many_codes:
+      '已向這個地址發出太多驗證碼。請使用最新的一個，或稍後再試。',
+    code_not_sent: '暫時未能發出驗證碼，請稍後再試。',
+    phone_sign_in_off: '這個伺服器不會發送短訊，請用電郵登入。',
+  },
+  'zh-Hans': {
+    not_signed_in: '请先登录。',
+    account_disabled: '账户已停用。如有疑问，请发邮件至 {{contact}}。',
+    welcome_needed: '请先设置显示名称并同意条款。',
+    wrong_code: '验证码不正确或已过期。请再核对，或重新获取。',
+    link_expired: '链接已过期或已使用，请重新获取。',
+    too_many_codes:
+      '已向这个地址发出太多验证码。请使用最新的一个，或稍后再试。',
+    code_not_sent: '暂时无法发出验证码，请稍后再试。',
+    phone_sign_in_off: '这个服务器不发送短信，请用邮箱登录。',
+  },
+});

@@ -1,0 +1,7 @@
+import { defineMessages } from '../../define-messages';
+
+export const operation = defineMessages({
+  en: {},
+  'zh-Hant': {},
+  'zh-Hans': {},
+});

@@ -1,0 +1,57 @@
+import { defineMessages } from '../../define-messages';
+
+export const questions = defineMessages({
+  en: {
+    draft_cap: 'You already have {{limit}} drafts. Submit or delete one first.',
+    draft_gone: 'This draft was already submitted or deleted.',
+    draft_conflict: 'This draft was changed on another device.',
+    category_fixed:
+      'The category cannot change once the question has an answer.',
+    not_a_writer: 'Only authorised writers can answer.',
+    outside_expertise: 'This question is outside your categories.',
+    own_question: 'You cannot answer your own question.',
+    question_hidden: 'This question is hidden.',
+    question_resolved: 'This question is resolved and takes no more answers.',
+    only_asker_picks:
+      'Only the asker of a public question can pick its best answer.',
+    follow_up_not_yours:
+      'Only the asker and the writer can follow up under a public answer.',
+    follow_up_cap:
+      'You have written {{limit}} follow-ups under this answer, which is the limit.',
+    article_unavailable:
+      'A linked article is no longer available. Remove it and try again.',
+    cannot_follow: 'Only other writers can be followed.',
+  },
+  'zh-Hant': {
+    draft_cap: '你已有 {{limit}} 份草稿，請先提交或刪除其中一份。',
+    draft_gone: '這份草稿已提交或已刪除。',
+    draft_conflict: '這份草稿已在另一部裝置上修改。',
+    category_fixed: '問題已有回答，不能更改分類。',
+    not_a_writer: '只有獲授權的答主才可以回答。',
+    outside_expertise: '這條問題不屬於你負責的分類。',
+    own_question: '你不能回答自己的問題。',
+    question_hidden: '這條問題已被隱藏。',
+    question_resolved: '這條問題已解決，不再接受回答。',
+    only_asker_picks: '只有發問者才可以為公開的問題選出最佳回答。',
+    follow_up_not_yours: '只有發問者和答主才可以在公開的回答下追問。',
+    follow_up_cap: '你在這個回答下的追問已達 {{limit}} 則上限。',
+    article_unavailable: '其中一篇連結的文章已不能查看，請移除後再試。',
+    cannot_follow: '只可以關注其他答主。',
+  },
+  'zh-Hans': {
+    draft_cap: '你已有 {{limit}} 份草稿，请先提交或删除其中一份。',
+    draft_gone: '这份草稿已提交或已删除。',
+    draft_conflict: '这份草稿已在另一台设备上修改。',
+    category_fixed: '问题已有回答，不能更改分类。',
+    not_a_writer: '只有获授权的答主才能回答。',
+    outside_expertise: '这个问题不属于你负责的分类。',
+    own_question: '你不能回答自己的问题。',
+    question_hidden: '这个问题已被隐藏。',
+    question_resolved: '这个问题已解决，不再接受回答。',
+    only_asker_picks: '只有提问者才能为公开的问题选出最佳回答。',
+    follow_up_not_yours: '只有提问者和答主才能在公开的回答下追问。',
+    follow_up_cap: '你在这个回答下的追问已达 {{limit}} 条上限。',
+    article_unavailable: '其中一篇链接的文章已无法查看，请移除后再试。',
+    cannot_follow: '只能关注其他答主。',
+  },
+});

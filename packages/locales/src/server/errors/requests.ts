@@ -1,0 +1,43 @@
+import { defineMessages } from '../../define-messages';
+
+export const requests = defineMessages({
+  en: {
+    invalid: 'Please check: {{problems}}',
+    malformed_json: 'The request body is not valid JSON.',
+    malformed_request: 'The request’s address or headers are malformed.',
+    wrong_content_type: 'Send the request body as application/json.',
+    too_large: 'That is too large. The limit is {{megabytes}} MB.',
+    too_fast: 'That was too fast. Try again in {{seconds}} seconds.',
+    not_found: 'This is no longer available.',
+    unknown_event: 'The server does not know this event.',
+    not_allowed: 'You are not allowed to do that.',
+    id_taken: 'Something else was already sent with this id.',
+    server_error: 'Something went wrong on our side. Please try again.',
+  },
+  'zh-Hant': {
+    invalid: '請檢查：{{problems}}',
+    malformed_json: '請求內容不是有效的 JSON。',
+    malformed_request: '請求的網址或標頭格式不正確。',
+    wrong_content_type: '請以 application/json 格式傳送請求內容。',
+    too_large: '內容太大，上限為 {{megabytes}} MB。',
+    too_fast: '操作太頻密，請 {{seconds}} 秒後再試。',
+    not_found: '這項內容已不能查看。',
+    unknown_event: '伺服器不認識這個事件。',
+    not_allowed: '你沒有權限這樣做。',
+    id_taken: '這個編號已用於其他內容。',
+    server_error: '伺服器出現問題，請再試一次。',
+  },
+  'zh-Hans': {
+    invalid: '请检查：{{problems}}',
+    malformed_json: '请求内容不是有效的 JSON。',
+    malformed_request: '请求的网址或标头格式不正确。',
+    wrong_content_type: '请以 application/json 格式发送请求内容。',
+    too_large: '内容太大，上限为 {{megabytes}} MB。',
+    too_fast: '操作太频繁，请 {{seconds}} 秒后再试。',
+    not_found: '这项内容已无法查看。',
+    unknown_event: '服务器不认识这个事件。',
+    not_allowed: '你没有权限这样做。',
+    id_taken: '这个编号已用于其他内容。',
+    server_error: '服务器出现问题，请再试一次。',
+  },
+});

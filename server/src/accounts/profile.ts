@@ -1,0 +1,57 @@
+import type { Checked, Me } from '@hk-life-q/contract';
+import { eq, sql } from 'drizzle-orm';
+
+import { users } from '../db/schema';
+import { found } from '../refusal';
+import type { Services, Viewer } from '../services';
+import { indexText } from '../writing/index-text';
+import { screenTerms } from '../writing/screen-terms';
+import { write } from '../writing/write';
+
+export type UserRow = typeof users.$inferSelect;
+
+export function needsWelcome(
+  user: Pick<UserRow, 'displayName' | 'termsAcceptedAt'>,
+): boolean {
+  return user.displayName === '' || user.termsAcceptedAt === null;
+}
+
+export function presentMe(user: UserRow): Me {
+  return { ...user, needsWelcome: needsWelcome(user) };
+}
+
+export async function readMe({ db }: Services, viewer: Viewer): Promise<Me> {
+  const [user] = await db.select().from(users).where(eq(users.id, viewer.id));
+  return presentMe(found(user));
+}
+
+export function updateMe(
+  services: Services,
+  { id }: Viewer,
+  changes: Checked<'PATCH /me', 'body'>,
+): Promise<Me> {
+  const { displayName, bio, pushToken, acceptTerms } = changes;
+  const termsAcceptedAt = acceptTerms
+    ? sql`coalesce(${users.termsAcceptedAt}, now())`
+    : users.termsAcceptedAt;
+  return write(services, async tx => {
+    const [updated] = await tx.db
+      .update(users)
+      .set({ displayName, bio, pushToken, termsAcceptedAt })
+      .where(eq(users.id, id))
+      .returning();
+    const user = found(updated);
+    if (displayName !== undefined || bio !== undefined) {
+      const text = {
+        type: 'user',
+        id,
+        authorId: id,
+        title: user.displayName,
+        body: user.bio,
+      } as const;
+      await screenTerms(tx, text);
+      await indexText(tx, text);
+    }
+    return presentMe(user);
+  });
+}

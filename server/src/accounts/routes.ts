@@ -1,0 +1,63 @@
+import { sendPage } from '../http/page';
+import { DONE, type Route } from '../http/route';
+import type { Services } from '../services';
+import { words } from '../words';
+import { readMe, updateMe } from './profile';
+import { endSession, refreshSession } from './sessions';
+import { phoneContact, signIn } from './sign-in';
+import { sendSignInCode } from './sign-in-codes';
+
+export function accountRoutes(route: Route, services: Services): void {
+  const { settings, throttle } = services;
+
+  route('GET /about', () => ({
+    contactEmail: settings.CONTACT_EMAIL,
+    phoneSignIn: services.messenger.phone !== undefined,
+    localCodes: settings.SMTP_URL === undefined,
+    demo: settings.demo,
+  }));
+
+  route('POST /auth/email-link', async ({ body, language, request }) => {
+    await throttle('signInsByAddress', request.ip);
+    await sendSignInCode(
+      services,
+      { channel: 'email', address: body.email },
+      language,
+    );
+    return DONE;
+  });
+
+  route('POST /auth/phone/start', async ({ body, language, request }) => {
+    await throttle('signInsByAddress', request.ip);
+    await sendSignInCode(services, phoneContact(body.phone), language);
+    return DONE;
+  });
+
+  route('POST /auth/verify', async ({ body, request }) => {
+    await throttle('signInsByAddress', request.ip);
+    return signIn(services, body);
+  });
+
+  route('POST /auth/refresh', ({ body }) =>
+    refreshSession(services, body.refreshToken),
+  );
+
+  route('POST /auth/sign-out', async ({ body }) => {
+    await endSession(services, body.refreshToken);
+    return DONE;
+  });
+
+  route('GET /links/sign-in', ({ query, language, reply }) => {
+    const { title, text, openInApp, openInBrowser } =
+      words.pages[language].signIn;
+    const path = `sign-in?${new URLSearchParams(query)}`;
+    const links = [
+      { label: openInApp, href: `hklifeq://${path}` },
+      { label: openInBrowser, href: `/app/${path}` },
+    ];
+    return sendPage(reply, { language, title, text, links });
+  });
+
+  route('GET /me', ({ viewer }) => readMe(services, viewer));
+  route('PATCH /me', ({ viewer, body }) => updateMe(services, viewer, body));
+}

@@ -1,0 +1,158 @@
+import { randomInt } from 'node:crypto';
+
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFE_MIN,
+  type Language,
+} from '@hk-life-q/rules';
+import { and, count, eq, gt, lt, sql } from 'drizzle-orm';
+
+import { minutesFromNow, takeTurn, type Db } from '../db/database';
+import { NOW, signInCodes } from '../db/schema';
+import { sha256 } from '../hash';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import { fill, words } from '../words';
+import { write } from '../writing/write';
+import { newSecret } from './sessions';
+
+export type Contact = { channel: 'email' | 'phone'; address: string };
+
+const MAX_TRIES = 5;
+const DAY_MIN = 24 * 60;
+// Counted in the database, so they hold across nodes and restarts.
+const CODE_ALLOWANCES = [
+  { codes: 5, minutes: 15 },
+  { codes: 20, minutes: DAY_MIN },
+];
+
+function hashCode(address: string, code: string): string {
+  return sha256(`${address} ${code}`);
+}
+
+async function refuseIfTooMany(db: Db, address: string): Promise<void> {
+  for (const { codes, minutes } of CODE_ALLOWANCES) {
+    const [sent] = await db
+      .select({ count: count() })
+      .from(signInCodes)
+      .where(
+        and(
+          eq(signInCodes.address, address),
+          gt(signInCodes.createdAt, minutesFromNow(-minutes)),
+        ),
+      );
+    if (sent && sent.count >= codes) {
+      throw new Refusal(429, 'too_many_codes', { seconds: minutes * 60 });
+    }
+  }
+}
+
+/** Does the same whether or not the address has an account. */
+export async function sendSignInCode(
+  services: Services,
+  { channel, address }: Contact,
+  language: Language,
+): Promise<void> {
+  const send = services.messenger[channel];
+  if (!send) {
+    throw new Refusal(403, 'phone_sign_in_off');
+  }
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
+    SIGN_IN_CODE_LENGTH,
+    '0',
+  );
+  const token = channel === 'email' ? newSecret() : null;
+  const thisCode = {
+    channel,
+    address,
+    codeHash: hashCode(address, code),
+    linkHash: token && sha256(token),
+  };
+
+  await write(services, async ({ db }) => {
+    await takeTurn(db, `sign-in ${address}`);
+    if (services.settings.RATE_LIMITS === 'on') {
+      await refuseIfTooMany(db, address);
+    }
+    await db.insert(signInCodes).values({
+      ...thisCode,
+      expiresAt: minutesFromNow(SIGN_IN_CODE_LIFE_MIN),
+    });
+  });
+
+  const link =
+    token &&
+    new URL(`/links/sign-in?token=${token}`, services.publicUrl()).href;
+  const message = words.mail[language];
+  const blanks = { code, link, minutes: SIGN_IN_CODE_LIFE_MIN };
+  try {
+    await send({
+      to: address,
+      code,
+      link,
+      subject: message.subject,
+      text: fill(message[channel], blanks),
+    });
+  } catch (err) {
+    services.log.error({ err, channel }, 'could not send a sign-in code');
+    // A code that never left should not count against the person who waits for it.
+    await services.db
+      .delete(signInCodes)
+      .where(
+        and(
+          eq(signInCodes.address, address),
+          eq(signInCodes.codeHash, thisCode.codeHash),
+        ),
+      );
+    throw new Refusal(503, 'code_not_sent');
+  }
+}
+
+const unexpired = gt(signInCodes.expiresAt, NOW);
+
+/** A try counts against every live code of the address, since any of them would be accepted. */
+export async function tryCode(
+  db: Db,
+  { address }: Contact,
+  code: string,
+): Promise<boolean> {
+  await takeTurn(db, `sign-in ${address}`);
+  const live = await db
+    .update(signInCodes)
+    .set({ tries: sql`${signInCodes.tries} + 1` })
+    .where(
+      and(
+        eq(signInCodes.address, address),
+        unexpired,
+        lt(signInCodes.tries, MAX_TRIES),
+      ),
+    )
+    .returning({ codeHash: signInCodes.codeHash });
+  return live.some(({ codeHash }) => codeHash === hashCode(address, code));
+}
+
+export async function tryLink(
+  db: Db,
+  token: string,
+): Promise<Contact | undefined> {
+  const [contact] = await db
+    .update(signInCodes)
+    .set({ linkHash: null })
+    .where(and(eq(signInCodes.linkHash, sha256(token)), unexpired))
+    .returning({ channel: signInCodes.channel, address: signInCodes.address });
+  return contact;
+}
+
+/** The rows stay for a day, to count towards the allowances. */
+export async function useUpCodes(db: Db, { address }: Contact): Promise<void> {
+  await db
+    .update(signInCodes)
+    .set({ tries: MAX_TRIES, linkHash: null })
+    .where(eq(signInCodes.address, address));
+}
+
+export async function forgetOldCodes({ db }: Services): Promise<void> {
+  await db
+    .delete(signInCodes)
+    .where(lt(signInCodes.createdAt, minutesFromNow(-DAY_MIN)));
+}

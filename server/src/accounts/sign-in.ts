@@ -1,0 +1,79 @@
+import type { Checked, SignedIn } from '@hk-life-q/contract';
+
+import type { Db } from '../db/database';
+import { users } from '../db/schema';
+import { found, invalidField, Refusal } from '../refusal';
+import type { Services } from '../services';
+import { write } from '../writing/write';
+import { readPhoneNumber } from './phone-number';
+import type { UserRow } from './profile';
+import { issueTokens, refuseIfDisabled } from './sessions';
+import { tryCode, tryLink, useUpCodes, type Contact } from './sign-in-codes';
+
+type Proof = Checked<'POST /auth/verify', 'body'>;
+
+export function phoneContact(typed: string): Contact {
+  const address = readPhoneNumber(typed);
+  if (!address) {
+    throw invalidField('phone', 'bad_phone');
+  }
+  return { channel: 'phone', address };
+}
+
+async function proveContact(
+  db: Db,
+  { email, phone, code, token }: Proof,
+): Promise<Contact | undefined> {
+  if (token) {
+    return tryLink(db, token);
+  }
+  if (!code || !(email ?? phone)) {
+    throw invalidField(code ? 'email' : 'code', 'required');
+  }
+  const contact: Contact = email
+    ? { channel: 'email', address: email }
+    : phoneContact(phone ?? '');
+  return (await tryCode(db, contact, code)) ? contact : undefined;
+}
+
+async function findOrCreateUser(
+  db: Db,
+  { channel, address }: Contact,
+  adminEmail: string,
+): Promise<UserRow> {
+  const values: Partial<UserRow> = {
+    [channel]: address,
+    ...(address === adminEmail && { role: 'admin', expertise: [] }),
+  };
+  const [user] = await db
+    .insert(users)
+    .values(values)
+    .onConflictDoUpdate({ target: users[channel], set: values })
+    .returning();
+  return found(user);
+}
+
+export async function signIn(
+  services: Services,
+  proof: Proof,
+): Promise<SignedIn> {
+  // A wrong try has to be committed, so it is refused only afterwards.
+  const signedIn = await write(services, async ({ db }) => {
+    const contact = await proveContact(db, proof);
+    if (!contact) {
+      return undefined;
+    }
+    const user = await findOrCreateUser(
+      db,
+      contact,
+      services.settings.ADMIN_EMAIL,
+    );
+    refuseIfDisabled(services, user);
+    await useUpCodes(db, contact);
+    return issueTokens(db, user);
+  });
+  if (!signedIn) {
+    throw new Refusal(400, proof.token ? 'link_expired' : 'wrong_code');
+  }
+  return signedIn;
+}

@@ -1,0 +1,32 @@
+import { accountRoutes } from './accounts/routes';
+import type { Route } from './http/route';
+import type { OnEvent } from './http/socket-event';
+import { inboxRoutes } from './inbox/routes';
+import { mediaRoutes } from './media/routes';
+import { moderationRoutes } from './moderation/routes';
+import { questionEvents } from './questions/events';
+import {
+  answerRoutes,
+  draftRoutes,
+  questionRoutes,
+  writerRoutes,
+} from './questions/routes';
+import type { Services } from './services';
+
+export const ROUTES: ((route: Route, services: Services) => void)[] = [
+  accountRoutes,
+  answerRoutes,
+  draftRoutes,
+  inboxRoutes,
+  mediaRoutes,
+  moderationRoutes,
+  questionRoutes,
+  writerRoutes,
+];
+
+export const EVENTS: ((onEvent: OnEvent, services: Services) => void)[] = [
+  questionEvents,
+];
+
+/** What exists from the first start. Each runs at every start, on every node, and overwrites nothing. */
+export const INSTALLS: ((services: Services) => Promise<void>)[] = [];

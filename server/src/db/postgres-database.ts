@@ -1,0 +1,70 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+
+import type { Log } from '../log';
+import { MIGRATIONS_DIR } from '../paths';
+import { DRIZZLE_OPTIONS, type Database, type Db } from './database';
+
+const POOL_SIZE = 16;
+const CONNECT_TIMEOUT_MS = 5_000;
+const STATEMENT_TIMEOUT_MS = 15_000;
+
+/** Nodes that start together take turns; the lock ends with the connection. */
+async function migrateAlone(connectionString: string): Promise<void> {
+  const client = new pg.Client({
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
+  await client.connect();
+  try {
+    await client.query(
+      "select pg_advisory_lock(hashtextextended('migrations', 0))",
+    );
+    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR });
+  } finally {
+    await client.end();
+  }
+}
+
+export async function openPostgresDatabase(
+  connectionString: string,
+  log: Log,
+): Promise<Database> {
+  await migrateAlone(connectionString);
+  const pool = new pg.Pool({
+    connectionString,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+  });
+  // Without listeners, a lost connection would end the process. Its query fails by itself.
+  pool.on('connect', client => client.on('error', () => {}));
+  pool.on('error', err => log.warn({ err }, 'lost a database connection'));
+
+  // One wrapper for each connection keeps its built queries from one transaction to the next.
+  const wrappers = new WeakMap<pg.PoolClient, Db>();
+
+  return {
+    db: drizzle({ client: pool, ...DRIZZLE_OPTIONS }),
+    async transaction(work) {
+      const client = await pool.connect();
+      const db =
+        wrappers.get(client) ?? drizzle({ client, ...DRIZZLE_OPTIONS });
+      wrappers.set(client, db);
+      try {
+        await client.query('begin');
+        const result = await work(db);
+        await client.query('commit');
+        client.release();
+        return result;
+      } catch (error) {
+        await client
+          .query('rollback')
+          .then(() => client.release(), client.release);
+        throw error;
+      }
+    },
+    close: () => pool.end(),
+  };
+}

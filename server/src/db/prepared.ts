@@ -1,0 +1,49 @@
+import { sql, type SQL } from 'drizzle-orm';
+
+import type { Db } from './database';
+
+/** Each value as a placeholder. One that the caller leaves undefined is undefined here too. */
+export type Slots<Values> = {
+  [Name in keyof Values]: undefined extends Values[Name]
+    ? SQL | undefined
+    : SQL;
+};
+
+type Statement<Result> = {
+  execute(values: Record<string, unknown>): Promise<Result>;
+};
+
+let statementCount = 0;
+
+/**
+ * Builds a query once for each combination of values that are present, and has the
+ * database plan it once for each connection. `build` may branch on presence only.
+ */
+export function prepared<Values extends Record<string, unknown>, Result>(
+  build: (
+    db: Db,
+    slots: Slots<Values>,
+  ) => { prepare(name: string): Statement<Result> },
+): (db: Db, values: Values) => Promise<Result> {
+  const statements = new WeakMap<Db, Map<string, Statement<Result>>>();
+  const names = new Map<string, string>();
+
+  return (db, values) => {
+    const present = Object.keys(values).filter(
+      name => values[name] !== undefined,
+    );
+    const variant = present.join();
+    const known = statements.get(db) ?? new Map<string, Statement<Result>>();
+    let statement = known.get(variant);
+    if (!statement) {
+      const name = names.get(variant) ?? `s${++statementCount}`;
+      const slots = Object.fromEntries(
+        present.map(key => [key, sql`${sql.placeholder(key)}`]),
+      );
+      statement = build(db, slots as Slots<Values>).prepare(name);
+      names.set(variant, name);
+      statements.set(db, known.set(variant, statement));
+    }
+    return statement.execute(values);
+  };
+}

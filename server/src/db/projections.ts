@@ -1,0 +1,102 @@
+import type { MediaItem } from '@hk-life-q/contract';
+import type { MediaParentType } from '@hk-life-q/rules';
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { Db } from './database';
+import { prepared, type Slots } from './prepared';
+import { articles, blocks, media, users } from './schema';
+
+// What several areas show of one another's tables. Listing the fields keeps private ones out.
+
+export const personColumns = {
+  id: users.id,
+  displayName: users.displayName,
+  role: users.role,
+};
+
+export const articleSummaryColumns = {
+  id: articles.id,
+  title: articles.title,
+  type: articles.type,
+  category: articles.category,
+  language: articles.language,
+  authorId: articles.authorId,
+  visibility: articles.visibility,
+  publishedAt: articles.publishedAt,
+  updatedAt: articles.updatedAt,
+};
+
+export function mediaPaths(id: string): { url: string; thumbnailUrl: string } {
+  return { url: `/media/${id}`, thumbnailUrl: `/media/${id}/thumbnail` };
+}
+
+export function presentMedia(row: typeof media.$inferSelect): MediaItem {
+  const {
+    id,
+    ownerId,
+    parentType,
+    parentId,
+    kind,
+    altText,
+    durationSec,
+    width,
+    height,
+    bytes,
+  } = row;
+  const { url, thumbnailUrl } = mediaPaths(id);
+  return {
+    id,
+    ownerId,
+    parentType,
+    parentId,
+    kind,
+    altText,
+    durationSec,
+    width,
+    height,
+    bytes,
+    url,
+    thumbnailUrl: kind === 'image' ? thumbnailUrl : null,
+  };
+}
+
+const selectAttached = prepared(
+  (db, slots: Slots<{ parentType: string; parentIds: string[] }>) =>
+    db
+      .select()
+      .from(media)
+      .where(
+        and(
+          sql`${media.parentId} = any(${slots.parentIds})`,
+          eq(media.parentType, slots.parentType),
+          sql`${media.attached}`,
+        ),
+      )
+      .orderBy(media.position),
+);
+
+/** The media of parents that the caller has already found visible. */
+export async function listAttachedMedia(
+  db: Db,
+  parentType: MediaParentType,
+  parentIds: string[],
+): Promise<MediaItem[]> {
+  return (await selectAttached(db, { parentType, parentIds })).map(
+    presentMedia,
+  );
+}
+
+const selectBlockers = prepared((db, slots: Slots<{ userIds: string[] }>) =>
+  db
+    .select({ id: blocks.blockerId })
+    .from(blocks)
+    .where(sql`${blocks.blockedId} = any(${slots.userIds})`),
+);
+
+/** Whom a socket event about these people must not reach. */
+export async function listBlockerIds(
+  db: Db,
+  userIds: string[],
+): Promise<string[]> {
+  return (await selectBlockers(db, { userIds })).map(row => row.id);
+}

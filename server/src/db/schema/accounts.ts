@@ -1,0 +1,109 @@
+import type { AccountStatus, Category, Role } from '@hk-life-q/rules';
+import { sql } from 'drizzle-orm';
+import {
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { nowColumn, orderColumn, time } from './columns';
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    seq: orderColumn(),
+    email: text().unique(),
+    phone: text().unique(),
+    displayName: text().notNull().default(''),
+    role: text().$type<Role>().notNull().default('member'),
+    expertise: text().array().$type<Category[]>().notNull().default([]),
+    bio: text().notNull().default(''),
+    status: text().$type<AccountStatus>().notNull().default('active'),
+    pushToken: text(),
+    termsAcceptedAt: time(),
+    createdAt: nowColumn(),
+  },
+  table => [
+    index().on(table.seq),
+    index()
+      .on(table.role)
+      .where(sql`role <> 'member'`),
+  ],
+);
+
+/** A row that goes when its user does. */
+export const ownerColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+/** A mention of a user that outlives their account. */
+export const mentionColumn = () =>
+  uuid().references(() => users.id, { onDelete: 'set null' });
+
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    channel: text().$type<'email' | 'phone'>().notNull(),
+    address: text().notNull(),
+    codeHash: text().notNull(),
+    linkHash: text().unique(),
+    tries: integer().notNull().default(0),
+    expiresAt: time().notNull(),
+    createdAt: nowColumn(),
+  },
+  table => [index().on(table.address), index().on(table.createdAt)],
+);
+
+/** Each refresh adds a pair to its session, one generation on. */
+export const tokenPairs = pgTable(
+  'token_pairs',
+  {
+    refreshHash: text().primaryKey(),
+    accessHash: text().notNull().unique(),
+    sessionId: uuid().notNull(),
+    generation: integer().notNull(),
+    userId: ownerColumn(),
+    accessExpiresAt: time().notNull(),
+    refreshExpiresAt: time().notNull(),
+  },
+  table => [
+    index().on(table.sessionId),
+    index().on(table.userId),
+    index().on(table.refreshExpiresAt),
+  ],
+);
+
+export const follows = pgTable(
+  'follows',
+  {
+    followerId: ownerColumn(),
+    writerId: ownerColumn(),
+    seq: orderColumn(),
+    createdAt: nowColumn(),
+  },
+  table => [
+    primaryKey({ columns: [table.followerId, table.writerId] }),
+    index().on(table.writerId, table.seq),
+  ],
+);
+
+export const blocks = pgTable(
+  'blocks',
+  {
+    blockerId: ownerColumn(),
+    blockedId: ownerColumn(),
+    seq: orderColumn(),
+    createdAt: nowColumn(),
+  },
+  table => [
+    primaryKey({ columns: [table.blockerId, table.blockedId] }),
+    index().on(table.blockerId, table.seq),
+    index().on(table.blockedId),
+  ],
+);

@@ -1,0 +1,36 @@
+import type {
+  ArticleType,
+  Category,
+  Language,
+  Visibility,
+} from '@hk-life-q/rules';
+import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+
+import { mentionColumn } from './accounts';
+import { nowColumn, orderColumn } from './columns';
+
+export const articles = pgTable(
+  'articles',
+  {
+    id: uuid().primaryKey(),
+    seq: orderColumn(),
+    /** Shared by the translations of one article. */
+    groupId: uuid().notNull(),
+    language: text().$type<Language>().notNull(),
+    title: text().notNull(),
+    body: text().notNull(),
+    type: text().$type<ArticleType>().notNull(),
+    category: text().$type<Category>().notNull(),
+    sources: jsonb().$type<{ title: string; url: string }[]>().notNull(),
+    authorId: mentionColumn(),
+    visibility: text().$type<Visibility>().notNull().default('public'),
+    publishedAt: nowColumn(),
+    updatedAt: nowColumn(),
+  },
+  table => [
+    unique('articles_translation_unique').on(table.groupId, table.language),
+    index().on(table.seq),
+    index().on(table.category, table.seq),
+    index().on(table.authorId, table.seq),
+  ],
+);

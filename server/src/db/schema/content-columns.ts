@@ -1,0 +1,19 @@
+import type { Visibility } from '@hk-life-q/rules';
+import { boolean, text, uuid } from 'drizzle-orm/pg-core';
+
+import { ownerColumn } from './accounts';
+import { nowColumn, orderColumn } from './columns';
+
+/** What everything that members write has in common, so one filter and one retry rule serve all. */
+export const contentColumns = () => ({
+  id: uuid().primaryKey(),
+  seq: orderColumn(),
+  authorId: ownerColumn(),
+  body: text().notNull(),
+  visibility: text().$type<Visibility>().notNull().default('public'),
+  /** Written under the content of someone who blocks its author, and so shown to its author alone. */
+  shadowed: boolean().notNull().default(false),
+  /** A hash of the request that created it, to tell a retry from a clash of ids. */
+  fingerprint: text().notNull(),
+  createdAt: nowColumn(),
+});

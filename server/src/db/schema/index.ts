@@ -1,0 +1,10 @@
+export * from './accounts';
+export * from './articles';
+export * from './chat';
+export { NEXT_IN_ORDER, NOW, rowOrder } from './columns';
+export * from './community';
+export * from './inbox';
+export * from './media';
+export * from './moderation';
+export * from './questions';
+export * from './search';

@@ -1,0 +1,136 @@
+import type { Category, SubmittedStatus } from '@hk-life-q/rules';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { ownerColumn } from './accounts';
+import { nowColumn, orderColumn, time } from './columns';
+import { contentColumns } from './content-columns';
+
+export type DraftImage = { id: string; altText: string | null };
+
+/** Kept apart from questions, so that no query of questions can ever show one. */
+export const drafts = pgTable(
+  'drafts',
+  {
+    id: uuid().primaryKey(),
+    seq: orderColumn(),
+    ownerId: ownerColumn(),
+    category: text().$type<Category>(),
+    title: text().notNull().default(''),
+    body: text().notNull().default(''),
+    images: jsonb().$type<DraftImage[]>().notNull().default([]),
+    version: integer().notNull().default(1),
+    /** Submitted or deleted. The emptied row stays, so that a late save cannot bring it back. */
+    gone: boolean().notNull().default(false),
+    createdAt: nowColumn(),
+    updatedAt: nowColumn(),
+  },
+  table => [index().on(table.ownerId, table.gone, table.seq)],
+);
+
+export const questions = pgTable(
+  'questions',
+  {
+    ...contentColumns(),
+    category: text().$type<Category>().notNull(),
+    title: text().notNull(),
+    excerpt: text().notNull(),
+    imageCount: smallint().notNull().default(0),
+    status: text().$type<SubmittedStatus>().notNull().default('awaiting'),
+    bestAnswerId: uuid(),
+    answerCount: integer().notNull().default(0),
+    /** Orders resolved questions by when they were resolved. */
+    resolvedSeq: bigint({ mode: 'number' }),
+    withdrawn: boolean().notNull().default(false),
+    answeredAt: time(),
+    resolvedAt: time(),
+    editedAt: time(),
+  },
+  table => [
+    index().on(table.seq),
+    index().on(table.category, table.seq),
+    index().on(table.authorId, table.seq),
+    index()
+      .on(table.status, table.seq)
+      .where(sql`status <> 'resolved'`),
+    index()
+      .on(table.category, table.status, table.seq)
+      .where(sql`status <> 'resolved'`),
+    index()
+      .on(table.resolvedSeq)
+      .where(sql`status = 'resolved'`),
+    index()
+      .on(table.category, table.resolvedSeq)
+      .where(sql`status = 'resolved'`),
+  ],
+);
+
+export type AnswerCredit = 'none' | 'answer' | 'best';
+
+export const answers = pgTable(
+  'answers',
+  {
+    ...contentColumns(),
+    /** Null once the asker has deleted their account; the writer keeps their words. */
+    questionId: uuid().references(() => questions.id, { onDelete: 'set null' }),
+    linkedArticleIds: uuid().array().notNull().default([]),
+    /** What this answer now adds to its writer's totals. */
+    credit: text().$type<AnswerCredit>().notNull().default('none'),
+    editedAt: time(),
+  },
+  table => [
+    index().on(table.questionId, table.seq),
+    index().on(table.authorId, table.seq),
+    index()
+      .on(table.authorId, table.questionId)
+      .where(sql`shadowed`),
+  ],
+);
+
+export const followUps = pgTable(
+  'follow_ups',
+  {
+    ...contentColumns(),
+    answerId: uuid().references(() => answers.id, { onDelete: 'set null' }),
+  },
+  table => [index().on(table.answerId, table.seq), index().on(table.authorId)],
+);
+
+/** A writer's totals are the sum of a few rows, so that their answers do not all wait on one lock. */
+export const writerTotals = pgTable(
+  'writer_totals',
+  {
+    writerId: ownerColumn(),
+    slot: smallint().notNull(),
+    answerCount: integer().notNull(),
+    bestAnswerCount: integer().notNull(),
+  },
+  table => [primaryKey({ columns: [table.writerId, table.slot] })],
+);
+
+/** What a question or an answer said before an edit. */
+export const earlierVersions = pgTable(
+  'earlier_versions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    seq: orderColumn(),
+    targetType: text().$type<'question' | 'answer'>().notNull(),
+    targetId: uuid().notNull(),
+    authorId: ownerColumn(),
+    title: text(),
+    body: text().notNull(),
+    replacedAt: nowColumn(),
+  },
+  table => [index().on(table.targetId, table.seq), index().on(table.authorId)],
+);

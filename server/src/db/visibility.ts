@@ -1,0 +1,159 @@
+import {
+  isAdmin,
+  MEDIA_PARENT_TYPES,
+  type Actor,
+  type ContentType,
+  type Visibility,
+} from '@hk-life-q/rules';
+import {
+  and,
+  eq,
+  getTableName,
+  not,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+
+import { CONTENT_PARENTS, CONTENT_TABLES } from './content-tables';
+import type { Slots } from './prepared';
+import { articles, blocks, media, reports } from './schema';
+
+/** Who is looking. Spread it into a prepared query's values, or hand it straight to a filter. */
+export type Sight = {
+  viewerId?: string;
+  seesHidden?: true;
+  ignoresBlocks?: true;
+  /** The admin console sees all that was ever submitted. */
+  inConsole?: true;
+};
+type Looking = { [Name in keyof Sight]?: Sight[Name] | Slots<Sight>[Name] };
+
+export const CONSOLE_SIGHT: Sight = {
+  inConsole: true,
+  seesHidden: true,
+  ignoresBlocks: true,
+};
+
+export function sightOf(viewer: Actor | null): Sight {
+  return { viewerId: viewer?.id, seesHidden: isAdmin(viewer) || undefined };
+}
+
+const TRUE = sql`true`;
+
+function all(...conditions: (SQL | undefined)[]): SQL {
+  return and(...conditions) ?? TRUE;
+}
+
+export function hasBlocked(
+  blockerId: SQLWrapper | string | undefined,
+  blockedId: SQLWrapper | string | undefined,
+): SQL<boolean> {
+  return blockerId === undefined || blockedId === undefined
+    ? sql<boolean>`false`
+    : sql<boolean>`exists (select from ${blocks} where ${and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId))})`;
+}
+
+/** For people and notices, which are neither hidden nor drafts. */
+export function notBlocked(sight: Looking, personId: SQLWrapper): SQL {
+  return sight.ignoresBlocks ? TRUE : not(hasBlocked(sight.viewerId, personId));
+}
+
+function tableName(type: ContentType): string {
+  return getTableName(CONTENT_TABLES[type]);
+}
+
+/** `test` holds for the row and for everything that it hangs under. A deleted parent fails it. */
+function upTheChain(
+  type: ContentType,
+  rowName: string,
+  test: (row: SQL) => SQL,
+): SQL {
+  const row = sql.raw(`"${rowName}"`);
+  const parent = CONTENT_PARENTS[type];
+  if (!parent) {
+    return test(row);
+  }
+  const parentName = `parent_${parent.type}`;
+  // A scalar subquery stays one index lookup; the planner may turn EXISTS into a scan of the table.
+  const source = sql.raw(
+    `${tableName(parent.type)} ${parentName} where ${parentName}.id = "${rowName}".${parent.column}`,
+  );
+  return all(
+    test(row),
+    sql`coalesce((select ${upTheChain(parent.type, parentName, test)} from ${source}), false)`,
+  );
+}
+
+function unhidden(sight: Looking, row: SQL): SQL | undefined {
+  return sight.seesHidden ? undefined : sql`${row}.visibility = 'public'`;
+}
+
+/** The one answer to "may this viewer see this row?", for a query on that type's own table. */
+export function visible(type: ContentType, sight: Looking): SQL {
+  if (sight.inConsole) {
+    return TRUE;
+  }
+  const toOthers = upTheChain(type, tableName(type), row =>
+    all(
+      unhidden(sight, row),
+      sql`not ${row}.shadowed`,
+      notBlocked(sight, sql`${row}.author_id`),
+    ),
+  );
+  return sight.viewerId
+    ? all(or(eq(CONTENT_TABLES[type].authorId, sight.viewerId), toOthers))
+    : toOthers;
+}
+
+/** The same for an id held in another table. */
+export function visibleById(
+  type: ContentType,
+  id: SQLWrapper,
+  sight: Looking,
+): SQL<boolean> {
+  const table = CONTENT_TABLES[type];
+  return sql<boolean>`coalesce((select ${visible(type, sight)} from ${table} where ${eq(table.id, id)}), false)`;
+}
+
+/** Hidden if the row or anything above it is, which is how its author and administrators are shown it. */
+export function shownVisibility(type: ContentType): SQL<Visibility> {
+  const isPublic = upTheChain(type, tableName(type), row =>
+    all(unhidden({}, row)),
+  );
+  return sql<Visibility>`case when ${isPublic} then 'public' else 'hidden' end`;
+}
+
+export function visibleArticle(sight: Looking): SQL {
+  return all(
+    unhidden(sight, sql`${articles}`),
+    notBlocked(sight, articles.authorId),
+  );
+}
+
+export function keptByReport(): SQL {
+  return sql`exists (select from ${reports} where ${reports.mediaIds} <> '{}' and ${reports.mediaIds} @> array[${media.id}])`;
+}
+
+/** An upload is its owner's alone until attached; then it is as visible as its parent. */
+export function visibleMedia(sight: Looking): SQL {
+  // The feed and chat are for members, and administrators open media from the console too.
+  const parentTypes = sight.viewerId
+    ? MEDIA_PARENT_TYPES
+    : (['question'] as const);
+  const parentSight = sight.seesHidden ? CONSOLE_SIGHT : sight;
+  const parentVisible = parentTypes.map(type =>
+    all(
+      eq(media.parentType, type),
+      visibleById(type, media.parentId, parentSight),
+    ),
+  );
+  return all(
+    or(
+      sight.viewerId ? eq(media.ownerId, sight.viewerId) : undefined,
+      all(sql`${media.attached}`, or(...parentVisible)),
+      sight.seesHidden ? keptByReport() : undefined,
+    ),
+  );
+}

@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { MAX_UPLOAD_BYTES } from '@hk-life-q/rules';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import type { z } from 'zod';
+
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import { languageOfHeader } from '../words';
+import { explainFailure, MAX_BODY_BYTES } from './explain-failure';
+import { serveOpenApi } from './openapi';
+import { validate } from './validate';
+import { serveWebApp } from './web-app';
+
+const REQUEST_TIMEOUT_MS = 60_000;
+
+function sendFailure(
+  error: unknown,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const failure = explainFailure(
+    error,
+    languageOfHeader(request.headers['accept-language']),
+    request.log,
+  );
+  if (error instanceof Refusal && failure.status === 429) {
+    reply.header('retry-after', error.blanks.seconds);
+  }
+  reply.status(failure.status).type('application/json').send(failure.reply);
+}
+
+/** Everything about HTTP that is the same for every route. */
+export async function createApp({
+  settings,
+  log,
+}: Services): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    // Fastify's own lines hold the query, where search words and link tokens are.
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendFailure,
+  });
+
+  app.setValidatorCompiler<z.ZodType>(
+    ({ schema, httpPart = 'body' }) =>
+      value => ({ value: validate(schema, value ?? undefined, httpPart) }),
+  );
+  // Parsing drops any field that the contract does not list.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      value =>
+        JSON.stringify(schema.parse(value)),
+  );
+  app.setErrorHandler(sendFailure);
+  app.setNotFoundHandler((request, reply) =>
+    sendFailure(new Refusal(404, 'not_found'), request, reply),
+  );
+  app.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions, viewer } = request;
+    request.log.info(
+      {
+        method,
+        route: routeOptions.url,
+        status: reply.statusCode,
+        ms: Math.round(reply.elapsedTime),
+        userId: viewer?.id,
+      },
+      'request',
+    );
+    done();
+  });
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        // The browser's voice encoder is WebAssembly in a worker, and private media is shown from blobs.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        workerSrc: ["'self'", 'blob:'],
+        connectSrc: ["'self'", 'blob:', 'data:'],
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        mediaSrc: ["'self'", 'blob:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'"],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await app.register(multipart, {
+    limits: {
+      fileSize: MAX_UPLOAD_BYTES,
+      files: 1,
+      fields: 10,
+      fieldSize: 16 * 1024,
+    },
+  });
+  await serveOpenApi(app);
+  await serveWebApp(app, settings.WEB_DIR);
+  return app;
+}

@@ -1,0 +1,105 @@
+import {
+  clientEvents,
+  type CheckedEventPayload,
+  type ClientEventName,
+  type ClientEventReply,
+} from '@hk-life-q/contract';
+import type { Language } from '@hk-life-q/rules';
+import type { Socket } from 'socket.io';
+
+import { audience } from '../outside/live';
+import { Refusal } from '../refusal';
+import type { Identify, Services, Viewer } from '../services';
+import { languageOfHeader } from '../words';
+import { admit } from './admit';
+import { explainFailure } from './explain-failure';
+import { validate } from './validate';
+
+type Call<Name extends ClientEventName> = {
+  payload: CheckedEventPayload<Name>;
+  viewer: Viewer;
+  language: Language;
+  socket: Socket;
+};
+type Handler<Name extends ClientEventName> = (
+  call: Call<Name>,
+) => Promise<ClientEventReply<Name>>;
+
+/** Serves one socket event of the contract, as `Route` does a route. */
+export type OnEvent = <Name extends ClientEventName>(
+  name: Name,
+  handle: Handler<Name>,
+) => void;
+
+function languageOf({ handshake: { auth, headers } }: Socket): Language {
+  return languageOfHeader(
+    typeof auth.language === 'string'
+      ? auth.language
+      : headers['accept-language'],
+  );
+}
+
+export function createOnEvent(services: Services, identify: Identify): OnEvent {
+  const { live, log } = services;
+  const handlers = new Map<unknown, (call: Call<never>) => Promise<unknown>>();
+
+  async function answer(
+    socket: Socket,
+    name: ClientEventName,
+    sent: unknown,
+  ): Promise<unknown> {
+    const language = languageOf(socket);
+    try {
+      const opener: Viewer = socket.data.viewer;
+      await services.throttle('socketEventsByAccount', opener.id);
+      const handle = handlers.get(name);
+      if (!handle) {
+        throw new Refusal(404, 'unknown_event');
+      }
+      const spec = clientEvents[name];
+      const viewer = await identify.bySession(opener.sessionId);
+      await admit(services, {
+        access: 'member',
+        viewer,
+        writes: spec.writes,
+        address: socket.handshake.address,
+      });
+      const payload = validate(spec.payload, sent, 'payload') as never;
+      return spec.reply.parse(
+        await handle({ payload, viewer, language, socket }),
+      );
+    } catch (error) {
+      return explainFailure(error, language, log).reply;
+    }
+  }
+
+  live.io.use(async (socket, next) => {
+    try {
+      const { token } = socket.handshake.auth;
+      socket.data.viewer = await identify.byToken(
+        typeof token === 'string' ? token : '',
+      );
+      next();
+    } catch (error) {
+      const { reply } = explainFailure(error, languageOf(socket), log);
+      next(Object.assign(new Error(reply.code), { data: reply }));
+    }
+  });
+
+  live.io.on('connection', socket => {
+    const { id, sessionId }: Viewer = socket.data.viewer;
+    void socket.join([audience.user(id), audience.session(sessionId)]);
+    // One at a time, so that a socket's events take effect in the order they were sent.
+    let previous: Promise<unknown> = Promise.resolve();
+    socket.onAny((name: ClientEventName, ...rest: unknown[]) => {
+      const acknowledge = rest.find(argument => typeof argument === 'function');
+      previous = previous
+        .then(() => answer(socket, name, rest[0]))
+        .then(reply => acknowledge?.(reply));
+    });
+  });
+
+  return (name, handle) => {
+    handlers.set(name, handle);
+  };
+}

@@ -1,0 +1,40 @@
+import { and, eq, inArray, isNull, lt, not, or, sql } from 'drizzle-orm';
+
+import { minutesFromNow } from '../db/database';
+import { drafts, media } from '../db/schema';
+import { keptByReport } from '../db/visibility';
+import type { Services } from '../services';
+import { removeFiles } from './stored-files';
+
+const GRACE_MIN = 24 * 60;
+const BATCH_SIZE = 200;
+
+const listedByDraft = sql`exists (
+  select from ${drafts}
+  where ${and(eq(drafts.ownerId, media.ownerId), eq(drafts.gone, false))}
+    and ${drafts.images} @> jsonb_build_array(jsonb_build_object('id', ${media.id}))
+)`;
+
+/** Removes uploads that nothing lists. Resolves to whether there may be more. */
+export async function sweepUploads({ db, files }: Services): Promise<boolean> {
+  const unwanted = and(
+    sql`not ${media.attached}`,
+    or(lt(media.createdAt, minutesFromNow(-GRACE_MIN)), isNull(media.ownerId)),
+    not(listedByDraft),
+    not(keptByReport()),
+  );
+  const batch = db
+    .select({ id: media.id })
+    .from(media)
+    .where(unwanted)
+    .limit(BATCH_SIZE)
+    .for('update', { skipLocked: true });
+  const swept = await db
+    .delete(media)
+    .where(inArray(media.id, batch))
+    .returning({ storageKey: media.storageKey });
+  for (const { storageKey } of swept) {
+    await removeFiles(files, storageKey);
+  }
+  return swept.length === BATCH_SIZE;
+}

@@ -1,0 +1,75 @@
+import { appendFile, mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { createTransport } from 'nodemailer';
+
+import type { Settings } from '../settings';
+
+export type SignInMessage = {
+  to: string;
+  code: string;
+  link: string | null;
+  subject: string;
+  text: string;
+};
+type Send = (message: SignInMessage) => Promise<void>;
+
+/** `phone` is absent when this server cannot send texts. */
+export type Messenger = { email: Send; phone?: Send };
+
+const SEND_TIMEOUT_MS = 8_000;
+
+function viaSmtp(url: string, from: string): Send {
+  const transport = createTransport({
+    url,
+    connectionTimeout: SEND_TIMEOUT_MS,
+    greetingTimeout: SEND_TIMEOUT_MS,
+    socketTimeout: SEND_TIMEOUT_MS,
+  });
+  return async ({ to, subject, text }) => {
+    await transport.sendMail({ from, to, subject, text });
+  };
+}
+
+function viaGateway(url: string): Send {
+  return async ({ to, text }) => {
+    const response = await fetch(url, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ to, text }),
+      redirect: 'error',
+      signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
+    });
+    await response.body?.cancel();
+    if (!response.ok) {
+      throw Object.assign(new Error('The SMS gateway refused'), {
+        code: response.status,
+      });
+    }
+  };
+}
+
+function viaTerminal(folder: string): Send {
+  return async ({ to, code, link }) => {
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    await appendFile(
+      join(folder, 'mailbox.jsonl'),
+      `${JSON.stringify({ to, code, link })}\n`,
+      { mode: 0o600 },
+    );
+    console.log(`Sign-in code for ${to}: ${code}${link ? `  ${link}` : ''}`);
+  };
+}
+
+export function createMessenger(settings: Settings): Messenger {
+  const terminal = viaTerminal(settings.DATA_DIR);
+  const localPhone = settings.SMTP_URL ? undefined : terminal;
+  return {
+    email: settings.SMTP_URL
+      ? viaSmtp(settings.SMTP_URL, settings.MAIL_FROM ?? settings.CONTACT_EMAIL)
+      : terminal,
+    phone: settings.SMS_WEBHOOK_URL
+      ? viaGateway(settings.SMS_WEBHOOK_URL)
+      : localPhone,
+  };
+}

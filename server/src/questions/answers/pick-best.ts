@@ -1,0 +1,51 @@
+import { canEdit, canPickBest } from '@hk-life-q/rules';
+import { and, eq } from 'drizzle-orm';
+
+import { answers } from '../../db/schema';
+import { sightOf, visible } from '../../db/visibility';
+import { allow, found } from '../../refusal';
+import type { Services, Viewer } from '../../services';
+import { recordNotice } from '../../writing/record-notice';
+import { write } from '../../writing/write';
+import { announceChange, lockQuestion } from '../lock-question';
+import { settleQuestion } from '../settle-question';
+
+export function pickBestAnswer(
+  services: Services,
+  viewer: Viewer,
+  questionId: string,
+  answerId: string,
+): Promise<void> {
+  return write(services, async tx => {
+    const sight = sightOf(viewer);
+    const question = await lockQuestion(tx, sight, questionId);
+    allow(canEdit(viewer, question), 'only_asker_picks');
+    if (question.bestAnswerId === answerId) {
+      return;
+    }
+    const [row] = await tx.db
+      .select({ authorId: answers.authorId, visibility: answers.visibility })
+      .from(answers)
+      .where(
+        and(
+          eq(answers.id, answerId),
+          eq(answers.questionId, questionId),
+          visible('answer', sight),
+        ),
+      );
+    const answer = found(row);
+    allow(canPickBest(viewer, question, answer));
+
+    await recordNotice(tx, {
+      type: 'best_answer',
+      userId: answer.authorId,
+      actorId: viewer.id,
+      targetType: 'answer',
+      targetId: answerId,
+      questionId,
+      answerId,
+    });
+    await settleQuestion(tx, { ...question, bestAnswerId: answerId });
+    announceChange(tx, question);
+  });
+}

@@ -1,0 +1,182 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { Checked, Draft, Page, PageQuery } from '@hk-life-q/contract';
+import { MAX_DRAFTS } from '@hk-life-q/rules';
+import { and, desc, eq, gte, or, sql, type SQL } from 'drizzle-orm';
+
+import { takeTurn, type Db } from '../../db/database';
+import { before, pagingOf, toPage } from '../../db/paging';
+import { prepared, type Slots } from '../../db/prepared';
+import { mediaPaths } from '../../db/projections';
+import { drafts, NEXT_IN_ORDER, NOW } from '../../db/schema';
+import { Refusal } from '../../refusal';
+import type { Services, Viewer } from '../../services';
+import { write } from '../../writing/write';
+
+type DraftRow = typeof drafts.$inferSelect;
+
+function presentDraft({
+  id,
+  ownerId,
+  category,
+  title,
+  body,
+  images,
+  version,
+  createdAt,
+  updatedAt,
+}: DraftRow): Draft {
+  const shown = images.map(image => ({ ...image, ...mediaPaths(image.id) }));
+  return {
+    id,
+    askerId: ownerId,
+    status: 'draft',
+    category,
+    title,
+    body,
+    images: shown,
+    version,
+    createdAt,
+    updatedAt,
+  };
+}
+
+function heldBy(ownerId: string): SQL | undefined {
+  return and(eq(drafts.ownerId, ownerId), eq(drafts.gone, false));
+}
+
+export async function listDrafts(
+  { db }: Services,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Page<Draft>> {
+  const { cursor, rowLimit } = pagingOf(query);
+  const rows = await db
+    .select()
+    .from(drafts)
+    .where(and(heldBy(viewer.id), before(drafts.seq, cursor)))
+    .orderBy(desc(drafts.seq))
+    .limit(rowLimit);
+  return toPage(rows, query, presentDraft);
+}
+
+type Content = Pick<DraftRow, 'category' | 'title' | 'body' | 'images'>;
+
+/** Gives nothing if the id is already there. */
+async function createDraft(
+  db: Db,
+  id: string,
+  ownerId: string,
+  content: Content,
+): Promise<DraftRow | undefined> {
+  const [created] = await db
+    .insert(drafts)
+    .values({ id, ownerId, ...content })
+    .onConflictDoNothing()
+    .returning();
+  if (created) {
+    await takeTurn(db, `drafts ${ownerId}`);
+    if ((await db.$count(drafts, heldBy(ownerId))) > MAX_DRAFTS) {
+      throw new Refusal(409, 'draft_cap', { limit: MAX_DRAFTS });
+    }
+  }
+  return created;
+}
+
+async function updateDraft(
+  db: Db,
+  id: string,
+  ownerId: string,
+  content: Content,
+  version: number,
+): Promise<DraftRow> {
+  const [stored] = await db
+    .select()
+    .from(drafts)
+    .where(eq(drafts.id, id))
+    .for('update');
+  if (stored?.ownerId !== ownerId) {
+    throw new Refusal(409, 'id_taken');
+  }
+  if (stored.gone) {
+    throw new Refusal(409, 'draft_gone');
+  }
+  // The same words again: a retry after a lost reply, whatever version it names.
+  if (isDeepStrictEqual({ ...stored, ...content }, stored)) {
+    return stored;
+  }
+  if (version !== stored.version) {
+    throw new Refusal(409, 'draft_conflict');
+  }
+  const [updated = stored] = await db
+    .update(drafts)
+    .set({
+      ...content,
+      version: version + 1,
+      seq: NEXT_IN_ORDER,
+      updatedAt: NOW,
+    })
+    .where(eq(drafts.id, id))
+    .returning();
+  return updated;
+}
+
+export function saveDraft(
+  services: Services,
+  viewer: Viewer,
+  id: string,
+  sent: Checked<'PUT /drafts/:id', 'body'>,
+): Promise<Draft> {
+  const images = sent.images.map(image => ({
+    id: image.id,
+    altText: image.altText ?? null,
+  }));
+  const content = {
+    category: sent.category ?? null,
+    title: sent.title,
+    body: sent.body,
+    images,
+  };
+  return write(services, async ({ db }) =>
+    presentDraft(
+      (await createDraft(db, id, viewer.id, content)) ??
+        (await updateDraft(db, id, viewer.id, content, sent.version)),
+    ),
+  );
+}
+
+type Closing = { id: string; ownerId: string; lastSeenVersion?: number };
+
+const upsertGone = prepared(
+  (db, { id, ownerId, lastSeenVersion }: Slots<Closing>) =>
+    db
+      .insert(drafts)
+      .values({ id, ownerId, gone: true })
+      .onConflictDoUpdate({
+        target: drafts.id,
+        set: {
+          gone: true,
+          category: null,
+          title: '',
+          body: '',
+          images: sql`'[]'`,
+        },
+        setWhere: and(
+          eq(drafts.ownerId, ownerId),
+          lastSeenVersion &&
+            or(eq(drafts.gone, true), gte(lastSeenVersion, drafts.version)),
+        ),
+      })
+      .returning({ id: drafts.id }),
+);
+
+/** Marks the id as gone even if no save has arrived yet, for one may still be on its way. */
+export async function closeDraft(db: Db, closing: Closing): Promise<void> {
+  if ((await upsertGone(db, closing)).length === 0) {
+    const mine = await db.$count(
+      drafts,
+      and(eq(drafts.id, closing.id), eq(drafts.ownerId, closing.ownerId)),
+    );
+    throw new Refusal(409, mine ? 'draft_conflict' : 'id_taken');
+  }
+}

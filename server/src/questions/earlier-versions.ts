@@ -1,0 +1,42 @@
+import type { EarlierVersion, Page, PageQuery } from '@hk-life-q/contract';
+import { canReadEarlierVersions } from '@hk-life-q/rules';
+import { and, desc, eq } from 'drizzle-orm';
+
+import { CONTENT_TABLES } from '../db/content-tables';
+import { before, pagingOf, toPage } from '../db/paging';
+import { earlierVersions } from '../db/schema';
+import { Refusal } from '../refusal';
+import type { Services, Viewer } from '../services';
+
+type Target = { type: 'question' | 'answer'; id: string };
+
+/** Editing is how a leaked number is taken back, so nobody else learns what was there. */
+export async function listEarlierVersions(
+  { db }: Services,
+  viewer: Viewer,
+  target: Target,
+  query: PageQuery,
+): Promise<Page<EarlierVersion>> {
+  const table = CONTENT_TABLES[target.type];
+  const [content] = await db
+    .select({ authorId: table.authorId })
+    .from(table)
+    .where(eq(table.id, target.id));
+  if (!content || !canReadEarlierVersions(viewer, content)) {
+    throw new Refusal(404, 'not_found');
+  }
+  const { cursor, rowLimit } = pagingOf(query);
+  const rows = await db
+    .select()
+    .from(earlierVersions)
+    .where(
+      and(
+        eq(earlierVersions.targetId, target.id),
+        eq(earlierVersions.targetType, target.type),
+        before(earlierVersions.seq, cursor),
+      ),
+    )
+    .orderBy(desc(earlierVersions.seq))
+    .limit(rowLimit);
+  return toPage(rows, query, row => row);
+}

@@ -1,0 +1,75 @@
+import type {
+  Checked,
+  Page,
+  PageQuery,
+  QuestionSummary,
+} from '@hk-life-q/contract';
+import type { Category, SubmittedStatus } from '@hk-life-q/rules';
+import { and, desc, eq, sql } from 'drizzle-orm';
+
+import { asLimit, before, pagingOf, toPage, type Paging } from '../db/paging';
+import { prepared, type Slots } from '../db/prepared';
+import { questions } from '../db/schema';
+import { sightOf, visible, type Sight } from '../db/visibility';
+import type { Services, Viewer } from '../services';
+import {
+  ownShadowedAnswers,
+  presentSummary,
+  selectSummaries,
+} from './summaries';
+
+// Each status is a variant of its own, written out, so that the planner can use its partial index.
+type Filter = { category?: Category; askerId?: string } & Partial<
+  Record<SubmittedStatus, true>
+>;
+
+const selectPage = prepared((db, slots: Slots<Sight & Paging & Filter>) => {
+  const order = slots.resolved ? questions.resolvedSeq : questions.seq;
+  return selectSummaries(db, slots, order)
+    .where(
+      and(
+        visible('question', slots),
+        slots.category && eq(questions.category, slots.category),
+        slots.askerId && eq(questions.authorId, slots.askerId),
+        slots.awaiting &&
+          sql`${questions.status} = 'awaiting' and ${ownShadowedAnswers(slots)} = 0`,
+        slots.replied && sql`${questions.status} = 'replied'`,
+        slots.resolved && sql`${questions.status} = 'resolved'`,
+        before(order, slots.cursor),
+      ),
+    )
+    .orderBy(desc(order))
+    .limit(asLimit(slots.rowLimit));
+});
+
+async function listPage(
+  { db }: Services,
+  viewer: Viewer | null,
+  query: PageQuery,
+  filter: Filter,
+): Promise<Page<QuestionSummary>> {
+  return toPage(
+    await selectPage(db, { ...sightOf(viewer), ...pagingOf(query), ...filter }),
+    query,
+    presentSummary,
+  );
+}
+
+export function listQuestions(
+  services: Services,
+  viewer: Viewer | null,
+  query: Checked<'GET /questions', 'query'>,
+): Promise<Page<QuestionSummary>> {
+  return listPage(services, viewer, query, {
+    category: query.category,
+    ...(query.status && { [query.status]: true }),
+  });
+}
+
+export function listOwnQuestions(
+  services: Services,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Page<QuestionSummary>> {
+  return listPage(services, viewer, query, { askerId: viewer.id });
+}

@@ -1,0 +1,60 @@
+import { and, eq } from 'drizzle-orm';
+
+import { prepared, type Slots } from '../db/prepared';
+import { listBlockerIds } from '../db/projections';
+import { questions } from '../db/schema';
+import { hasBlocked, visible, type Sight } from '../db/visibility';
+import { audience } from '../outside/live';
+import { found } from '../refusal';
+import type { Write } from '../writing/write';
+
+const selectForUpdate = prepared((db, slots: Slots<Sight & { id: string }>) =>
+  db
+    .select({
+      id: questions.id,
+      authorId: questions.authorId,
+      category: questions.category,
+      status: questions.status,
+      bestAnswerId: questions.bestAnswerId,
+      visibility: questions.visibility,
+      withdrawn: questions.withdrawn,
+      askerBlocksViewer: hasBlocked(questions.authorId, slots.viewerId),
+    })
+    .from(questions)
+    .where(and(eq(questions.id, slots.id), visible('question', slots)))
+    .for('no key update'),
+);
+
+export type LockedQuestion = Awaited<
+  ReturnType<typeof selectForUpdate>
+>[number];
+
+/** Every change to a question, or to what hangs under it, starts here and so takes its turn. */
+export async function lockQuestion(
+  tx: Write,
+  sight: Sight,
+  id: string,
+): Promise<LockedQuestion> {
+  const [question] = await selectForUpdate(tx.db, { ...sight, id });
+  return found(question);
+}
+
+/** Tells open screens to read the question again, except those of people who block `actorId`. */
+export function announceChange(
+  tx: Write,
+  question: LockedQuestion,
+  actorId: string = question.authorId,
+): void {
+  tx.afterCommit(async ({ db, live }) => {
+    const audiences = [
+      audience.user(question.authorId),
+      audience.question(question.id),
+    ];
+    live.send(
+      audiences,
+      'question:changed',
+      { questionId: question.id },
+      await listBlockerIds(db, [actorId, question.authorId]),
+    );
+  });
+}

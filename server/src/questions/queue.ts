@@ -1,0 +1,101 @@
+import type {
+  Checked,
+  Page,
+  QuestionSummary,
+  Reply,
+} from '@hk-life-q/contract';
+import type { Category, SubmittedStatus } from '@hk-life-q/rules';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+
+import { after, asLimit, pagingOf, toPage, type Paging } from '../db/paging';
+import { prepared, type Slots } from '../db/prepared';
+import { answers, questions } from '../db/schema';
+import { visible } from '../db/visibility';
+import { allow } from '../refusal';
+import type { Services, Viewer } from '../services';
+import { presentSummary, selectSummaries } from './summaries';
+
+const OPEN_STATUSES: SubmittedStatus[] = ['awaiting', 'replied'];
+// A badge gains nothing from counting a longer backlog.
+const COUNT_CAP = 999;
+
+type Queue = Paging & {
+  viewerId: string;
+  categories: readonly Category[];
+  statuses: SubmittedStatus[];
+};
+
+/** The oldest rows of each category and status, each read straight from the index. */
+function oldestInEachLane(slots: Slots<Queue>): SQL {
+  const inQueue = and(
+    sql`${questions.category} = lane_category and ${questions.status} = lane_status and ${questions.status} <> 'resolved'`,
+    visible('question', slots),
+    ne(questions.authorId, slots.viewerId),
+    sql`(select true from ${answers} where ${eq(answers.questionId, questions.id)} and ${eq(answers.authorId, slots.viewerId)} limit 1) is null`,
+    after(questions.seq, slots.cursor),
+  );
+  return sql`unnest(${slots.categories}::text[]) lane_category
+    cross join unnest(${slots.statuses}::text[]) lane_status
+    cross join lateral (select id, seq from ${questions} where ${inQueue} order by seq limit ${slots.rowLimit}) waiting`;
+}
+
+const selectPage = prepared((db, slots: Slots<Queue>) =>
+  selectSummaries(db, slots)
+    .where(
+      sql`${questions.id} = any(array(select waiting.id from ${oldestInEachLane(slots)} order by waiting.seq limit ${slots.rowLimit}))`,
+    )
+    .orderBy(questions.seq)
+    .limit(asLimit(slots.rowLimit)),
+);
+
+const selectCounts = prepared((db, slots: Slots<Queue>) =>
+  db
+    .select({
+      category: sql<Category>`lane_category`,
+      open: sql<number>`least(count(*), ${slots.rowLimit})::int`,
+      unanswered: sql<number>`(count(*) filter (where lane_status = 'awaiting'))::int`,
+    })
+    .from(oldestInEachLane(slots))
+    .groupBy(sql`lane_category`),
+);
+
+export async function listQueue(
+  { db }: Services,
+  viewer: Viewer,
+  query: Checked<'GET /queue', 'query'>,
+): Promise<Page<QuestionSummary>> {
+  allow(viewer.role === 'writer', 'not_a_writer');
+  const rows = await selectPage(db, {
+    ...pagingOf(query),
+    viewerId: viewer.id,
+    categories: viewer.expertise.filter(
+      category => category === (query.category ?? category),
+    ),
+    statuses: query.unanswered ? ['awaiting'] : OPEN_STATUSES,
+  });
+  return toPage(rows, query, presentSummary);
+}
+
+export async function countQueue(
+  { db }: Services,
+  viewer: Viewer,
+): Promise<Reply<'GET /queue/counts'>> {
+  allow(viewer.role === 'writer', 'not_a_writer');
+  const rows = await selectCounts(db, {
+    viewerId: viewer.id,
+    categories: viewer.expertise,
+    statuses: OPEN_STATUSES,
+    rowLimit: COUNT_CAP,
+  });
+  return {
+    cap: COUNT_CAP,
+    categories: viewer.expertise.map(
+      category =>
+        rows.find(row => row.category === category) ?? {
+          category,
+          open: 0,
+          unanswered: 0,
+        },
+    ),
+  };
+}

@@ -1,0 +1,87 @@
+import type { QuestionSummary } from '@hk-life-q/contract';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+
+import type { Db } from '../db/database';
+import type { Slots } from '../db/prepared';
+import { answers, questions, users } from '../db/schema';
+import type { Sight } from '../db/visibility';
+
+/** Answers that only their writer sees still have to look, to that writer, like any others. */
+export function ownShadowedAnswers({ viewerId }: Slots<Sight>): SQL<number> {
+  const own =
+    viewerId &&
+    and(
+      sql`${answers.shadowed}`,
+      eq(answers.authorId, viewerId),
+      eq(answers.questionId, questions.id),
+      sql`${answers.visibility} = 'public'`,
+    );
+  return own
+    ? sql<number>`(select count(*)::int from ${answers} where ${own})`
+    : sql<number>`0`;
+}
+
+export function summaryColumns(sight: Slots<Sight>) {
+  return {
+    id: questions.id,
+    seq: questions.seq,
+    authorId: questions.authorId,
+    askerName: users.displayName,
+    askerRole: users.role,
+    category: questions.category,
+    title: questions.title,
+    excerpt: questions.excerpt,
+    status: questions.status,
+    bestAnswerId: questions.bestAnswerId,
+    answerCount: questions.answerCount,
+    shadowedCount: ownShadowedAnswers(sight),
+    imageCount: questions.imageCount,
+    visibility: questions.visibility,
+    withdrawn: questions.withdrawn,
+    createdAt: questions.createdAt,
+    resolvedAt: questions.resolvedAt,
+  };
+}
+
+export const byAsker = eq(users.id, questions.authorId);
+
+/** The start of every list of questions. Its caller adds the visibility filter. */
+export function selectSummaries(
+  db: Db,
+  sight: Slots<Sight>,
+  order: typeof questions.seq | typeof questions.resolvedSeq = questions.seq,
+) {
+  return db
+    .select({ ...summaryColumns(sight), seq: order })
+    .from(questions)
+    .innerJoin(users, byAsker);
+}
+
+export type SummaryRow = Awaited<ReturnType<typeof selectSummaries>>[number];
+
+export function presentSummary(row: SummaryRow): QuestionSummary {
+  return {
+    id: row.id,
+    askerId: row.authorId,
+    asker: {
+      id: row.authorId,
+      displayName: row.askerName,
+      role: row.askerRole,
+    },
+    category: row.category,
+    title: row.title,
+    excerpt: row.excerpt,
+    status:
+      row.status === 'awaiting' && row.shadowedCount > 0
+        ? 'replied'
+        : row.status,
+    bestAnswerId: row.bestAnswerId,
+    answerCount: row.answerCount + row.shadowedCount,
+    imageCount: row.imageCount,
+    visibility: row.visibility,
+    withdrawn: row.withdrawn,
+    createdAt: row.createdAt,
+    submittedAt: row.createdAt,
+    resolvedAt: row.resolvedAt,
+  };
+}

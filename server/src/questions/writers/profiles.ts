@@ -1,0 +1,208 @@
+import type {
+  AnswerSummary,
+  Page,
+  PageQuery,
+  Reply,
+  WriterProfile,
+} from '@hk-life-q/contract';
+import { canFollow, CATEGORIES, type Category } from '@hk-life-q/rules';
+import { and, desc, eq, ne, or, sql, type SQL } from 'drizzle-orm';
+
+import type { Db } from '../../db/database';
+import {
+  asLimit,
+  before,
+  pagingOf,
+  toPage,
+  type Paging,
+} from '../../db/paging';
+import { prepared, type Slots } from '../../db/prepared';
+import { articleSummaryColumns } from '../../db/projections';
+import { answers, articles, follows, questions, users } from '../../db/schema';
+import {
+  notBlocked,
+  shownVisibility,
+  sightOf,
+  visible,
+  visibleArticle,
+  type Sight,
+} from '../../db/visibility';
+import { allow, found } from '../../refusal';
+import type { Services, Viewer } from '../../services';
+import { presentWriterCard, writerCardColumns } from './writer-card';
+
+const RECENT_ANSWERS = 5;
+const RECENT_ARTICLES = 10;
+
+function followedBy(
+  viewerId: SQL | string,
+  writerId: typeof users.id | string,
+): SQL | undefined {
+  return and(eq(follows.followerId, viewerId), eq(follows.writerId, writerId));
+}
+
+// A former writer's answers stay, so the profile behind them does too.
+const hasProfile = or(
+  ne(users.role, 'member'),
+  sql`exists (select from ${answers} where ${eq(answers.authorId, users.id)})`,
+  sql`exists (select from ${articles} where ${eq(articles.authorId, users.id)})`,
+);
+
+const selectWriter = prepared((db, slots: Slots<Sight & { id: string }>) =>
+  db
+    .select({
+      ...writerCardColumns,
+      bio: users.bio,
+      createdAt: users.createdAt,
+      following: slots.viewerId
+        ? sql<boolean>`exists (select from ${follows} where ${followedBy(slots.viewerId, users.id)})`
+        : sql<boolean>`false`,
+    })
+    .from(users)
+    .where(
+      and(eq(users.id, slots.id), hasProfile, notBlocked(slots, users.id)),
+    ),
+);
+
+const selectAnswers = prepared(
+  (db, slots: Slots<Sight & Paging & { writerId: string }>) =>
+    db
+      .select({
+        id: answers.id,
+        seq: answers.seq,
+        questionId: questions.id,
+        questionTitle: questions.title,
+        category: questions.category,
+        body: answers.body,
+        isBest: sql<boolean>`${answers.credit} = 'best'`,
+        visibility: shownVisibility('answer'),
+        createdAt: answers.createdAt,
+      })
+      .from(answers)
+      .leftJoin(
+        questions,
+        and(eq(questions.id, answers.questionId), visible('question', slots)),
+      )
+      .where(
+        and(
+          eq(answers.authorId, slots.writerId),
+          visible('answer', slots),
+          before(answers.seq, slots.cursor),
+        ),
+      )
+      .orderBy(desc(answers.seq))
+      .limit(asLimit(slots.rowLimit)),
+);
+
+const selectArticles = prepared(
+  (db, slots: Slots<Sight & { writerId: string }>) =>
+    db
+      .select(articleSummaryColumns)
+      .from(articles)
+      .where(and(eq(articles.authorId, slots.writerId), visibleArticle(slots)))
+      .orderBy(desc(articles.seq))
+      .limit(RECENT_ARTICLES),
+);
+
+async function findWriter(
+  db: Db,
+  viewer: Viewer | null,
+  id: string,
+): Promise<Awaited<ReturnType<typeof selectWriter>>[number]> {
+  const [writer] = await selectWriter(db, { ...sightOf(viewer), id });
+  return found(writer);
+}
+
+export async function readWriter(
+  { db }: Services,
+  viewer: Viewer | null,
+  writerId: string,
+): Promise<WriterProfile> {
+  const writer = await findWriter(db, viewer, writerId);
+  const [recentAnswers, credited] = await Promise.all([
+    selectAnswers(db, {
+      ...sightOf(viewer),
+      writerId,
+      rowLimit: RECENT_ANSWERS,
+    }),
+    selectArticles(db, { ...sightOf(viewer), writerId }),
+  ]);
+  const can = {
+    follow: canFollow(viewer, writer),
+    report: writerId !== viewer?.id,
+  };
+  return {
+    ...presentWriterCard(writer),
+    recentAnswers,
+    articles: credited,
+    can,
+  };
+}
+
+export async function listWriterAnswers(
+  { db }: Services,
+  viewer: Viewer | null,
+  writerId: string,
+  query: PageQuery,
+): Promise<Page<AnswerSummary>> {
+  await findWriter(db, viewer, writerId);
+  return toPage(
+    await selectAnswers(db, {
+      ...sightOf(viewer),
+      ...pagingOf(query),
+      writerId,
+    }),
+    query,
+    row => row,
+  );
+}
+
+/** Leaves out the viewer and those they block, whose answers they would never get. */
+export async function countWriters(
+  { db }: Services,
+  viewer: Viewer | null,
+): Promise<Reply<'GET /writers/coverage'>> {
+  const rows = await db
+    .select({
+      category: sql<Category>`unnest(${users.expertise})`,
+      count: sql<number>`count(*)::int`,
+    })
+    .from(users)
+    .where(
+      and(
+        sql`${users.role} = 'writer'`,
+        eq(users.status, 'active'),
+        notBlocked(sightOf(viewer), users.id),
+        viewer ? ne(users.id, viewer.id) : undefined,
+      ),
+    )
+    .groupBy(sql`1`);
+  const counts = CATEGORIES.map(category => [
+    category,
+    rows.find(row => row.category === category)?.count ?? 0,
+  ]);
+  return Object.fromEntries(counts);
+}
+
+export async function followWriter(
+  { db }: Services,
+  viewer: Viewer,
+  writerId: string,
+): Promise<void> {
+  allow(
+    canFollow(viewer, await findWriter(db, viewer, writerId)),
+    'cannot_follow',
+  );
+  await db
+    .insert(follows)
+    .values({ followerId: viewer.id, writerId })
+    .onConflictDoNothing();
+}
+
+export async function unfollowWriter(
+  { db }: Services,
+  viewer: Viewer,
+  writerId: string,
+): Promise<void> {
+  await db.delete(follows).where(followedBy(viewer.id, writerId));
+}

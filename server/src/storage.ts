@@ -1,0 +1,33 @@
+import { join } from 'node:path';
+
+import type { Database } from './db/database';
+import type { Log } from './log';
+import { folderStore, memoryStore, type FileStore } from './outside/file-store';
+import { lockFolder } from './outside/folder-lock';
+import type { Settings } from './settings';
+
+export type Storage = {
+  database: Database;
+  files: FileStore;
+  close(): Promise<void>;
+};
+
+/** Opens and migrates what the settings name. Only the driver in use is loaded. */
+export async function openStorage(
+  settings: Settings,
+  log: Log,
+): Promise<Storage> {
+  const { DATA_DIR, DATABASE_URL, demo } = settings;
+  const files = demo ? memoryStore() : folderStore(join(DATA_DIR, 'media'));
+  if (DATABASE_URL && !demo) {
+    const { openPostgresDatabase } = await import('./db/postgres-database');
+    const database = await openPostgresDatabase(DATABASE_URL, log);
+    return { database, files, close: database.close };
+  }
+  const unlock = demo ? undefined : lockFolder(DATA_DIR);
+  const { openLocalDatabase } = await import('./db/local-database');
+  const database = await openLocalDatabase(
+    demo ? undefined : join(DATA_DIR, 'database'),
+  );
+  return { database, files, close: () => database.close().finally(unlock) };
+}

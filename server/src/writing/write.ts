@@ -1,0 +1,41 @@
+import { DEADLOCK, sqlStateOf, type Db } from '../db/database';
+import type { Services } from '../services';
+
+type FollowOn = (services: Services) => void | Promise<void>;
+
+export type Write = {
+  db: Db;
+  /** Runs once the change is safe on disk, and never if it is rolled back. */
+  afterCommit(followOn: FollowOn): void;
+};
+
+const MAX_ATTEMPTS = 3;
+
+/** Runs `work` in one transaction. It may run again after a deadlock, so it touches only the database. */
+export async function write<Result>(
+  services: Services,
+  work: (tx: Write) => Promise<Result>,
+  attempt = 1,
+): Promise<Result> {
+  const followOns: FollowOn[] = [];
+  let result: Result;
+  try {
+    result = await services.database.transaction(db =>
+      work({ db, afterCommit: followOn => followOns.push(followOn) }),
+    );
+  } catch (error) {
+    if (sqlStateOf(error) === DEADLOCK && attempt < MAX_ATTEMPTS) {
+      return write(services, work, attempt + 1);
+    }
+    throw error;
+  }
+  for (const followOn of followOns) {
+    try {
+      await followOn(services);
+    } catch (err) {
+      // The change stands, and clients catch up when they next connect.
+      services.log.warn({ err }, 'could not announce a change');
+    }
+  }
+  return result;
+}
