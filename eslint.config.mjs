@@ -26,6 +26,11 @@ export default [
   },
   { files: ['jest/**'], languageOptions: { globals: globals.jest } },
   {
+    // A name that starts with `use` is a hook only in the app.
+    files: ['server/**', 'e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+  {
     files: ['App.tsx', '{src,web,server/src,packages/*/src}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
     rules: {

@@ -68,7 +68,9 @@ export function createClient(origin: () => string, token?: string) {
       reconnection: false,
       forceNew: true,
     });
-    onTestFinished(() => void socket.close());
+    onTestFinished(() => {
+      socket.close();
+    });
     const heard = [];
     socket.onAny((event, payload) => heard.push([event, payload]));
     await new Promise((resolve, reject) =>
