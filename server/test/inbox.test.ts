@@ -1,0 +1,158 @@
+import { randomUUID } from 'node:crypto';
+
+import { sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+
+import { answer, ask, pick } from './support/samples';
+import { useServer } from './support/test-server';
+
+const server = useServer();
+const inboxOf = async (person, language = 'en') =>
+  (await person.ok('GET /inbox', undefined, { 'accept-language': language }))
+    .items;
+const typesIn = async person =>
+  (await inboxOf(person)).map(notice => notice.type);
+
+test("a notice is worded in the reader's language, from what they may still see", async () => {
+  const [asker, writer] = [
+    await server.member(),
+    await server.writer(['housing'], '陳{{title}}'),
+  ];
+  const question = await ask(asker);
+  const given = await answer(writer, question);
+  expect(await inboxOf(asker, 'zh-HK')).toMatchObject([
+    {
+      targetType: 'answer',
+      targetId: given.id,
+      questionId: question.id,
+      read: false,
+      gone: false,
+      text: '陳{{title}} 回答了你的問題「業主唔肯退按金點算」',
+    },
+  ]);
+  await server.setVisibility('answer', given.id, 'hidden');
+  expect(await inboxOf(asker)).toMatchObject([
+    { gone: true, text: expect.stringContaining('no longer available') },
+  ]);
+});
+
+test('one notice or all are marked read, by their reader alone', async () => {
+  const [asker, writer] = [await server.member(), await server.writer()];
+  const question = await ask(asker);
+  await Promise.all([1, 2, 3].map(() => answer(writer, question)));
+  const [latest] = await inboxOf(asker);
+  await writer.ok(`PUT /inbox/${latest.id}/read`);
+  expect((await asker.ok('GET /inbox')).unreadCount).toBe(3);
+  expect(await asker.ok(`PUT /inbox/${latest.id}/read`)).toEqual({
+    unreadCount: 2,
+  });
+  expect(await asker.ok('PUT /inbox/read')).toEqual({ unreadCount: 0 });
+});
+
+test('follow-ups pass between the asker and that writer, are read by anyone and change no status', async () => {
+  const [asker, writer, colleague] = [
+    await server.member(),
+    await server.writer(),
+    await server.writer(),
+  ];
+  const question = await ask(asker);
+  const route = `POST /answers/${(await answer(writer, question)).id}/follow-ups`;
+  const sent = { id: randomUUID(), body: '份租約有冇打釐印？' };
+  await writer.ok(route, sent);
+  await writer.ok(route, sent);
+  await asker.ok(route, { id: randomUUID(), body: '有' });
+  expect(
+    await colleague.outcome(route, { id: randomUUID(), body: '我都想講' }),
+  ).toBe('403 follow_up_not_yours');
+
+  expect(await server.guest.ok(`GET /questions/${question.id}`)).toMatchObject({
+    status: 'replied',
+    answers: [{ followUps: [sent, { body: '有' }] }],
+  });
+  expect([await typesIn(asker), await typesIn(writer)]).toEqual([
+    ['follow_up', 'new_answer'],
+    ['follow_up'],
+  ]);
+});
+
+test('followers hear of an answer; an asker who follows gets new_answer alone', async () => {
+  const [asker, follower, former, writer] = [
+    await server.member(),
+    await server.member(),
+    await server.member(),
+    await server.writer(),
+  ];
+  for (const person of [asker, former, follower, follower]) {
+    await person.ok(`PUT /follows/${writer.id}`);
+  }
+  await former.ok(`DELETE /follows/${writer.id}`);
+  expect(await writer.outcome(`PUT /follows/${writer.id}`)).toBe(
+    '403 cannot_follow',
+  );
+  const socket = await follower.connect();
+  const given = await answer(writer, await ask(asker));
+
+  await expect
+    .poll(() => socket.heard)
+    .toMatchObject([
+      ['inbox:new', { type: 'writer_update', targetId: given.id }],
+    ]);
+  expect([
+    await typesIn(follower),
+    await typesIn(asker),
+    await typesIn(former),
+  ]).toEqual([['writer_update'], ['new_answer'], []]);
+  expect((await follower.ok(`GET /writers/${writer.id}`)).following).toBe(true);
+});
+
+test('each of 10,000 followers gets one notice, though the server stops midway', async () => {
+  const [asker, writer] = [await server.member(), await server.writer()];
+  await server.services.db.execute(sql`
+    with fans as (insert into users (display_name) select 'fan' from generate_series(1, 10000) returning id)
+    insert into follows (follower_id, writer_id) select id, ${writer.id} from fans`);
+  const told = async () =>
+    (
+      await server.services.db.execute(sql`
+      select count(*)::int as notices, count(distinct user_id)::int as people from notices
+      where actor_id = ${writer.id} and type = 'writer_update'`)
+    ).rows[0];
+
+  await answer(writer, await ask(asker));
+  await expect
+    .poll(async () => (await told()).notices, { interval: 1 })
+    .toBeGreaterThan(0);
+  await server.restart();
+  await expect
+    .poll(told, { timeout: 60_000 })
+    .toEqual({ notices: 10_000, people: 10_000 });
+});
+
+test('the asker, and whoever watches a question, hears that it changed', async () => {
+  const [asker, reader, writer] = [
+    await server.member(),
+    await server.member(),
+    await server.writer(),
+  ];
+  const question = await ask(asker);
+  const [askerSocket, readerSocket] = [
+    await asker.connect(),
+    await reader.connect(),
+  ];
+  expect(
+    await readerSocket.emitWithAck('question:watch', {
+      questionId: question.id,
+    }),
+  ).toEqual({ ok: true });
+  expect(
+    await readerSocket.emitWithAck('question:watch', {
+      questionId: randomUUID(),
+    }),
+  ).toMatchObject({ code: 'not_found' });
+  await pick(asker, question, await answer(writer, question));
+
+  const changed = ['question:changed', { questionId: question.id }];
+  await expect.poll(() => readerSocket.heard).toEqual([changed, changed]);
+  await expect
+    .poll(() => askerSocket.heard.map(([event]) => event).sort())
+    .toEqual(['inbox:new', 'question:changed', 'question:changed']);
+});
