@@ -17,7 +17,8 @@ const smtp = new SMTPServer({
   async onData(stream, { envelope }, done) {
     mails.push({
       to: envelope.rcptTo.map(recipient => recipient.address),
-      source: await text(stream),
+      // Without the soft line breaks of quoted-printable.
+      source: (await text(stream)).replaceAll('=\r\n', ''),
     });
     done();
   },
@@ -44,6 +45,7 @@ const { guest } = useServer(() => ({
   SMS_WEBHOOK_URL: `http://127.0.0.1:${gateway.address().port}/send`,
   PUBLIC_URL: 'https://life-q.example',
   RATE_LIMITS: 'on',
+  LOG_LEVEL: 'silent',
 }));
 
 test('the email goes over SMTP with a link to the public address and a code that works', async () => {

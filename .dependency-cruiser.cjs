@@ -1,0 +1,67 @@
+const APP_LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'lib|stores',
+  'device',
+];
+const SERVER_MIDDLE = 'accounts|questions|articles|community|chat';
+const SERVER_HIGH = 'inbox|media|search|moderation|demo|backup';
+const TESTS = '\\.test\\.tsx?$';
+
+function forbid(name, from, to) {
+  return { name, severity: 'error', from: { pathNot: TESTS, ...from }, to };
+}
+
+module.exports = {
+  forbidden: [
+    forbid('no-cycles', {}, { circular: true }),
+    ...APP_LAYERS.slice(1).map((layer, index) =>
+      forbid(
+        'app-imports-run-downward',
+        { path: `^src/(${layer})/` },
+        { path: `^src/(${APP_LAYERS.slice(0, index + 1).join('|')})/` },
+      ),
+    ),
+    forbid(
+      'app-never-imports-the-server',
+      { path: '^(App|src/|web/)' },
+      { path: '^server/' },
+    ),
+    forbid(
+      'app-takes-only-types-from-the-contract',
+      { path: '^(App|src/|web/)' },
+      { path: '^packages/contract/', dependencyTypesNot: ['type-only'] },
+    ),
+    forbid(
+      'packages-stand-alone',
+      { path: '^packages/\\w+/src/' },
+      { path: '^(src/|server/|node_modules/(@types/)?react)' },
+    ),
+    forbid(
+      'packages-use-no-node',
+      { path: '^packages/\\w+/src/' },
+      { dependencyTypes: ['core'] },
+    ),
+    forbid(
+      'server-low-imports-no-area',
+      { path: '^server/src/(db|http|outside|writing)/' },
+      { path: `^server/src/(${SERVER_MIDDLE}|${SERVER_HIGH})/` },
+    ),
+    forbid(
+      'server-middle-imports-only-low',
+      { path: `^server/src/(${SERVER_MIDDLE})/` },
+      {
+        path: `^server/src/(${SERVER_MIDDLE}|${SERVER_HIGH})/`,
+        pathNot: '^server/src/$1/',
+      },
+    ),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    exclude: { path: '^(web|server)/dist/' },
+    tsConfig: { fileName: 'tsconfig.json' },
+    tsPreCompilationDeps: true,
+  },
+};
