@@ -1,0 +1,10 @@
+// Runs a command with TEST_DATABASE_URL naming a throwaway PostgreSQL.
+import { spawnSync } from 'node:child_process';
+
+import { startPostgres } from '../test-support/postgres-cluster.mjs';
+
+const [command, ...args] = process.argv.slice(2);
+const postgres = await startPostgres({ max_connections: 300 });
+const { status } = spawnSync(command, args, { stdio: 'inherit', env: { ...process.env, TEST_DATABASE_URL: postgres.url } });
+await postgres.remove();
+process.exit(status ?? 1);
