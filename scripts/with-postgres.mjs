@@ -5,6 +5,9 @@ import { startPostgres } from '../test-support/postgres-cluster.mjs';
 
 const [command, ...args] = process.argv.slice(2);
 const postgres = await startPostgres({ max_connections: 300 });
-const { status } = spawnSync(command, args, { stdio: 'inherit', env: { ...process.env, TEST_DATABASE_URL: postgres.url } });
+const { status } = spawnSync(command, args, {
+  stdio: 'inherit',
+  env: { ...process.env, TEST_DATABASE_URL: postgres.url },
+});
 await postgres.remove();
 process.exit(status ?? 1);
