@@ -1,2 +1,10 @@
 export { foldText, type TextRange } from './fold';
 export * from './watched-terms';
+export * from './private-details';
+export * from './urgent-needs';
+export * from './document-terms';
+export { buildLexicon, everydayLexicon, type Lexicon } from './lexicon';
+export * from './query';
+export * from './ranking';
+export * from './search-in-memory';
+export * from './snippets';

@@ -1,0 +1,237 @@
+export const GENERAL = `
+搵|找|尋找|搜尋|搜索|找到|搵到|find|look for|search|seek
+換|轉|更換|轉換|改|更改|改變|修改|變|change|switch|swap
+揀|選|選擇|挑選|抉擇|二揀一|二選一|choose|choice|pick|select|option
+決定|考慮|decide|decision|consider
+用|使用|use|usage
+試|嘗試|try|attempt
+開始|起步|入門|著手|start|begin|get started
+停|停止|暫停|中止|終止|stop|pause|halt
+完|完成|結束|做完|finish|complete|end
+繼續|持續|堅持|捱|撐|continue|carry on|persist|keep going
+放棄|give up|abandon
+取消|撤銷|撤回|註銷|解約|cut|cancel|cancellation|revoke
+拒絕|唔肯|不肯|唔願|不願|推|婉拒|被拒|拒|唔批|唔收|不收|refuse|reject|decline|turn down|deny|say no
+接受|同意|答應|應承|肯|願意|accept|agree|promise|willing
+反對|唔同意|不同意|唔俾|唔比|不讓|不准|唔准|禁止|oppose|disagree|object|forbid|prohibit|not allowed|disapprove
+容許|允許|准許|准|allow|permitted|permission
+逼|迫|強迫|被迫|強制|逼我|force|compel|compulsory|mandatory
+催|催促|urge|nag|rush
+收到|收|接到|接收|獲得|得到|receive
+送|贈送|派|派發|give|hand out
+發送|傳送|發|傳|send
+帶|攜帶|帶入|bring|carry
+等|等待|等候|wait
+回覆|覆|回應|答覆|回音|回答|reply|respond|response|answer|hear back
+聯絡|聯繫|contact|get in touch
+通知|告知|提醒|notify|notice|notification|inform|remind
+講|說|話|告訴|開口|提出|講出|話俾|話比|say|tell|speak|mention|bring up
+解釋|說明|交代|explain|explanation
+睇|看|見到|看到|睇到|望|see|look|view|watch
+聽|聽到|聽講|聽說|hear|listen
+寫|撰寫|寫上|write
+記得|記住|記性|記憶|記憶力|remember|memory
+唔記得|忘記|忘了|唔記得咗|漏咗|遺忘|forget
+明白|理解|了解|明|懂|understand
+發現|發覺|察覺|揭發|discover|find out|realise|realize
+出示|提供|展示|顯示|披露|show|provide|disclose|present
+檢查|查|查看|檢驗|測試|驗|測|查詢|check|test|inspect|examine
+計|計算|點計|計法|計數|算|calculate|calculation|count|compute
+分別|區別|差別|差異|分辨|對比|唔同|不同|difference|different|compare|comparison|versus|distinguish
+準備|預備|籌備|prepare|preparation|get ready
+計劃|計畫|規劃|方案|安排|plan|scheme|arrange|arrangement
+處理|解決|應對|應付|面對|對付|搞掂|handle|deal with|solve|cope|resolve|solution
+避免|防止|預防|防|提防|避開|避|avoid|prevent|prevention
+改善|提升|提高|進步|改進|improve|improvement|upgrade|boost
+增加|加|上升|升|上漲|漲|增長|increase|rise|go up|grow|add
+減少|減|降低|下降|降|縮減|reduce|decrease|cut down
+跌|下跌|跌價|貶值|fall|drop|go down|plunge
+扣|扣除|扣起|剋扣|deduct|deduction|withhold
+維修|整|修理|修|整返|修復|修好|repair|fix|mend|maintenance
+壞|壞咗|損壞|故障|爛|整爛|弄壞|失靈|破損|broken|damage|faulty|malfunction|not working|break down
+刪除|刪|移除|清除|去除|delete|remove|erase|get rid of
+掉|丟棄|扔|扔掉|棄置|throw away|dispose|discard
+開|打開|開啟|開放|open|turn on
+閂|關|關閉|關掉|close|shut|turn off
+返|回|回去|返去|返嚟|返黎|回來|go back|come back
+離開|走|走人|leave|go away
+留|留低|留下|保留|stay|remain|keep
+參加|加入|出席|參與|join|attend|take part
+見面|見|碰面|會面|meet|meet up
+探|探望|探訪|探親|拜訪|visit
+陪|陪伴|陪同|accompany
+幫|幫手|幫忙|幫助|協助|支援|支持|help|assist|support
+靠|依靠|依賴|rely|depend
+分享|share
+介紹|推薦|推介|好介紹|求推薦|recommend|recommendation|introduce|suggest
+意見|建議|提議|忠告|睇法|看法|想法|點睇|怎麼看|俾意見|比意見|advice|advise|opinion|suggestion|thoughts
+經驗|經歷|心得|體驗|過來人|experience
+方法|辦法|方式|途徑|做法|技巧|秘訣|竅門|攻略|way|method|tip|trick|approach|strategy
+問題|疑問|難題|困擾|麻煩|problem|issue|trouble
+原因|理由|藉口|成因|reason|cause|excuse
+影響|後果|結果|下場|affect|effect|impact|consequence|outcome
+情況|狀況|狀態|進度|situation|status|condition|progress
+機會|機率|概率|可能性|chance|opportunity|probability|odds
+好處|優點|優勢|advantage|pros|benefit
+壞處|缺點|弊處|disadvantage|cons|downside|drawback
+注意|留意|小心|注意事項|watch out|beware|careful|pay attention
+資料|資訊|信息|詳情|information|info|details
+紀錄|記錄|歷史|record|history
+意思|意義|含義|代表|mean|meaning
+目標|夢想|理想|志向|goal|target|dream|ambition
+習慣|適應|慣|habit|adapt|used to|adjust
+生活|人生|日子|過活|life|lifestyle|living
+未來|將來|以後|日後|future
+社會|society
+文化|風氣|習俗|傳統|culture|custom|tradition
+環境|氣氛|氛圍|environment|atmosphere
+服務|service
+態度|attitude
+能力|實力|本事|ability|capable|competence
+壓迫|剝削|壓榨|搵笨|佔便宜|利用|exploit|take advantage
+負擔|承擔|負擔得起|供得起|買得起|買唔起|買不起|afford|affordable|burden
+意外|事故|accident|incident
+緊急|急|急需|急用|urgent|emergency
+錯|錯誤|出錯|犯錯|搞錯|做錯|失誤|wrong|mistake|error
+成功|順利|succeed|success|successful
+失敗|唔成功|不成功|fail|failure|unsuccessful
+後悔|遺憾|regret
+擔心|驚|怕|害怕|擔憂|恐懼|唔敢|不敢|好驚|worry|afraid|scared|fear|dare
+開心|快樂|高興|幸福|happy|happiness|glad
+唔開心|不開心|傷心|難過|難受|心痛|痛苦|失落|sad|unhappy|upset|miserable|heartache
+喊|哭|流淚|cry|tears
+嬲|生氣|憤怒|發脾氣|火滾|激氣|發火|angry|anger|mad|furious|lose temper
+煩|煩惱|厭煩|心煩|好煩|annoy|annoying|bother|fed up
+討厭|憎|唔鍾意|不喜歡|唔中意|反感|厭惡|恨|hate|dislike
+忍|忍受|頂唔順|受不了|忍唔到|容忍|tolerate|put up with|cant stand|bear
+悶|無聊|沉悶|枯燥|bored|boring|dull
+迷惘|迷茫|冇方向|無方向|困惑|唔知點算|confused|directionless|feel lost
+絕望|冇希望|無助|灰心|崩潰|hopeless|helpless|desperate|despair
+自卑|自信|信心|冇自信|confidence|confident|self esteem|inferior
+內疚|愧疚|自責|guilt|guilty
+動力|幹勁|積極|motivation|motivated
+懶|懶惰|拖延|拖延症|lazy|procrastinate
+努力|勤力|勤奮|拼搏|hardworking|work hard|effort
+專心|專注|集中|focus|concentrate
+放鬆|休息|減壓|唞|relax|rest|unwind
+感覺|感受|心情|心態|feel|feeling|mindset
+廢|廢青|廢柴|冇用|無用|沒用|loser|useless
+辛苦|捱苦|吃力|艱辛|tough|hardship|gruelling|tiring
+忙|忙碌|冇時間|沒時間|busy
+得閒|有空|空閒|清閒|free time|spare time
+難|困難|好難|艱難|難度|hard|difficult|difficulty
+易|容易|簡單|輕鬆|easy|simple
+平|便宜|廉價|低價|划算|抵|抵買|實惠|性價比|最平|cheap|inexpensive|good value|low cost
+貴|昂貴|高價|太貴|expensive|costly|pricey|overpriced
+值得|值唔值|值不值|抵唔抵|值唔值得|值不值得|有冇得諗|有無得諗|值|worth|worthwhile|worth it
+免費|唔使錢|唔洗錢|不用錢|free|free of charge
+夠|足夠|夠唔夠|夠不夠|唔夠|不夠|不足|enough|sufficient|insufficient
+合理|公平|唔合理|不合理|唔公平|過份|離譜|reasonable|fair|unfair|unreasonable
+正常|普遍|常見|唔正常|不正常|normal|common|usual|abnormal
+奇怪|怪|異常|strange|weird|odd
+重要|緊要|必要|必須|important|necessary|essential
+嚴重|serious|severe
+有效|有用|效果|有冇用|有無用|見效|effective|useful|helpful
+適合|合適|啱|啱唔啱|suitable|suit|fit|appropriate
+方便|便利|convenient|convenience
+穩定|安穩|穩|stable|steady|stability
+舒服|舒適|comfortable
+最好|最佳|首選|邊間好|邊個好|邊隻好|哪家好|哪個好|好啲|好d|更好|best|better|good|top
+差|衰|惡劣|糟糕|爛|垃圾|bad|worse|worst|terrible|awful
+靚|漂亮|好睇|好看|靚女|靚仔|美女|帥|帥哥|pretty|beautiful|handsome|good looking|attractive
+樣衰|醜|醜樣|難看|ugly
+外表|樣貌|外貌|樣|顏值|身材|appearance
+聰明|醒目|叻|smart|clever
+蠢|笨|傻|on9|stupid|dumb|silly
+大|巨大|大型|big|large|huge
+細|小|細小|小型|small|little|tiny
+高|最高|high
+低|最低|low
+多|好多|很多|最多|大量|lots|lot of|plenty
+少|好少|很少|最少|至少|few|less|least|minimum
+上限|限制|封頂|maximum|max|cap|restriction|limit
+平均|中位數|average|median
+一半|半|half
+全部|所有|全|all|whole|entire
+額外|另外|附加|extra|additional
+快|快速|最快|盡快|加快|加急|速度|fast|quick|speed|express
+慢|緩慢|slow
+早|提早|提前|預先|early|in advance|ahead
+遲|晚|太遲|太晚|late|too late
+新|全新|最新|new|latest
+舊|老|老舊|old
+近|附近|鄰近|就近|near|nearby|close to
+遠|偏遠|遙遠|far|remote
+長期|長遠|長線|長年|long term|long run
+短期|短線|臨時|暫時|short term|temporary
+永久|終身|一世|永遠|一輩子|permanent|forever|lifetime
+成日|經常|常常|成天|總是|老是|不斷|一直|不停|頻繁|係咁|always|often|constantly|frequently|keep
+突然|忽然|無啦啦|無端端|無故|莫名|無緣無故|suddenly|sudden|out of nowhere|for no reason|unexpected
+即刻|立即|馬上|即時|即日|immediately|right away|instant
+同時|一邊|at same time|simultaneously|both
+再次|重新|重複|多次|again|repeat
+第一次|首次|初次|第一份|第一|首|first|first time
+第二|第二次|second
+最後|最終|last|final
+自己|自行|獨自|親自|一個人|own|alone|self|by myself|solo|diy
+一起|一齊|共同|together|jointly
+其他|其它|別的|另一|別人|其他人|other|another|else
+之前|以前|前|事前|從前|before|previous|prior
+之後|後|事後|後來|after|later|afterwards
+期間|途中|during
+以上|超過|多過|多於|over|above|more than|exceed
+以下|以內|少過|少於|唔到|不到|under|below|less than|within
+左右|大約|約莫|around|approximately
+時間|時長|time|duration
+幾耐|多久|幾長時間|多長時間|要幾耐|how long
+幾時|何時|什麼時候|咩時候|幾點|what time
+耐|好耐|很久|久|長|多年|long|long time
+短|short
+分鐘|minute|min
+小時|鐘|鐘頭|個鐘|hour|hrs
+日|天|日數|day
+星期|禮拜|週|week|weekly
+月|個月|月份|month
+年|年度|年份|year|yr|yrs|annual
+每日|每天|日日|天天|daily|every day|everyday|per day > 日
+每月|每個月|月月|monthly|every month|per month > 月
+每年|年年|yearly|annually|every year|per year > 年
+半年|六個月|half year|six months
+今日|今天|今朝|今晚|today|tonight
+聽日|明天|明日|tomorrow
+尋日|琴日|昨天|昨日|尋晚|琴晚|昨晚|yesterday|last night
+最近|近排|近來|近期|呢排|近日|recently|recent|lately
+今年|本年|this year
+出年|明年|下年|next year
+舊年|去年|上年|last year
+年尾|年底|年終|year end|end of year
+週末|星期六|星期日|禮拜六|禮拜日|周六|周日|weekend|saturday|sunday
+平日|工作日|工作天|weekday|working day
+朝早|早上|早晨|上午|上晝|morning
+下晝|下午|晏晝|中午|afternoon|noon
+夜晚|晚上|半夜|深夜|凌晨|夜|夜間|晚黑|night|midnight|evening
+一月|1月|january|jan
+二月|2月|february|feb
+三月|3月|march
+四月|4月|april
+五月|5月|in may
+六月|6月|june
+七月|7月|july
+八月|8月|august
+九月|9月|september|sept
+十月|10月|october|oct
+十一月|11月|november|nov
+十二月|12月|december|dec
+歲|年紀|年齡|歲數|歲仔|age|aged|years old|year old|yo
+後生|年輕|年輕人|後生仔|青年|年青人|青少年|00後|90後|young|youth|young people|teen|teenager
+中年|中佬|中女|大叔|middle aged|midlife
+成年|成人|大人|未成年|adult|underage|minor
+出世|出生|born|birth
+百分比|巴仙|厘|比例|percent|percentage|ratio
+數量|金額|數目|銀碼|amount|quantity|sum
+尺寸|大細|大小|尺碼|size
+顏色|colour
+種類|類型|類別|款式|type|kind|category
+名單|清單|列表|排名|排行|list|ranking
+系統|制度|機制|system
+`;

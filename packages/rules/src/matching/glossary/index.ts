@@ -1,0 +1,36 @@
+import { DAILY_LIFE } from './daily-life';
+import { DOCUMENTS } from './documents';
+import { FRAUD } from './fraud';
+import { GENERAL } from './general';
+import { HEALTH } from './health';
+import { HOUSING } from './housing';
+import { MONEY_TAX } from './money-tax';
+import { PLACES } from './places';
+import { RELATIONSHIPS } from './relationships';
+import { STUDY } from './study';
+import { TRANSPORT } from './transport';
+import { WORK } from './work';
+
+/**
+ * One group a line: the Cantonese, written Chinese, Mainland and English words
+ * for one thing, parted by `|`. Either script will do, and one English form.
+ *
+ * - The first word names the group, and no other group may start with it.
+ * - A word with several meanings stands in each of their groups.
+ * - After ` > ` come the names of broader groups or of the parts of a phrase,
+ *   so that "bank" finds 渣打 and "buy … flat" finds 置業.
+ */
+export const GLOSSARY = [
+  HOUSING,
+  MONEY_TAX,
+  HEALTH,
+  WORK,
+  TRANSPORT,
+  RELATIONSHIPS,
+  DOCUMENTS,
+  FRAUD,
+  STUDY,
+  DAILY_LIFE,
+  PLACES,
+  GENERAL,
+].join('');

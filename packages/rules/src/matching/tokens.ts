@@ -1,0 +1,91 @@
+import { stemOf } from './english';
+import { foldText, type TextRange } from './fold';
+
+/** One Chinese character, or one stemmed word, with its place in the folded text. */
+export type Token = TextRange & {
+  key: string;
+  isCharacter: boolean;
+  /** False after punctuation, and after a space between two characters. */
+  joinsPrevious: boolean;
+};
+
+const MAX_WORD_UNITS = 40;
+// Kana, Han and the letters that Hangul folds to: scripts written without spaces.
+const UNSPACED =
+  '\\u1100-\\u11ff\\u3007\\u3041-\\u30fa\\u30fc\\u3400-\\u9fff\\u{20000}-\\u{323af}';
+const TOKEN = new RegExp(
+  [
+    `([${UNSPACED}])`,
+    // 30,000 and 1.5, also before a unit, as in 30k.
+    '(\\d+(?:,\\d{3})*(?:\\.\\d+)?)(?![a-z]{5}|[a-z]*\\d)',
+    // The name in iphone15.
+    '[a-z]{3,}(?=\\d{1,2}(?![a-z\\d]))',
+    "[a-z\\d]+(?:['’][a-z]{1,2}\\b)?",
+    `(?:(?![${UNSPACED}a-z\\d])[\\p{L}\\p{N}])+`,
+    '\\p{Emoji_Presentation}',
+  ].join('|'),
+  'gu',
+);
+const INSIDE_PHRASE = /^[ \t&/.-]{1,3}$/;
+// Skipped, so that "quit my job" reads as "quit job".
+const DETERMINERS = new Set(
+  'a an the my your his her our their its'.split(' '),
+);
+
+function keyOfWord(word: string): string {
+  const bare = word.replace(/['’](s$)?/, '');
+  return stemOf(bare.slice(0, MAX_WORD_UNITS));
+}
+
+export function tokenize(folded: string): Token[] {
+  const tokens: Token[] = [];
+  let previousEnd = 0;
+  let afterCharacter = false;
+  let isJoined = false;
+  TOKEN.lastIndex = 0;
+  for (let found = TOKEN.exec(folded); found; found = TOKEN.exec(folded)) {
+    const text = found[0];
+    const start = found.index;
+    const isCharacter = found[1] !== undefined;
+    if (start > previousEnd) {
+      isJoined &&=
+        !(isCharacter && afterCharacter) &&
+        INSIDE_PHRASE.test(folded.slice(previousEnd, start));
+    }
+    previousEnd = start + text.length;
+    afterCharacter = isCharacter;
+    if (isCharacter || !DETERMINERS.has(text)) {
+      tokens.push({
+        key: isCharacter
+          ? text
+          : (found[2]?.replace(/,/g, '').slice(0, MAX_WORD_UNITS) ??
+            keyOfWord(text)),
+        start,
+        end: previousEnd,
+        isCharacter,
+        joinsPrevious: isJoined,
+      });
+      isJoined = true;
+    }
+  }
+  return tokens;
+}
+
+/** For indexing and querying. Only their capitals tell IT and US from filler. */
+export function tokensOfText(text: string): Token[] {
+  return tokenize(
+    foldText(text.replace(/\bIT\b/g, 'infotech').replace(/\bUS\b/g, 'usa')),
+  );
+}
+
+/** The two characters that end at `at`, if they stand side by side. */
+export function pairEndingAt(
+  tokens: readonly Token[],
+  at: number,
+): string | undefined {
+  const first = tokens[at - 1];
+  const second = tokens[at];
+  return first?.isCharacter && second?.isCharacter && second.joinsPrevious
+    ? first.key + second.key
+    : undefined;
+}
