@@ -11,6 +11,7 @@ import {
   questionRoutes,
   writerRoutes,
 } from './questions/routes';
+import { searchRoutes } from './search/routes';
 import type { Services } from './services';
 
 export const ROUTES: ((route: Route, services: Services) => void)[] = [
@@ -21,6 +22,7 @@ export const ROUTES: ((route: Route, services: Services) => void)[] = [
   mediaRoutes,
   moderationRoutes,
   questionRoutes,
+  searchRoutes,
   writerRoutes,
 ];
 

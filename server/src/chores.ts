@@ -4,6 +4,8 @@ import { forgetExpiredTokens } from './accounts/sessions';
 import { forgetOldCodes } from './accounts/sign-in-codes';
 import { tellFollowers } from './inbox/tell-followers';
 import { sweepUploads } from './media/sweep-uploads';
+import { rewriteStaleEntries } from './search/rewrite-entries';
+import { countNewTerms } from './search/term-counts';
 import type { Services } from './services';
 
 const MINUTE_MS = 60_000;
@@ -16,6 +18,8 @@ type Chore = {
 
 const CHORES: Record<string, Chore> = {
   tellFollowers: { everyMs: 400, run: tellFollowers },
+  countNewTerms: { everyMs: 500, run: countNewTerms },
+  rewriteStaleEntries: { everyMs: 1000, run: rewriteStaleEntries },
   sweepUploads: { everyMs: 10 * MINUTE_MS, run: sweepUploads },
   forgetOldCodes: { everyMs: 10 * MINUTE_MS, run: forgetOldCodes },
   forgetExpiredTokens: { everyMs: 60 * MINUTE_MS, run: forgetExpiredTokens },

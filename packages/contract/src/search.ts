@@ -1,3 +1,84 @@
+import { TEXT_LIMITS } from '@hk-life-q/rules';
+import { z } from 'zod';
+
+import { WriterCard } from './answers';
+import { ArticleSummary } from './articles';
+import { CategoryChoice, IdParams, PageQuery, typedText } from './inputs';
+import { QuestionSummary } from './questions';
+import { pageOf, Person, RecordId, Time, VisibilityChoice } from './records';
 import { defineRoutes } from './route';
 
-export const searchRoutes = defineRoutes({});
+/** Ranges to highlight, in order, in UTF-16 code units. */
+const Marks = z.array(z.object({ start: z.number(), end: z.number() }));
+const Snippet = z.object({ text: z.string(), marks: Marks });
+
+export const ArticleHit = ArticleSummary.extend({
+  titleMarks: Marks,
+  snippet: Snippet,
+});
+export type ArticleHit = z.output<typeof ArticleHit>;
+
+export const QuestionHit = QuestionSummary.extend({
+  titleMarks: Marks,
+  snippet: Snippet,
+  /** The answer that the snippet comes from, or null if it is the question's own text. */
+  snippetAnswerId: RecordId.nullable(),
+});
+export type QuestionHit = z.output<typeof QuestionHit>;
+
+export const WriterHit = WriterCard.extend({
+  nameMarks: Marks,
+  /** From the bio. */
+  snippet: Snippet,
+});
+export type WriterHit = z.output<typeof WriterHit>;
+
+export const PostHit = z.object({
+  id: RecordId,
+  authorId: RecordId,
+  author: Person,
+  body: z.string(),
+  visibility: VisibilityChoice,
+  createdAt: Time,
+  snippet: Snippet,
+});
+export type PostHit = z.output<typeof PostHit>;
+
+const SearchResults = z.object({
+  articles: pageOf(ArticleHit),
+  questions: pageOf(QuestionHit),
+  writers: pageOf(WriterHit),
+  /** Empty for guests, and when a category is chosen. */
+  posts: pageOf(PostHit),
+});
+export type SearchResults = z.output<typeof SearchResults>;
+export type SearchGroup = keyof SearchResults;
+
+const SearchText = typedText(TEXT_LIMITS.searchQuery);
+
+export const searchRoutes = defineRoutes({
+  'GET /search': {
+    summary:
+      "Search everything, best first; send a group's cursor with its `type`",
+    access: 'anyone',
+    query: PageQuery.extend({
+      q: SearchText,
+      category: CategoryChoice.optional(),
+      type: SearchResults.keyof().optional(),
+    }),
+    reply: SearchResults,
+  },
+  'GET /questions/similar': {
+    summary: 'Public questions like a title that is being typed',
+    access: 'anyone',
+    query: PageQuery.extend({ title: SearchText }),
+    reply: pageOf(QuestionHit),
+  },
+  'GET /articles/:id/related-questions': {
+    summary: 'Public questions on the subject of an article',
+    access: 'anyone',
+    params: IdParams,
+    query: PageQuery,
+    reply: pageOf(QuestionHit),
+  },
+});

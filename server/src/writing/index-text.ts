@@ -1,30 +1,76 @@
 import type { Category } from '@hk-life-q/rules';
-import { foldText } from '@hk-life-q/rules/matching';
+import {
+  PLACES,
+  TERM_SOURCES,
+  termsOfDocument,
+  wordsOfMarkdown,
+} from '@hk-life-q/rules/matching';
+import { sql } from 'drizzle-orm';
 
-import { searchEntries } from '../db/schema';
+import { prepared, type Slots } from '../db/prepared';
+import { searchEntries, type SearchableType } from '../db/schema';
+import {
+  GROUP_OF_TYPE,
+  termOfCategory,
+  writeVectors,
+} from '../db/search-terms';
+import { sha256 } from '../hash';
 import type { Write } from './write';
 
 export type Searchable = {
-  type: 'question' | 'answer' | 'post' | 'article' | 'user';
   id: string;
   /** For an answer, the question that it makes findable. */
-  questionId?: string;
-  category?: Category;
+  questionId?: string | null;
+  category?: Category | null;
   title?: string;
+  /** An article's is Markdown. */
   body: string;
+} & (
+  | { type: 'article' }
+  // The entry goes when this account does.
+  | { type: Exclude<SearchableType, 'article'>; authorId: string }
+);
+
+type Entry = Required<Omit<typeof searchEntries.$inferInsert, 'seq'>>;
+
+/** Entries of another version are rewritten after the next start, and still match meanwhile. */
+export const TERMS_VERSION = sha256(TERM_SOURCES.join()).slice(0, 8);
+
+export function searchEntryOf(text: Searchable): Entry {
+  const { type, id, questionId, category, title = '' } = text;
+  const group = GROUP_OF_TYPE[type];
+  const body = type === 'article' ? wordsOfMarkdown(text.body) : text.body;
+  const { places, titleLength } = termsOfDocument({ title, body });
+  if (category) {
+    places.set(termOfCategory(category), PLACES.title);
+  }
+  return {
+    targetId: id,
+    targetType: type,
+    resultId: questionId ?? id,
+    resultGroup: group,
+    ownerId: text.type === 'article' ? null : text.authorId,
+    termsVersion: TERMS_VERSION,
+    titleLength,
+    ...writeVectors(group, places),
+  };
+}
+
+export const REPLACE_ENTRY = {
+  target: [searchEntries.targetId, searchEntries.targetType],
+  set: {
+    termsVersion: sql`excluded.terms_version`,
+    titleLength: sql`excluded.title_length`,
+    titleTerms: sql`excluded.title_terms`,
+    bodyTerms: sql`excluded.body_terms`,
+  },
 };
 
+const upsertEntry = prepared((db, slots: Slots<Entry>) =>
+  db.insert(searchEntries).values(slots).onConflictDoUpdate(REPLACE_ENTRY),
+);
+
 /** Adds or replaces a text in the search index. Who may see it is decided when searching. */
-export async function indexText(
-  tx: Write,
-  { type, id, title = '', body }: Searchable,
-): Promise<void> {
-  const folded = foldText(`${title}\n${body}`);
-  await tx.db
-    .insert(searchEntries)
-    .values({ targetType: type, targetId: id, folded })
-    .onConflictDoUpdate({
-      target: [searchEntries.targetId, searchEntries.targetType],
-      set: { folded },
-    });
+export async function indexText(tx: Write, text: Searchable): Promise<void> {
+  await upsertEntry(tx.db, searchEntryOf(text));
 }

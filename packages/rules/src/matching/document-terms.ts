@@ -1,4 +1,7 @@
+import { GLOSSARY } from './glossary';
+import { FILLER } from './glossary/filler';
 import { everydayLexicon, readWords, type Lexicon } from './lexicon';
+import { FOLD_FROM, FOLD_TO } from './script-table.generated';
 import { pairEndingAt, tokensOfText } from './tokens';
 
 /** Where a document holds a term, best first. A term keeps only its best place. */
@@ -11,10 +14,22 @@ export const PLACES = {
 export type Place = (typeof PLACES)[keyof typeof PLACES];
 
 export type DocumentTerms = {
-  places: ReadonlyMap<string, Place>;
+  places: Map<string, Place>;
   /** In words and characters. A match says more about a short title. */
   titleLength: number;
 };
+
+/** Raise it when a change of code gives a document other terms. */
+const READING_REVISION = '1';
+
+/** All that decides a document's terms, so that an index can tell when it is out of date. */
+export const TERM_SOURCES = [
+  READING_REVISION,
+  GLOSSARY,
+  FILLER,
+  FOLD_FROM,
+  FOLD_TO,
+];
 
 /** Characters, pairs of characters, stems, and the glossary's concepts. */
 export function termsOfDocument(

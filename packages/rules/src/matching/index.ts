@@ -8,3 +8,4 @@ export * from './query';
 export * from './ranking';
 export * from './search-in-memory';
 export * from './snippets';
+export * from './markdown';

@@ -9,7 +9,7 @@ export type Token = TextRange & {
   joinsPrevious: boolean;
 };
 
-const MAX_WORD_UNITS = 40;
+const MAX_WORD_LENGTH = 40;
 // Kana, Han and the letters that Hangul folds to: scripts written without spaces.
 const UNSPACED =
   '\\u1100-\\u11ff\\u3007\\u3041-\\u30fa\\u30fc\\u3400-\\u9fff\\u{20000}-\\u{323af}';
@@ -34,7 +34,11 @@ const DETERMINERS = new Set(
 
 function keyOfWord(word: string): string {
   const bare = word.replace(/['’](s$)?/, '');
-  return stemOf(bare.slice(0, MAX_WORD_UNITS));
+  return stemOf(
+    bare.length > MAX_WORD_LENGTH
+      ? Array.from(bare).slice(0, MAX_WORD_LENGTH).join('')
+      : bare,
+  );
 }
 
 export function tokenize(folded: string): Token[] {
@@ -58,7 +62,7 @@ export function tokenize(folded: string): Token[] {
       tokens.push({
         key: isCharacter
           ? text
-          : (found[2]?.replace(/,/g, '').slice(0, MAX_WORD_UNITS) ??
+          : (found[2]?.replace(/,/g, '').slice(0, MAX_WORD_LENGTH) ??
             keyOfWord(text)),
         start,
         end: previousEnd,

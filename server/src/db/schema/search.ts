@@ -1,11 +1,47 @@
-import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  customType,
+  index,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
+import { users } from './accounts';
+import { orderColumn } from './columns';
+
+export type SearchableType =
+  'question' | 'answer' | 'post' | 'article' | 'user';
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+/** One row for each searchable text. `db/search-terms.ts` says how its terms are spelled. */
 export const searchEntries = pgTable(
   'search_entries',
   {
-    targetType: text().notNull(),
     targetId: uuid().notNull(),
-    folded: text().notNull(),
+    targetType: text().$type<SearchableType>().notNull(),
+    /** What a match leads to: the question for an answer, and otherwise the target. */
+    resultId: uuid().notNull(),
+    resultGroup: text().notNull(),
+    seq: orderColumn(),
+    ownerId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    termsVersion: text().notNull(),
+    titleLength: smallint().notNull(),
+    /** Apart from the body's, so that it stays in the row and is quick to read. */
+    titleTerms: tsvector().notNull(),
+    bodyTerms: tsvector().notNull(),
   },
-  table => [primaryKey({ columns: [table.targetId, table.targetType] })],
+  table => [
+    primaryKey({ columns: [table.targetId, table.targetType] }),
+    index().on(table.resultGroup, table.seq),
+    index().on(table.ownerId),
+    index().on(table.termsVersion),
+    // Every search reads the whole pending list, so it is kept short (in kB).
+    index('search_entries_terms_index')
+      .using('gin', sql`(title_terms || body_terms)`)
+      .with({ gin_pending_list_limit: 128 }),
+  ],
 );

@@ -1,0 +1,56 @@
+import type { SearchGroup } from '@hk-life-q/contract';
+import type { Category } from '@hk-life-q/rules';
+import { PLACES, type Place } from '@hk-life-q/rules/matching';
+
+import type { SearchableType } from './schema';
+
+// A term is stored behind the first letter of its group of results, a capital when
+// the title holds it. So one index serves every group, and titles alone or whole
+// texts. Its place is stored as its position. No term holds a quote or a backslash.
+
+export const GROUP_OF_TYPE: Record<SearchableType, SearchGroup> = {
+  question: 'questions',
+  answer: 'questions',
+  post: 'posts',
+  article: 'articles',
+  user: 'writers',
+};
+
+export function lexemeOf(
+  group: SearchGroup,
+  term: string,
+  inTitle: boolean,
+): string {
+  return (inTitle ? group.charAt(0).toUpperCase() : group.charAt(0)) + term;
+}
+
+/** A category is a term of the title, since the index filters far faster than a column does. */
+export function termOfCategory(category: Category): string {
+  return `@${category}`;
+}
+
+export function writeVectors(
+  group: SearchGroup,
+  places: Iterable<[string, Place]>,
+): { titleTerms: string; bodyTerms: string } {
+  const vectors = { titleTerms: '', bodyTerms: '' };
+  for (const [term, place] of places) {
+    const inTitle = place <= PLACES.impliedByTitle;
+    vectors[inTitle ? 'titleTerms' : 'bodyTerms'] +=
+      `'${lexemeOf(group, term, inTitle)}':${place} `;
+  }
+  return vectors;
+}
+
+/** Adds the terms of a vector, as the database prints it, keeping the best place of each. */
+export function readVector(vector: string, places: Map<string, Place>): void {
+  for (let start = 0; start < vector.length;) {
+    const close = vector.indexOf("'", start + 2);
+    const term = vector.slice(start + 2, close);
+    const place = Number(vector[close + 2]) as Place;
+    if (place < (places.get(term) ?? Infinity)) {
+      places.set(term, place);
+    }
+    start = vector.indexOf(' ', close) + 1 || vector.length;
+  }
+}

@@ -1,0 +1,218 @@
+import type { SearchGroup } from '@hk-life-q/contract';
+import type { Category } from '@hk-life-q/rules';
+import {
+  shareOfPart,
+  weightOfShare,
+  type QueryPart,
+  type SearchQuery,
+} from '@hk-life-q/rules/matching';
+
+import { lexemeOf, termOfCategory } from '../db/search-terms';
+import { shareOfTerm, type TermCounts } from './term-counts';
+
+/** One trip to the index, for the newest `rowLimit` entries that satisfy `condition`. */
+export type Pass = {
+  group: SearchGroup;
+  condition: string;
+  titleOnly: boolean;
+  /** How many of the newest entries to read before turning to the index. */
+  scanLimit: number;
+  rowLimit: number;
+};
+
+export type Scope = {
+  group: SearchGroup;
+  category?: Category;
+  counts: TermCounts;
+};
+
+/** The most matches that a pass takes from the index, which gives them in no useful order. */
+export const INDEX_ROW_LIMIT = 1000;
+const ROW_LIMIT = 60;
+const LOOSE_ROW_LIMIT = 150;
+const TITLE_SCAN_LIMIT = 3000;
+const BODY_SCAN_LIMIT = 200;
+/** Words of one subject stand together more often than chance, so a loose pass aims low. */
+const LOOSE_EXPECTED_ROWS = 60;
+const MAX_LOOSE_PARTS = 9;
+const MAX_PARTS_TOGETHER = 3;
+/** The index walks every entry of the rarest part in each combination. */
+const MAX_ENTRIES_WALKED = 30_000;
+
+type Clause = { condition: string; share: number };
+
+const anyOf = (conditions: string[]): string => `(${conditions.join('|')})`;
+const allOf = (conditions: string[]): string => `(${conditions.join('&')})`;
+
+function clausesOf(
+  parts: QueryPart[],
+  { group, counts }: Scope,
+  titleOnly: boolean,
+): Clause[] {
+  const holds = (term: string): string => {
+    const inTitle = `'${lexemeOf(group, term, true)}'`;
+    return titleOnly
+      ? inTitle
+      : anyOf([inTitle, `'${lexemeOf(group, term, false)}'`]);
+  };
+  return parts
+    .map(part => ({
+      condition: anyOf([
+        allOf(part.spelling.map(holds)),
+        ...part.concepts.map(holds),
+      ]),
+      share: shareOfPart(part, term =>
+        shareOfTerm(counts, group, term, titleOnly),
+      ),
+    }))
+    .sort((one, other) => one.share - other.share);
+}
+
+function passOf(
+  { group, category }: Scope,
+  condition: string,
+  titleOnly: boolean,
+  rowLimit: number,
+  isCommon = false,
+): Pass {
+  return {
+    group,
+    condition: category
+      ? `${condition}&'${lexemeOf(group, termOfCategory(category), true)}'`
+      : condition,
+    titleOnly,
+    scanLimit: !isCommon ? 0 : titleOnly ? TITLE_SCAN_LIMIT : BODY_SCAN_LIMIT,
+    rowLimit,
+  };
+}
+
+/** Entries that hold every part. */
+function strictPass(
+  query: SearchQuery,
+  scope: Scope,
+  titleOnly: boolean,
+): Pass {
+  const clauses = clausesOf(query.parts, scope, titleOnly);
+  const mostRows = (clauses[0]?.share ?? 0) * scope.counts.size;
+  const condition = allOf(clauses.map(clause => clause.condition));
+  return passOf(
+    scope,
+    condition,
+    titleOnly,
+    ROW_LIMIT,
+    mostRows > INDEX_ROW_LIMIT / 4,
+  );
+}
+
+/** The least summed weight that only about `LOOSE_EXPECTED_ROWS` entries reach. */
+function weightToAsk(clauses: Clause[], size: number): number {
+  let shareByWeight = [1];
+  for (const { share } of clauses) {
+    const weight = Math.round(weightOfShare(share));
+    const next = new Array<number>(shareByWeight.length + weight).fill(0);
+    shareByWeight.forEach((reached, sum) => {
+      next[sum] = (next[sum] ?? 0) + reached * (1 - share);
+      next[sum + weight] = (next[sum + weight] ?? 0) + reached * share;
+    });
+    shareByWeight = next;
+  }
+  let asked = shareByWeight.length - 1;
+  let rows = (shareByWeight[asked] ?? 0) * size;
+  while (
+    asked > 1 &&
+    (rows += (shareByWeight[asked - 1] ?? 0) * size) <= LOOSE_EXPECTED_ROWS
+  ) {
+    asked--;
+  }
+  return asked;
+}
+
+/** For each clause, what it needs of the commoner ones to reach `weight`. */
+function waysToReach(clauses: Clause[], weight: number, depth = 1): string[] {
+  return clauses.flatMap(({ condition, share }, at) => {
+    const missing = weight - Math.round(weightOfShare(share));
+    if (missing <= 0 || depth === MAX_PARTS_TOGETHER) {
+      return condition;
+    }
+    const rest = waysToReach(clauses.slice(at + 1), missing, depth + 1);
+    return rest.length > 0 ? allOf([condition, anyOf(rest)]) : [];
+  });
+}
+
+/** Entries that hold one rare part of a sentence, or a few common ones together. */
+function loosePasses(
+  query: SearchQuery,
+  scope: Scope,
+  titleOnly: boolean,
+): Pass[] {
+  const { size } = scope.counts;
+  const clauses = clausesOf(query.parts, scope, titleOnly);
+  const lone = clauses.filter(({ share }) => share * size <= 1);
+  const combined = clauses.slice(lone.length, lone.length + MAX_LOOSE_PARTS);
+  let walked = 0;
+  const affordable = combined.filter(
+    ({ share }) => (walked += share * size) <= MAX_ENTRIES_WALKED,
+  );
+  const rare = lone.map(clause => clause.condition);
+  const together = waysToReach(combined, weightToAsk(combined, size)).slice(
+    0,
+    affordable.length,
+  );
+  // When even all of the common parts together are common, they would crowd out the rare ones.
+  const isCrowded =
+    combined.reduce((rows, { share }) => rows * share, size) >
+    LOOSE_EXPECTED_ROWS;
+  return (isCrowded ? [rare, together] : [[...rare, ...together]])
+    .filter(ways => ways.length > 0)
+    .map(ways => passOf(scope, anyOf(ways), titleOnly, LOOSE_ROW_LIMIT));
+}
+
+/** Entries that hold any part: all that could match, so if it does not fill up, nothing is missed. */
+function widePass(clauses: Clause[], scope: Scope, isCommon: boolean): Pass {
+  return passOf(
+    scope,
+    anyOf(clauses.map(clause => clause.condition)),
+    false,
+    LOOSE_ROW_LIMIT,
+    isCommon,
+  );
+}
+
+/** What the last step found. `isFull` means that one of its passes reached its limit. */
+export type Progress = { isFull: boolean; resultCount: number };
+
+/** Yields the passes of each step, best results first, until `wanted` results are at hand. */
+export function* planPasses(
+  query: SearchQuery,
+  scope: Scope,
+  wanted: number,
+): Generator<Pass[], void, Progress> {
+  const clauses = clausesOf(query.parts, scope, false);
+  const mostRows =
+    clauses.reduce((sum, { share }) => sum + share, 0) * scope.counts.size;
+  const isFew = Math.min(mostRows, scope.counts.size) <= ROW_LIMIT;
+  if (isFew && !(yield [widePass(clauses, scope, false)]).isFull) {
+    return;
+  }
+  const strict = [
+    strictPass(query, scope, true),
+    strictPass(query, scope, false),
+  ];
+  // Few entries hold the whole of a sentence, so its steps go together.
+  if (query.parts.length <= 2) {
+    for (const pass of strict.splice(0)) {
+      if ((yield [pass]).resultCount >= wanted) {
+        return;
+      }
+    }
+  }
+  if (query.parts.length > 1) {
+    const loose = [
+      ...loosePasses(query, scope, true),
+      ...loosePasses(query, scope, false),
+    ];
+    if ((yield [...strict, ...loose]).resultCount === 0) {
+      yield [widePass(clauses, scope, mostRows > INDEX_ROW_LIMIT)];
+    }
+  }
+}

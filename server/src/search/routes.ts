@@ -1,0 +1,83 @@
+import type {
+  Page,
+  PageQuery,
+  QuestionHit,
+  SearchGroup,
+} from '@hk-life-q/contract';
+import type { Category } from '@hk-life-q/rules';
+import { parseQuery } from '@hk-life-q/rules/matching';
+import { and, eq } from 'drizzle-orm';
+
+import { articles } from '../db/schema';
+import { sightOf, visibleArticle } from '../db/visibility';
+import type { Route } from '../http/route';
+import { found } from '../refusal';
+import type { Services, Viewer } from '../services';
+import { showArticles, showPosts, showQuestions, showWriters } from './hits';
+import { rankResults } from './rank';
+
+const resultsWanted = ({ cursor = 0, limit }: PageQuery): number =>
+  cursor + limit + 1;
+
+export function searchRoutes(route: Route, { db }: Services): void {
+  route('GET /search', async ({ viewer, language, query: paging }) => {
+    const { q, category, type } = paging;
+    const query = parseQuery(q);
+    const sight = sightOf(viewer);
+    const open: SearchGroup[] = ['articles', 'questions', 'writers'];
+    if (viewer && !category) {
+      open.push('posts');
+    }
+    const groups = open.filter(group => group === (type ?? group));
+    const ranked = await rankResults(
+      db,
+      query,
+      { ...sight, category },
+      groups,
+      resultsWanted(paging),
+    );
+    const showing = { db, query, sight, paging };
+    const [articleHits, questions, writers, posts] = await Promise.all([
+      showArticles(showing, ranked.articles, language),
+      showQuestions(showing, ranked.questions),
+      showWriters(showing, ranked.writers),
+      showPosts(showing, ranked.posts),
+    ]);
+    return { articles: articleHits, questions, writers, posts };
+  });
+
+  async function suggestQuestions(
+    viewer: Viewer | null,
+    paging: PageQuery,
+    { title, category }: { title: string; category?: Category },
+  ): Promise<Page<QuestionHit>> {
+    const query = parseQuery(title);
+    const sight = sightOf(viewer);
+    const audience = { ...sight, category, publicOnly: true } as const;
+    const ranked = await rankResults(
+      db,
+      query,
+      audience,
+      ['questions'],
+      resultsWanted(paging),
+    );
+    return showQuestions({ db, query, sight, paging }, ranked.questions);
+  }
+
+  route('GET /questions/similar', ({ viewer, query }) =>
+    suggestQuestions(viewer, query, query),
+  );
+
+  route(
+    'GET /articles/:id/related-questions',
+    async ({ viewer, params, query }) => {
+      const [article] = await db
+        .select({ title: articles.title, category: articles.category })
+        .from(articles)
+        .where(
+          and(eq(articles.id, params.id), visibleArticle(sightOf(viewer))),
+        );
+      return suggestQuestions(viewer, query, found(article));
+    },
+  );
+}

@@ -1,0 +1,293 @@
+import { randomUUID } from 'node:crypto';
+
+import { beforeAll, describe, expect, test, vi } from 'vitest';
+
+import { articles, blocks, posts, searchEntries } from '../src/db/schema';
+import { countNewTerms } from '../src/search/term-counts';
+import { indexText } from '../src/writing/index-text';
+import { write } from '../src/writing/write';
+import { answer, aQuestion, ask, idsOf, pick } from './support/samples';
+import { useServer } from './support/test-server';
+
+const server = useServer();
+const body = '……………………………………………………………………';
+
+const search = (person, q, more = {}, headers = {}) =>
+  person.ok(
+    `GET /search?${new URLSearchParams({ q, ...more })}`,
+    undefined,
+    headers,
+  );
+const questionsFound = async (person, q, more = {}) =>
+  idsOf((await search(person, q, more)).questions);
+const similar = async (person, title) =>
+  idsOf(
+    await person.ok(`GET /questions/similar?${new URLSearchParams({ title })}`),
+  );
+const marked = (text, marks) =>
+  marks.map(({ start, end }) => text.slice(start, end));
+
+function store(table, type, row) {
+  return write(server.services, async tx => {
+    const [stored] = await tx.db
+      .insert(table)
+      .values({ id: randomUUID(), ...row })
+      .returning();
+    await indexText(tx, { ...stored, type });
+    return stored;
+  });
+}
+const publishArticle = changes =>
+  store(articles, 'article', {
+    groupId: randomUUID(),
+    language: 'zh-Hant',
+    type: 'tip',
+    category: 'transport',
+    sources: [],
+    ...changes,
+  });
+
+let asker, writer;
+beforeAll(async () => {
+  asker = await server.member();
+  writer = await server.writer();
+});
+
+describe('finding', () => {
+  test.each([
+    [
+      '業主唔肯退按金點算',
+      ['按金', '房东不退押金', "landlord won't return my deposit"],
+    ],
+    ['第一次報稅要帶啲咩', ['稅', '报税', 'tax returns']],
+    ['老細遲咗交MPF供款', ['MPF供款', 'ＭＰＦ', '強積金']],
+    ['唔見咗身分證點補領', ['身份证', 'How do I replace a lost ID card?']],
+  ])('%s is found as soon as it is submitted', async (title, queries) => {
+    const { id } = await ask(asker, { title, body });
+    for (const q of queries) {
+      expect((await questionsFound(server.guest, q))[0], q).toBe(id);
+      expect((await similar(server.guest, q))[0], q).toBe(id);
+    }
+  });
+
+  test('every term comes first, then title before body, then resolved', async () => {
+    const resolved = await ask(asker, { title: 'okapi quokka one', body });
+    await pick(asker, resolved, await answer(writer, resolved));
+    const open = await ask(asker, { title: 'okapi quokka two', body });
+    const inBody = await ask(asker, {
+      title: '另一個問題',
+      body: `okapi quokka ${body}`,
+    });
+    const partial = await ask(asker, { title: 'okapi alone', body });
+    expect(await questionsFound(asker, 'quokka okapi')).toEqual(
+      [resolved, open, inBody, partial].map(({ id }) => id),
+    );
+  });
+
+  test('a question is found by its answer, which gives the snippet', async () => {
+    const question = await ask(asker, { title: '天花 wombat 點處理', body });
+    const { id } = await answer(writer, question, {
+      body: `${body}可以搵滲水辦跟進`,
+    });
+    const [hit] = (await search(asker, 'wombat 漏水')).questions.items;
+    expect(hit).toMatchObject({ id: question.id, snippetAnswerId: id });
+    expect(marked(hit.title, hit.titleMarks)).toEqual(['wombat']);
+    expect(marked(hit.snippet.text, hit.snippet.marks)).toEqual(['滲水']);
+  });
+
+  test('an edit takes the old words out', async () => {
+    const { id } = await ask(asker, { title: 'about a numbat' });
+    await asker.ok(
+      `PATCH /questions/${id}`,
+      aQuestion({ title: 'about a bilby' }),
+    );
+    expect(await questionsFound(asker, 'numbat')).toEqual([]);
+    expect(await questionsFound(asker, 'bilby')).toEqual([id]);
+  });
+
+  test('results are grouped, and filtered by category and type', async () => {
+    const groupId = randomUUID();
+    const chinese = await publishArticle({
+      groupId,
+      title: 'tapir 貼士',
+      body: '**tapir** [連結](https://example.com/gnu)',
+    });
+    const english = await publishArticle({
+      groupId,
+      language: 'en',
+      title: 'tapir tips',
+      body,
+    });
+    const question = await ask(asker, {
+      title: 'tapir 問題',
+      category: 'transport',
+    });
+    const named = await server.writer(['health'], 'Tapir 陳');
+    await server.member('Tapir 李');
+    const post = await store(posts, 'post', {
+      authorId: asker.id,
+      body: 'a tapir',
+      fingerprint: '',
+    });
+    const groups = async (...args) =>
+      Object.values(await search(...args)).map(idsOf);
+
+    expect(await groups(asker, 'tapir')).toEqual([
+      [english.id],
+      [question.id],
+      [named.id],
+      [post.id],
+    ]);
+    expect(
+      await groups(server.guest, 'tapir', {}, { 'accept-language': 'zh-CN' }),
+    ).toEqual([[chinese.id], [question.id], [named.id], []]);
+    expect(await groups(asker, 'tapir', { category: 'health' })).toEqual([
+      [],
+      [],
+      [named.id],
+      [],
+    ]);
+    expect(
+      await groups(asker, 'tapir', {
+        category: 'transport',
+        type: 'questions',
+      }),
+    ).toEqual([[], [question.id], [], []]);
+    expect(await groups(asker, 'gnu')).toEqual([[], [], [], []]);
+    expect(
+      idsOf(await asker.ok(`GET /articles/${english.id}/related-questions`))[0],
+    ).toBe(question.id);
+  });
+
+  test('a crowd of matches pages without repeats, and hides no rarer match', async () => {
+    const old = await ask(asker, { title: 'gecko ibis', body });
+    for (let count = 0; count < 260; count++) {
+      await ask(asker, { title: `gecko ${count}`, body });
+    }
+    await countNewTerms(server.services);
+    await countNewTerms(server.services);
+    const fresh = await ask(asker, { title: 'gecko', body });
+    expect((await questionsFound(asker, 'gecko'))[0]).toBe(fresh.id);
+    expect(
+      (await questionsFound(asker, 'is a gecko or an ibis a good pet'))[0],
+    ).toBe(old.id);
+
+    const seen = [];
+    for (let cursor = '0'; cursor;) {
+      const { questions } = await search(asker, 'gecko', { cursor, limit: 25 });
+      seen.push(...idsOf(questions));
+      cursor = questions.nextCursor;
+    }
+    expect(seen.length).toBeGreaterThan(50);
+    expect(new Set(seen).size).toBe(seen.length);
+  });
+
+  test('entries written under another glossary are rewritten after a start', async () => {
+    const { id } = await ask(asker, { title: '雪櫃 marmot' });
+    await server.services.db
+      .update(searchEntries)
+      .set({ termsVersion: 'earlier', titleTerms: '' });
+    await server.restart();
+    await vi.waitFor(
+      async () =>
+        expect(
+          await questionsFound(asker, 'fridge', { category: 'housing' }),
+        ).toEqual([id]),
+      20_000,
+    );
+  });
+});
+
+describe('what must not be found', () => {
+  test('drafts, and hidden or withdrawn questions', async () => {
+    const other = await server.member();
+    await asker.ok(`PUT /drafts/${randomUUID()}`, {
+      title: 'axolotl draft',
+      body,
+      images: [],
+      version: 0,
+    });
+    const hidden = await ask(asker, { title: 'axolotl hidden' });
+    const withdrawn = await ask(asker, { title: 'axolotl withdrawn' });
+    await answer(writer, hidden, { body: `axolotl ${body}` });
+    await server.setVisibility('question', hidden.id, 'hidden');
+    await asker.ok(`POST /questions/${withdrawn.id}/withdrawal`);
+
+    for (const person of [server.guest, other, writer]) {
+      expect((await search(person, 'axolotl', { limit: 1 })).questions).toEqual(
+        { items: [], nextCursor: null },
+      );
+    }
+    expect(await similar(asker, 'axolotl')).toEqual([]);
+    await server.setVisibility('question', hidden.id, 'public');
+    expect(await questionsFound(other, 'axolotl')).toEqual([hidden.id]);
+  });
+
+  test('a question through its hidden answer', async () => {
+    const question = await ask(asker);
+    const { id } = await answer(writer, question, { body: `pangolin ${body}` });
+    await server.setVisibility('answer', id, 'hidden');
+    expect(await questionsFound(asker, 'pangolin')).toEqual([]);
+  });
+
+  test('anything of a blocked person', async () => {
+    const [blocker, blocked] = [
+      await server.member(),
+      await server.writer(['housing'], 'Dugong'),
+    ];
+    await ask(blocked, { title: 'dugong question' });
+    await answer(blocked, await ask(asker), { body: `dugong ${body}` });
+    await publishArticle({ title: 'dugong', body, authorId: blocked.id });
+    await store(posts, 'post', {
+      authorId: blocked.id,
+      body: 'dugong',
+      fingerprint: '',
+    });
+    await server.services.db
+      .insert(blocks)
+      .values({ blockerId: blocker.id, blockedId: blocked.id });
+    const counts = async person =>
+      Object.values(await search(person, 'dugong')).map(
+        page => page.items.length,
+      );
+
+    expect(await counts(asker)).toEqual([1, 2, 1, 1]);
+    expect(await counts(blocker)).toEqual([0, 0, 0, 0]);
+  });
+});
+
+describe('awkward queries', () => {
+  const AWKWARD = [
+    `"按金" OR -退 AND NOT (a|b) & !c <-> d:*`,
+    `' ; -- \\ '' {} [] $1`,
+    '%_%',
+    '？！。。',
+    '😭👨‍👩‍👧',
+    'constructor __proto__ 1e999',
+    `${'𐐷'.repeat(19)}é${'𐐷'.repeat(30)}`,
+    '9'.repeat(200),
+    Array.from({ length: 200 }, (_, at) =>
+      String.fromCodePoint(0x4e00 + at * 7),
+    ).join(''),
+  ];
+
+  test.each(AWKWARD)('%s is stored and searched as text', async q => {
+    await ask(asker, { body: `${q} ${body}` });
+    expect(
+      await asker.outcome(`GET /search?${new URLSearchParams({ q })}`),
+    ).toBe('200');
+  });
+
+  test.each(['', ' ', '金'.repeat(201), 'a\0b'])(
+    '%j is refused by name',
+    async q => {
+      const reply = await asker.call(
+        `GET /search?${new URLSearchParams({ q })}`,
+      );
+      expect([reply.status, Object.keys(reply.body.fields)]).toEqual([
+        400,
+        ['q'],
+      ]);
+    },
+  );
+});
