@@ -1,4 +1,6 @@
 import { accountRoutes } from './accounts/routes';
+import { articleRoutes } from './articles/routes';
+import { installStarterArticles } from './articles/starter-articles';
 import type { Route } from './http/route';
 import type { OnEvent } from './http/socket-event';
 import { inboxRoutes } from './inbox/routes';
@@ -17,6 +19,7 @@ import type { Services } from './services';
 export const ROUTES: ((route: Route, services: Services) => void)[] = [
   accountRoutes,
   answerRoutes,
+  articleRoutes,
   draftRoutes,
   inboxRoutes,
   mediaRoutes,
@@ -31,4 +34,6 @@ export const EVENTS: ((onEvent: OnEvent, services: Services) => void)[] = [
 ];
 
 /** What exists from the first start. Each runs at every start, on every node, and overwrites nothing. */
-export const INSTALLS: ((services: Services) => Promise<void>)[] = [];
+export const INSTALLS: ((services: Services) => Promise<void>)[] = [
+  installStarterArticles,
+];

@@ -18,6 +18,7 @@ export const TEXT_LIMITS = {
   articleTitle: { min: 2, max: 120 },
   articleBody: { min: 20, max: 20000 },
   sourceTitle: { min: 1, max: 200 },
+  sourceUrl: { min: 1, max: 2000 },
   searchQuery: { min: 1, max: 200 },
 } as const satisfies Record<string, TextLimit>;
 
@@ -32,6 +33,7 @@ export const MIN_VOICE_SEC = 1;
 export const MAX_VOICE_SEC = 120;
 export const MAX_LINKED_ARTICLES = 5;
 export const MAX_ARTICLE_SOURCES = 20;
+export const MAX_CACHED_ARTICLES = 40;
 export const MAX_FOLLOW_UPS_PER_ANSWER = 50;
 export const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 100;

@@ -32,3 +32,8 @@ export function splitAtLinks(text: string): LinkPart[] {
   }
   return [...parts, { text: text.slice(taken) }].filter(part => part.text);
 }
+
+/** Whether the whole of `address` is an http or https address. */
+export function isWebLink(address: string): boolean {
+  return HOST.test(address) && !/\s/.test(address);
+}

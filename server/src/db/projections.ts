@@ -1,6 +1,6 @@
 import type { MediaItem } from '@hk-life-q/contract';
 import type { MediaParentType } from '@hk-life-q/rules';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from './database';
 import { prepared, type Slots } from './prepared';
@@ -25,6 +25,15 @@ export const articleSummaryColumns = {
   publishedAt: articles.publishedAt,
   updatedAt: articles.updatedAt,
 };
+
+/** No public translation of this article comes earlier in the reader's order of languages. */
+export function nearestTranslation(readingOrder: SQL): SQL {
+  return sql`not exists (
+    select from ${articles} other
+    where other.group_id = ${articles.groupId} and other.visibility = 'public'
+      and array_position(${readingOrder}::text[], other.language) < array_position(${readingOrder}::text[], ${articles.language})
+  )`;
+}
 
 export function mediaPaths(id: string): { url: string; thumbnailUrl: string } {
   return { url: `/media/${id}`, thumbnailUrl: `/media/${id}/thumbnail` };

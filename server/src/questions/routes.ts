@@ -118,8 +118,8 @@ export function writerRoutes(route: Route, services: Services): void {
   route('GET /writers/coverage', ({ viewer }) =>
     countWriters(services, viewer),
   );
-  route('GET /writers/:id', ({ viewer, params }) =>
-    readWriter(services, viewer, params.id),
+  route('GET /writers/:id', ({ viewer, params, language }) =>
+    readWriter(services, viewer, params.id, language),
   );
   route('GET /writers/:id/answers', ({ viewer, params, query }) =>
     listWriterAnswers(services, viewer, params.id, query),

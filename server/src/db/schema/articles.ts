@@ -4,7 +4,15 @@ import type {
   Language,
   Visibility,
 } from '@hk-life-q/rules';
-import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { mentionColumn } from './accounts';
 import { nowColumn, orderColumn } from './columns';
@@ -24,6 +32,8 @@ export const articles = pgTable(
     sources: jsonb().$type<{ title: string; url: string }[]>().notNull(),
     authorId: mentionColumn(),
     visibility: text().$type<Visibility>().notNull().default('public'),
+    /** It has been public once, so its author's followers are never told again. */
+    everPublic: boolean().notNull().default(false),
     publishedAt: nowColumn(),
     updatedAt: nowColumn(),
   },

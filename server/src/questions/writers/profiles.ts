@@ -5,7 +5,13 @@ import type {
   Reply,
   WriterProfile,
 } from '@hk-life-q/contract';
-import { canFollow, CATEGORIES, type Category } from '@hk-life-q/rules';
+import {
+  canFollow,
+  CATEGORIES,
+  READING_ORDER,
+  type Category,
+  type Language,
+} from '@hk-life-q/rules';
 import { and, desc, eq, ne, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
@@ -17,7 +23,10 @@ import {
   type Paging,
 } from '../../db/paging';
 import { prepared, type Slots } from '../../db/prepared';
-import { articleSummaryColumns } from '../../db/projections';
+import {
+  articleSummaryColumns,
+  nearestTranslation,
+} from '../../db/projections';
 import { answers, articles, follows, questions, users } from '../../db/schema';
 import {
   notBlocked,
@@ -33,6 +42,7 @@ import { presentWriterCard, writerCardColumns } from './writer-card';
 
 const RECENT_ANSWERS = 5;
 const RECENT_ARTICLES = 10;
+const ANSWERS_WITH_LINKS = 30;
 
 function followedBy(
   viewerId: SQL | string,
@@ -94,14 +104,32 @@ const selectAnswers = prepared(
       .limit(asLimit(slots.rowLimit)),
 );
 
+/** Those credited to the writer, and those that their latest answers link to. */
 const selectArticles = prepared(
-  (db, slots: Slots<Sight & { writerId: string }>) =>
-    db
+  (
+    db,
+    slots: Slots<
+      Sight & { writerId: string; readingOrder: readonly Language[] }
+    >,
+  ) => {
+    const latestAnswers = sql`select ${answers.linkedArticleIds} from ${answers}
+    where ${and(eq(answers.authorId, slots.writerId), visible('answer', slots))}
+    order by ${answers.seq} desc limit ${sql.raw(String(ANSWERS_WITH_LINKS))}`;
+    const groups = sql`select group_id from ${articles} where author_id = ${slots.writerId}
+    or id = any(array(select unnest(linked_article_ids) from (${latestAnswers}) latest))`;
+    return db
       .select(articleSummaryColumns)
       .from(articles)
-      .where(and(eq(articles.authorId, slots.writerId), visibleArticle(slots)))
+      .where(
+        and(
+          sql`${articles.groupId} = any(array(${groups}))`,
+          visibleArticle(slots),
+          nearestTranslation(slots.readingOrder),
+        ),
+      )
       .orderBy(desc(articles.seq))
-      .limit(RECENT_ARTICLES),
+      .limit(RECENT_ARTICLES);
+  },
 );
 
 async function findWriter(
@@ -117,6 +145,7 @@ export async function readWriter(
   { db }: Services,
   viewer: Viewer | null,
   writerId: string,
+  language: Language,
 ): Promise<WriterProfile> {
   const writer = await findWriter(db, viewer, writerId);
   const [recentAnswers, credited] = await Promise.all([
@@ -125,7 +154,11 @@ export async function readWriter(
       writerId,
       rowLimit: RECENT_ANSWERS,
     }),
-    selectArticles(db, { ...sightOf(viewer), writerId }),
+    selectArticles(db, {
+      ...sightOf(viewer),
+      writerId,
+      readingOrder: READING_ORDER[language],
+    }),
   ]);
   const can = {
     follow: canFollow(viewer, writer),

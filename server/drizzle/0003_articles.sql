@@ -1,0 +1,1 @@
+ALTER TABLE "articles" ADD COLUMN "ever_public" boolean DEFAULT false NOT NULL;

@@ -1,0 +1,114 @@
+import type {
+  Article,
+  ArticleSummary,
+  Checked,
+  Page,
+} from '@hk-life-q/contract';
+import {
+  isAdmin,
+  READING_ORDER,
+  type ArticleType,
+  type Category,
+  type Language,
+} from '@hk-life-q/rules';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+
+import { asLimit, before, pagingOf, toPage, type Paging } from '../db/paging';
+import { prepared, type Slots } from '../db/prepared';
+import {
+  articleSummaryColumns,
+  nearestTranslation,
+  personColumns,
+} from '../db/projections';
+import { articles, users } from '../db/schema';
+import { visibleArticle, type Sight } from '../db/visibility';
+import { found } from '../refusal';
+import type { Services, Viewer } from '../services';
+
+type Filter = {
+  category?: Category;
+  type?: ArticleType;
+  readingOrder?: readonly Language[];
+};
+
+const selectPage = prepared((db, slots: Slots<Sight & Paging & Filter>) =>
+  db
+    .select({ ...articleSummaryColumns, seq: articles.seq })
+    .from(articles)
+    .where(
+      and(
+        visibleArticle(slots),
+        slots.category && eq(articles.category, slots.category),
+        slots.type && eq(articles.type, slots.type),
+        slots.readingOrder && nearestTranslation(slots.readingOrder),
+        before(articles.seq, slots.cursor),
+      ),
+    )
+    .orderBy(desc(articles.seq))
+    .limit(asLimit(slots.rowLimit)),
+);
+
+/** With no language, every translation is listed. */
+export async function listArticles(
+  { db }: Services,
+  sight: Sight,
+  query: Checked<'GET /articles', 'query'>,
+  language?: Language,
+): Promise<Page<ArticleSummary>> {
+  const { category, type } = query;
+  const rows = await selectPage(db, {
+    ...sight,
+    ...pagingOf(query),
+    category,
+    type,
+    readingOrder: language && READING_ORDER[language],
+  });
+  return toPage(rows, query, row => row);
+}
+
+const selectTranslations = prepared(
+  (db, slots: Slots<Sight & { id: string }>) =>
+    db
+      .select({
+        ...articleSummaryColumns,
+        body: articles.body,
+        sources: articles.sources,
+        author: personColumns,
+      })
+      .from(articles)
+      .leftJoin(users, eq(users.id, articles.authorId))
+      .where(
+        and(
+          sql`${articles.groupId} = (select group_id from ${articles} where id = ${slots.id})`,
+          visibleArticle(slots),
+        ),
+      ),
+);
+
+export async function readArticle(
+  { db }: Services,
+  viewer: Viewer | null,
+  sight: Sight,
+  id: string,
+): Promise<Article> {
+  const group = await selectTranslations(db, { ...sight, id });
+  return {
+    ...found(group.find(article => article.id === id)),
+    translations: group.filter(article => article.id !== id),
+    can: { edit: isAdmin(viewer) },
+  };
+}
+
+export async function listStillPublic(
+  { db }: Services,
+  viewer: Viewer | null,
+  ids: string[],
+): Promise<string[]> {
+  const rows = await db
+    .select({ id: articles.id })
+    .from(articles)
+    .where(
+      and(inArray(articles.id, ids), visibleArticle({ viewerId: viewer?.id })),
+    );
+  return rows.map(row => row.id);
+}

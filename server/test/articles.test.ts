@@ -1,0 +1,165 @@
+import { randomUUID } from 'node:crypto';
+
+import { CATEGORIES } from '@hk-life-q/rules';
+import { expect, test } from 'vitest';
+
+import { anAnswer, answer, ask, idsOf } from './support/samples';
+import { useServer } from './support/test-server';
+
+const server = useServer();
+const listIn = (language, query = '') =>
+  server.guest.ok(`GET /articles?limit=100${query}`, undefined, {
+    'accept-language': language,
+  });
+
+function anArticle(changes = {}) {
+  const sources = [{ title: '來源', url: 'https://example.com/guide' }];
+  return {
+    id: randomUUID(),
+    title: '睇樓清單',
+    body: '**先睇水壓**，再睇窗邊有冇滲水痕跡，最後問清楚管理費。',
+    type: 'tip',
+    category: 'housing',
+    language: 'zh-Hant',
+    sources,
+    ...changes,
+  };
+}
+const publish = async changes =>
+  (await server.admin()).ok('POST /admin/articles', anArticle(changes));
+const edit = async (article, changes) =>
+  (await server.admin()).ok(`PUT /admin/articles/${article.id}`, {
+    ...article,
+    ...changes,
+  });
+
+test('the first start installs two tips a category and four in-depth pieces, with sources and no author', async () => {
+  for (const [asked, given] of [
+    ['en', 'en'],
+    ['zh-HK', 'zh-Hant'],
+    ['zh-CN', 'zh-Hant'],
+  ]) {
+    expect(
+      (await listIn(asked)).items.map(article => article.language),
+    ).toEqual(Array(20).fill(given));
+  }
+  for (const category of CATEGORIES) {
+    expect(
+      (await listIn('en', `&category=${category}&type=tip`)).items,
+    ).toHaveLength(2);
+  }
+  const inDepth = idsOf(await listIn('en', '&type=in_depth'));
+  expect(inDepth).toHaveLength(4);
+  for (const id of inDepth) {
+    const article = await server.guest.ok(`GET /articles/${id}`);
+    expect(article).toMatchObject({
+      author: null,
+      translations: [{ language: 'zh-Hant' }],
+      can: { edit: false },
+    });
+    expect(article.sources.length).toBeGreaterThan(1);
+  }
+});
+
+test('a restart neither overwrites an edit nor brings back a hidden starter article', async () => {
+  const [first, second] = await Promise.all(
+    idsOf(await listIn('en'))
+      .slice(0, 2)
+      .map(id => server.guest.ok(`GET /articles/${id}`)),
+  );
+  await edit(first, { title: 'Checked by the operator' });
+  expect((await edit(second, { visibility: 'hidden' })).updatedAt).toBe(
+    second.updatedAt,
+  );
+  await server.restart();
+
+  expect((await server.guest.ok(`GET /articles/${first.id}`)).title).toBe(
+    'Checked by the operator',
+  );
+  expect(await server.guest.outcome(`GET /articles/${second.id}`)).toBe(
+    '404 not_found',
+  );
+  expect(
+    await (
+      await server.admin()
+    ).ok(`GET /articles/still-public?ids=${first.id},${second.id}`),
+  ).toEqual({ ids: [first.id] });
+  expect(idsOf(await listIn('en'))).toContain(second.translations[0].id);
+});
+
+test("an article tells its author's followers once: not when hidden, repeated, edited or translated", async () => {
+  const [follower, writer] = [await server.member(), await server.writer()];
+  await follower.ok(`PUT /follows/${writer.id}`);
+  const sent = { id: randomUUID(), authorId: writer.id, visibility: 'hidden' };
+  await publish(sent);
+  const article = await edit(await publish(sent), { visibility: 'public' });
+  await edit(article, { title: '睇樓清單（更新）' });
+  const english = await publish({
+    authorId: writer.id,
+    language: 'en',
+    translationOf: article.id,
+  });
+  const last = await publish({ authorId: writer.id, title: '第二篇' });
+
+  await expect
+    .poll(async () =>
+      (await follower.ok('GET /inbox')).items.map(notice => notice.targetId),
+    )
+    .toEqual([last.id, article.id]);
+  expect(
+    (await follower.ok(`GET /writers/${writer.id}`)).articles.map(
+      ({ id }) => id,
+    ),
+  ).toEqual([last.id, english.id]);
+});
+
+test('the editor refuses a second version in one language, a member as author and a source that is no web link', async () => {
+  const [admin, member, article] = [
+    await server.admin(),
+    await server.member(),
+    await publish(),
+  ];
+  const outcome = changes =>
+    admin.outcome('POST /admin/articles', anArticle(changes));
+  expect(await outcome({ translationOf: article.id })).toBe(
+    '409 translation_exists',
+  );
+  expect(await outcome({ id: article.id, title: '另一篇' })).toBe(
+    '409 id_taken',
+  );
+  expect(await outcome({ authorId: member.id })).toBe(
+    '400 author_not_a_writer',
+  );
+  expect(
+    await outcome({
+      sources: [{ title: '來源', url: 'ftp://example.com/guide' }],
+    }),
+  ).toBe('400 invalid');
+});
+
+test("a linked article shows under the answer and on the writer's profile until it is hidden", async () => {
+  const [writer, article, question] = [
+    await server.writer(),
+    await publish(),
+    await ask(await server.member()),
+  ];
+  await answer(writer, question, { linkedArticleIds: [article.id] });
+  const linked = async () =>
+    (await server.guest.ok(`GET /questions/${question.id}`)).answers[0]
+      .linkedArticles;
+  expect(await linked()).toMatchObject([
+    { id: article.id, title: article.title },
+  ]);
+  expect(
+    (await server.guest.ok(`GET /writers/${writer.id}`)).articles,
+  ).toMatchObject([{ id: article.id }]);
+
+  await edit(article, { visibility: 'hidden' });
+  expect(await linked()).toEqual([]);
+  expect(
+    await writer.outcome(
+      `POST /questions/${question.id}/answers`,
+      anAnswer({ linkedArticleIds: [article.id] }),
+    ),
+  ).toBe('400 article_unavailable');
+});
