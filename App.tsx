@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ArticleCacheCheck } from '@/components/articles/ArticleCacheCheck';
 import { AccountScope } from '@/components/auth/AccountScope';
 import { ThemeProvider } from '@/components/shell/ThemeProvider';
 import { ConfirmOutlet } from '@/components/ui/confirm-outlet';
@@ -32,6 +33,7 @@ export function App() {
               {restored && (
                 <AccountScope>
                   <AppNavigation />
+                  <ArticleCacheCheck />
                 </AccountScope>
               )}
               <ConfirmOutlet />

@@ -38,7 +38,8 @@ export type StackParams = {
 
   Articles: { category: Category };
   Article: { articleId: string };
-  ArticleEditor: { articleId?: string } | undefined;
+  AdminArticles: undefined;
+  ArticleEditor: { articleId?: string; translationOf?: string } | undefined;
 
   Post: { postId: string };
   NewPost: undefined;

@@ -1,10 +1,10 @@
-import { notBuilt } from '../not-built';
 import type { StackRoutes } from '../route-types';
 
 export const searchRoutes: StackRoutes = {
   Search: {
     title: 'common.screens.search',
     path: 'search',
-    load: notBuilt,
+    load: async () =>
+      (await import('@/screens/search/SearchScreen')).SearchScreen,
   },
 };

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { LatestArticles } from '@/components/articles/LatestArticles';
 import { HomeBanner } from '@/components/home/HomeBanner';
 import { HomeTiles } from '@/components/home/HomeTiles';
 import { TabHeader } from '@/components/shell/TabHeader';
@@ -11,6 +12,7 @@ export function HomeScreen() {
     <Screen header={<TabHeader title={t('common.appName')} />}>
       <HomeBanner />
       <HomeTiles />
+      <LatestArticles />
     </Screen>
   );
 }

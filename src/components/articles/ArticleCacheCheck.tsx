@@ -1,0 +1,6 @@
+import { useArticleCacheCheck } from '@/hooks/articles/use-articles';
+
+export function ArticleCacheCheck() {
+  useArticleCacheCheck();
+  return null;
+}

@@ -1,0 +1,113 @@
+import type { ArticleSummary } from '@hk-life-q/contract';
+import { MAX_LINKED_ARTICLES } from '@hk-life-q/rules';
+import Link from 'lucide-react-native/icons/link';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SearchField } from '@/components/search/SearchField';
+import { ScreenStates } from '@/components/states/ScreenStates';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Row, RowGroup } from '@/components/ui/rows';
+import { Sheet } from '@/components/ui/sheet';
+import { useSearch, useSearchWords } from '@/hooks/search/use-search';
+
+import { ArticleCard } from './ArticleCard';
+
+const SHOWN = 8;
+
+type ArticleChoicesProps = {
+  about: string;
+  chosen: ArticleSummary[];
+  onChoose: (article: ArticleSummary) => void;
+};
+
+function ArticleChoices({ about, chosen, onChoose }: ArticleChoicesProps) {
+  const { t } = useTranslation();
+  const { control } = useForm({ defaultValues: { q: '' } });
+  const query = useSearch(
+    { q: useSearchWords(control, 'q') || about, type: 'articles' },
+    SHOWN,
+  );
+  const unchosen = (query.data?.articles.items ?? []).filter(
+    article => !chosen.some(({ id }) => id === article.id),
+  );
+  return (
+    <View className="gap-3">
+      <SearchField control={control} label={t('articles.picker.search')} />
+      <ScreenStates
+        query={query}
+        empty={{
+          when: () => unchosen.length === 0,
+          title: t('articles.picker.none'),
+        }}
+      >
+        {() =>
+          unchosen.map(article => (
+            <ArticleCard
+              key={article.id}
+              article={article}
+              onPress={() => onChoose(article)}
+            />
+          ))
+        }
+      </ScreenStates>
+    </View>
+  );
+}
+
+type ArticlePickerProps = {
+  /** The question's title, from which the first suggestions come. */
+  about: string;
+  value: ArticleSummary[];
+  onChange: (articles: ArticleSummary[]) => void;
+};
+
+/** The articles that an answer links to. */
+export function ArticlePicker({ about, value, onChange }: ArticlePickerProps) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+
+  function add(article: ArticleSummary): void {
+    onChange([...value, article]);
+    setOpen(false);
+  }
+
+  return (
+    <View className="gap-2">
+      {value.length > 0 && (
+        <RowGroup title={t('articles.picker.linked')}>
+          {value.map(({ id, title }) => (
+            <Row key={id} label={title}>
+              <IconButton
+                icon={X}
+                label={t('articles.picker.unlink', { title })}
+                onPress={() =>
+                  onChange(value.filter(article => article.id !== id))
+                }
+              />
+            </Row>
+          ))}
+        </RowGroup>
+      )}
+      {value.length < MAX_LINKED_ARTICLES && (
+        <Button
+          variant="outline"
+          icon={Link}
+          label={t('articles.picker.link')}
+          onPress={() => setOpen(true)}
+        />
+      )}
+      <Sheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title={t('articles.picker.link')}
+      >
+        <ArticleChoices about={about} chosen={value} onChoose={add} />
+      </Sheet>
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ArticleCard } from '@/components/articles/ArticleCard';
+import { QuestionCard } from '@/components/questions/QuestionCard';
+import { Avatar } from '@/components/ui/avatar';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import type { Hit } from '@/hooks/search/use-search';
+
+import { Marked } from './Marked';
+
+type PersonCardProps = {
+  name: string;
+  title: ReactNode;
+  excerpt: ReactNode;
+  onPress: () => void;
+};
+
+function PersonCard({ name, title, excerpt, onPress }: PersonCardProps) {
+  return (
+    <Card className="flex-row items-center gap-3" onPress={onPress}>
+      <Avatar name={name} />
+      <View className="flex-1">
+        <Text variant="strong">{title}</Text>
+        {excerpt && (
+          <Text variant="muted" numberOfLines={3}>
+            {excerpt}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+type HitCardProps = { hit: Hit };
+
+export function HitCard({ hit }: HitCardProps) {
+  const { navigate } = useNavigation();
+  const excerpt = hit.snippet.text ? <Marked {...hit.snippet} /> : null;
+
+  if ('nameMarks' in hit) {
+    const title = <Marked text={hit.displayName} marks={hit.nameMarks} />;
+    return (
+      <PersonCard
+        name={hit.displayName}
+        title={title}
+        excerpt={excerpt}
+        onPress={() => navigate('Writer', { writerId: hit.id })}
+      />
+    );
+  }
+  if (!('titleMarks' in hit)) {
+    const name = hit.author.displayName;
+    return (
+      <PersonCard
+        name={name}
+        title={name}
+        excerpt={excerpt}
+        onPress={() => navigate('Post', { postId: hit.id })}
+      />
+    );
+  }
+  const title = <Marked text={hit.title} marks={hit.titleMarks} />;
+  return 'asker' in hit ? (
+    <QuestionCard
+      question={hit}
+      title={title}
+      excerpt={excerpt}
+      onPress={() =>
+        navigate('Question', {
+          questionId: hit.id,
+          answerId: hit.snippetAnswerId ?? undefined,
+        })
+      }
+    />
+  ) : (
+    <ArticleCard article={hit} title={title} excerpt={excerpt} />
+  );
+}

@@ -1,0 +1,144 @@
+import type {
+  Article,
+  ArticleContent,
+  ArticleSummary,
+  Page,
+  Sent,
+} from '@hk-life-q/contract';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  usePagedQuery,
+  type PagedQuery,
+} from '@/hooks/queries/use-paged-query';
+import { api, isRefusal } from '@/lib/api';
+import {
+  dropHiddenArticles,
+  forgetArticles,
+  readCachedArticles,
+  rememberArticle,
+} from '@/lib/articles/article-cache';
+
+const RECHECK_AFTER_FAILURE_MS = 15_000;
+
+const articleKeys = {
+  lists: ['articles', 'list'],
+  cached: ['articles', 'cached'],
+  check: ['articles', 'check'],
+  detail: (id: string | undefined) => ['articles', 'detail', id],
+};
+
+export function useArticles(
+  query: Sent<'GET /articles', 'query'>,
+): PagedQuery<Page<ArticleSummary>> {
+  return usePagedQuery('GET /articles', {
+    queryKey: [...articleKeys.lists, query],
+    query,
+  });
+}
+
+export function useAllArticles(): PagedQuery<Page<ArticleSummary>> {
+  return usePagedQuery('GET /admin/articles', {
+    queryKey: [...articleKeys.lists, 'all'],
+  });
+}
+
+export function useCachedArticles(): Article[] | undefined {
+  return useQuery({
+    queryKey: articleKeys.cached,
+    queryFn: readCachedArticles,
+    networkMode: 'always',
+    staleTime: 0,
+  }).data;
+}
+
+/** The copy on the device shows at once, and stays if the server cannot be reached. */
+export function useArticle(
+  id: string | undefined,
+): UseQueryResult<Article> & { cached?: Article } {
+  const client = useQueryClient();
+  const cached = useCachedArticles()?.find(article => article.id === id);
+
+  async function fetchArticle(
+    articleId: string,
+    signal: AbortSignal,
+  ): Promise<Article> {
+    const noteCache = (change: Promise<unknown>): void => {
+      void change.then(() =>
+        client.invalidateQueries({ queryKey: articleKeys.cached }),
+      );
+    };
+    const article = await api('GET /articles/:id', {
+      params: { id: articleId },
+      signal,
+    }).catch(error => {
+      if (isRefusal(error, 404)) {
+        noteCache(forgetArticles([articleId]));
+      }
+      throw error;
+    });
+    noteCache(rememberArticle(article));
+    return article;
+  }
+
+  const query = useQuery({
+    queryKey: articleKeys.detail(id),
+    queryFn: ({ signal }) => fetchArticle(id ?? '', signal),
+    enabled: id !== undefined,
+  });
+  return { ...query, cached };
+}
+
+/** Checks the cache whenever the app starts, returns or gets its connection back. */
+export function useArticleCacheCheck(): void {
+  const client = useQueryClient();
+  useQuery({
+    queryKey: articleKeys.check,
+    queryFn: async () => {
+      const hidden = await dropHiddenArticles();
+      for (const queryKey of [
+        articleKeys.cached,
+        ...hidden.map(articleKeys.detail),
+      ]) {
+        void client.resetQueries({ queryKey });
+      }
+      return hidden;
+    },
+    staleTime: 0,
+    refetchInterval: ({ state }) =>
+      state.error ? RECHECK_AFTER_FAILURE_MS : false,
+  });
+}
+
+export type ArticleSave = {
+  id: string;
+  isNew: boolean;
+  translationOf?: string;
+  content: ArticleContent;
+};
+
+export function useSaveArticle(): UseMutationResult<
+  Article,
+  Error,
+  ArticleSave
+> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: ({ id, isNew, translationOf, content }: ArticleSave) =>
+      isNew
+        ? api('POST /admin/articles', {
+            body: { ...content, id, translationOf },
+          })
+        : api('PUT /admin/articles/:id', { params: { id }, body: content }),
+    onSuccess: article => {
+      client.setQueryData(articleKeys.detail(article.id), article);
+      void client.invalidateQueries({ queryKey: ['articles'] });
+    },
+  });
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { ArticleCard } from '@/components/articles/ArticleCard';
+import { MembersOnly } from '@/components/auth/MembersOnly';
+import { PagedList } from '@/components/states/PagedList';
+import { Button } from '@/components/ui/button';
+import { FixedScreen } from '@/components/ui/screen';
+import { useAllArticles } from '@/hooks/articles/use-articles';
+
+function AllArticles() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const query = useAllArticles();
+  return (
+    <FixedScreen
+      footer={
+        <Button
+          icon={Plus}
+          label={t('articles.editor.add')}
+          onPress={() => navigate('ArticleEditor')}
+        />
+      }
+    >
+      <PagedList
+        query={query}
+        empty={{ title: t('articles.emptyTitle') }}
+        renderItem={article => <ArticleCard article={article} />}
+      />
+    </FixedScreen>
+  );
+}
+
+export function AdminArticlesScreen() {
+  return (
+    <MembersOnly adminsOnly>
+      <AllArticles />
+    </MembersOnly>
+  );
+}

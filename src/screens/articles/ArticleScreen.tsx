@@ -1,0 +1,57 @@
+import { LANGUAGES } from '@hk-life-q/rules';
+import { useTranslation } from 'react-i18next';
+
+import { ArticleView } from '@/components/articles/ArticleView';
+import { RelatedQuestions } from '@/components/articles/RelatedQuestions';
+import { ScreenStates } from '@/components/states/ScreenStates';
+import { Disclaimer } from '@/components/ui/disclaimer';
+import { LinkRow, RowGroup } from '@/components/ui/rows';
+import { Screen } from '@/components/ui/screen';
+import { useArticle } from '@/hooks/articles/use-articles';
+import { useRelatedQuestions } from '@/hooks/search/use-search';
+import type { ScreenProps } from '@/lib/navigation/routes';
+
+const RELATED_SHOWN = 3;
+
+export function ArticleScreen({ route, navigation }: ScreenProps<'Article'>) {
+  const { t } = useTranslation();
+  const { articleId } = route.params;
+  const query = useArticle(articleId);
+  const related = useRelatedQuestions(articleId, RELATED_SHOWN);
+  return (
+    <Screen>
+      <ScreenStates query={{ ...query, data: query.data ?? query.cached }}>
+        {article => (
+          <>
+            {article.can.edit && (
+              <RowGroup>
+                <LinkRow
+                  label={t('articles.editor.edit')}
+                  onPress={() =>
+                    navigation.navigate('ArticleEditor', { articleId })
+                  }
+                />
+                {article.translations.length < LANGUAGES.length - 1 && (
+                  <LinkRow
+                    label={t('articles.editor.translate')}
+                    onPress={() =>
+                      navigation.navigate('ArticleEditor', {
+                        translationOf: articleId,
+                      })
+                    }
+                  />
+                )}
+              </RowGroup>
+            )}
+            <ArticleView article={article} />
+            <RelatedQuestions
+              questions={related.data?.items ?? []}
+              category={article.category}
+            />
+            <Disclaimer />
+          </>
+        )}
+      </ScreenStates>
+    </Screen>
+  );
+}
