@@ -58,7 +58,9 @@ function clausesOf(
   return parts
     .map(part => ({
       condition: anyOf([
-        allOf(part.spelling.map(holds)),
+        ...[part.spelling, part.pieces]
+          .filter(terms => terms.length > 0)
+          .map(terms => allOf(terms.map(holds))),
         ...part.concepts.map(holds),
       ]),
       share: shareOfPart(part, term =>

@@ -1,6 +1,6 @@
 import { GLOSSARY } from './glossary';
 import { FILLER } from './glossary/filler';
-import { everydayLexicon, readWords, type Lexicon } from './lexicon';
+import { readWords } from './lexicon';
 import { FOLD_FROM, FOLD_TO } from './script-table.generated';
 import { pairEndingAt, tokensOfText } from './tokens';
 
@@ -32,10 +32,13 @@ export const TERM_SOURCES = [
 ];
 
 /** Characters, pairs of characters, stems, and the glossary's concepts. */
-export function termsOfDocument(
-  { title, body }: { title: string; body: string },
-  lexicon: Lexicon = everydayLexicon(),
-): DocumentTerms {
+export function termsOfDocument({
+  title,
+  body,
+}: {
+  title: string;
+  body: string;
+}): DocumentTerms {
   const places = new Map<string, Place>();
   const add = (term: string | undefined, place: Place): void => {
     if (term !== undefined && !places.has(term)) {
@@ -48,7 +51,7 @@ export function termsOfDocument(
       add(key, stated);
       add(pairEndingAt(tokens, at), stated);
     });
-    const { chosen, others } = readWords(lexicon, tokens);
+    const { chosen, others } = readWords(tokens);
     for (const { meaning } of chosen) {
       meaning.concepts.forEach(term => add(term, stated));
     }

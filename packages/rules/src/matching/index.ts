@@ -3,7 +3,6 @@ export * from './watched-terms';
 export * from './private-details';
 export * from './urgent-needs';
 export * from './document-terms';
-export { buildLexicon, everydayLexicon, type Lexicon } from './lexicon';
 export * from './query';
 export * from './ranking';
 export * from './search-in-memory';

@@ -21,11 +21,10 @@ export type Word = {
 };
 
 type Branch = { next?: Map<string, Branch>; meaning?: Meaning };
-export type Lexicon = Branch;
 
 // Particles and classifiers that split a two-character verb: 轉咗份工 is 轉工.
 const INFIXES = new Set(
-  foldText('咗左緊過了埋晒完返番吓下唔到份個層張間架隻部次'),
+  foldText('咗左緊過了埋晒完返番吓下唔到錯得多少親住極份個層張間架隻部次'),
 );
 const MAX_INFIXES = 2;
 const UNKNOWN_TOKEN_COST = 1.25;
@@ -51,13 +50,13 @@ function addOnce(terms: string[], term: string): void {
   }
 }
 
-/** See `glossary/index.ts` for the format of `groups`. */
-export function buildLexicon(groups: string): Lexicon {
+/** Every word of the glossary and of the filler, as a tree of tokens. */
+const lexicon = lazily((): Branch => {
   const root: Branch = {};
   for (const word of foldText(FILLER).trim().split(/[|\n]/)) {
     meaningAt(root, word).isFiller = true;
   }
-  for (const line of foldText(groups).split('\n').filter(Boolean)) {
+  for (const line of foldText(GLOSSARY).split('\n').filter(Boolean)) {
     const [members = '', implied] = line.split(' > ');
     const words = members.split('|');
     const concept = conceptNamed(words[0] ?? '');
@@ -70,18 +69,12 @@ export function buildLexicon(groups: string): Lexicon {
     }
   }
   return root;
-}
-
-export const everydayLexicon = lazily(() => buildLexicon(GLOSSARY));
+});
 
 /** Every known word and number that starts at the token `from`. */
-export function wordsAt(
-  lexicon: Lexicon,
-  tokens: readonly Token[],
-  from: number,
-): Word[] {
+export function wordsAt(tokens: readonly Token[], from: number): Word[] {
   const words: Word[] = [];
-  const first = lexicon.next?.get(tokens[from]?.key ?? '');
+  const first = lexicon().next?.get(tokens[from]?.key ?? '');
   const stepTo = (
     branch: Branch | undefined,
     at: number,
@@ -126,16 +119,16 @@ export function wordsAt(
  * `chosen` is the reading with the fewest words, and so the longest ones.
  * `others` lie inside or across them, as 信用 and 卡 do in 信用卡.
  */
-export function readWords(
-  lexicon: Lexicon,
-  tokens: readonly Token[],
-): { chosen: Word[]; others: Word[] } {
+export function readWords(tokens: readonly Token[]): {
+  chosen: Word[];
+  others: Word[];
+} {
   const all: Word[] = [];
   const costs = new Array<number>(tokens.length + 1).fill(0);
   const bestAt: (Word | undefined)[] = new Array(tokens.length);
   for (let from = tokens.length - 1; from >= 0; from--) {
     let least = UNKNOWN_TOKEN_COST + (costs[from + 1] ?? 0);
-    for (const word of wordsAt(lexicon, tokens, from)) {
+    for (const word of wordsAt(tokens, from)) {
       all.push(word);
       // Of two readings that tie, the one with less filler loses less.
       const isLongFiller = word.meaning.isFiller && word.to - from > 1;

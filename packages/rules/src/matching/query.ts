@@ -1,4 +1,4 @@
-import { everydayLexicon, readWords, type Lexicon, type Word } from './lexicon';
+import { readWords, type Word } from './lexicon';
 import { pairEndingAt, tokensOfText, type Token } from './tokens';
 
 /** One thing that a query asks for: a known word, or a piece of an unknown one. */
@@ -7,7 +7,9 @@ export type QueryPart = {
   spelling: string[];
   /** …or any one of these. */
   concepts: string[];
-  /** Failing both, these earn a little: broader concepts, and words inside this one. */
+  /** …or all of these, if there are any: the halves of a phrase, standing apart. */
+  pieces: string[];
+  /** Failing that, these earn a little: broader concepts, and words inside this one. */
   related: string[];
   characters: string[];
   /** Pairs cut from an unknown word overlap, so each counts for less than one. */
@@ -23,7 +25,6 @@ export type SearchQuery = {
   terms: string[];
   /** What a snippet highlights. */
   marked: { spellings: ReadonlySet<string>; concepts: ReadonlySet<string> };
-  lexicon: Lexicon;
 };
 
 const MAX_PARTS = 32;
@@ -48,6 +49,7 @@ function partOfWord(word: Word, tokens: Token[], others: Word[]): QueryPart {
   return {
     spelling: unique(spellingOf(own)),
     concepts,
+    pieces: concepts.length === 1 && implied.length > 1 ? implied : [],
     related: unique([...implied, ...overlapping]).filter(
       term => !concepts.includes(term),
     ),
@@ -62,6 +64,7 @@ function partsOfUnknown(tokens: Token[]): QueryPart[] {
   return terms.map(term => ({
     spelling: [term],
     concepts: [],
+    pieces: [],
     related: [],
     characters: words.has(term) ? [] : Array.from(term),
     share: words.has(term) || terms.length === 1 ? 1 : 0.7,
@@ -69,12 +72,9 @@ function partsOfUnknown(tokens: Token[]): QueryPart[] {
 }
 
 /** Filler such as 請問 and "how do I" is left out, unless the text holds nothing else. */
-export function parseQuery(
-  text: string,
-  lexicon: Lexicon = everydayLexicon(),
-): SearchQuery {
+export function parseQuery(text: string): SearchQuery {
   const tokens = tokensOfText(text);
-  const { chosen, others } = readWords(lexicon, tokens);
+  const { chosen, others } = readWords(tokens);
   const found: QueryPart[] = [];
   const isFiller: boolean[] = [];
   let at = 0;
@@ -120,7 +120,9 @@ export function parseQuery(
     .slice(0, MAX_PARTS);
   const marked = {
     spellings: new Set(parts.flatMap(part => part.spelling)),
-    concepts: new Set(parts.flatMap(part => part.concepts)),
+    concepts: new Set(
+      parts.flatMap(part => [...part.concepts, ...part.pieces]),
+    ),
   };
-  return { parts, links, terms: [...asked, ...links], marked, lexicon };
+  return { parts, links, terms: [...asked, ...links], marked };
 }

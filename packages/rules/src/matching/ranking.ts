@@ -20,7 +20,9 @@ const PLACE_WEIGHTS: Record<Place, number> = {
   [PLACES.body]: 0.45,
   [PLACES.impliedByBody]: 0.3,
 };
-const SYNONYM_WEIGHT = 0.88;
+const SYNONYM_WEIGHT = 0.92;
+/** A rare spelling of a common thing weighs this far from the thing towards the spelling. */
+const RARE_SPELLING_WEIGHT = 0.3;
 const RELATED_WEIGHT = 0.5;
 const CHARACTER_WEIGHT = 0.45;
 const MOST_FOR_A_NEAR_MISS = 0.7;
@@ -29,8 +31,10 @@ const RESOLVED_BOOST = 1.15;
 const USUAL_TITLE_LENGTH = 18;
 const LENGTH_PENALTY = 0.15;
 /** A partial match must hold this much of the query, and score this much of the best. */
-const LEAST_COVERAGE = 0.12;
+const LEAST_COVERAGE = 0.11;
 const LEAST_OF_BEST = 0.4;
+/** A long body holds some words of any sentence by chance. */
+const BODY_COVERAGE = 0.22;
 
 /** An upper bound: the terms of one part nearly always stand together. */
 export function shareOfPart(part: QueryPart, shareOf: TermShare): number {
@@ -45,27 +49,27 @@ export function weightOfShare(share: number): number {
   return Math.log(1 + 1 / share);
 }
 
-export function weightOfPart(part: QueryPart, shareOf: TermShare): number {
-  // A rare spelling of a common thing lies between the two.
-  const spelled = weightOfShare(Math.min(...part.spelling.map(shareOf)));
-  const meant = weightOfShare(shareOfPart(part, shareOf));
-  return part.share * (0.85 * meant + 0.15 * spelled);
+/** The best place that holds all of the terms. */
+function placeOfAll(terms: string[], places: DocumentTerms['places']): number {
+  let worst = 0;
+  for (const term of terms) {
+    worst = Math.max(worst, places.get(term) ?? Infinity);
+  }
+  return worst || Infinity;
 }
 
-/** The worst place among all of the terms, or the best among any of them. */
-function placeOfPart(
-  { spelling, concepts }: QueryPart,
+function placeOfMeaning(
+  { concepts, pieces }: QueryPart,
   places: DocumentTerms['places'],
-): { spelled: number; meant: number } {
-  let spelled = 0;
-  let meant = Infinity;
-  for (const term of spelling) {
-    spelled = Math.max(spelled, places.get(term) ?? Infinity);
-  }
+): number {
+  const apart = placeOfAll(pieces, places);
+  // Pieces only imply the word, and each implied place follows its stated one.
+  let best =
+    apart === PLACES.title || apart === PLACES.body ? apart + 1 : apart;
   for (const term of concepts) {
-    meant = Math.min(meant, places.get(term) ?? Infinity);
+    best = Math.min(best, places.get(term) ?? Infinity);
   }
-  return { spelled, meant };
+  return best;
 }
 
 const weightOfPlace = (place: number | undefined): number =>
@@ -80,7 +84,9 @@ export function createScorer(
     terms.map(term => [term, factor * weightOfShare(shareOf(term))]);
   const parts = query.parts.map(part => ({
     part,
-    weight: weightOfPart(part, shareOf),
+    weight: part.share * weightOfShare(shareOfPart(part, shareOf)),
+    spellingWeight:
+      part.share * weightOfShare(Math.min(...part.spelling.map(shareOf))),
     related: weigh(part.related, RELATED_WEIGHT),
     characters: weigh(
       part.characters,
@@ -99,26 +105,27 @@ export function createScorer(
     let score = earnedBy(links);
     let heldWeight = 0;
     let worstPlace = 0;
-    for (const { part, weight, related, characters } of parts) {
-      const { spelled, meant } = placeOfPart(part, places);
+    for (const { part, weight, spellingWeight, related, characters } of parts) {
+      const spelled = placeOfAll(part.spelling, places);
+      const meant = placeOfMeaning(part, places);
       const place = Math.min(spelled, meant);
       const nearMiss = Math.min(
         Math.max(earnedBy(related), earnedBy(characters)),
         MOST_FOR_A_NEAR_MISS * weight,
       );
       score += Math.max(
-        weight * weightOfPlace(spelled),
+        (weight + RARE_SPELLING_WEIGHT * (spellingWeight - weight)) *
+          weightOfPlace(spelled),
         weight * weightOfPlace(meant) * SYNONYM_WEIGHT,
         nearMiss,
       );
-      heldWeight += place < Infinity ? weight : 0;
+      if (place < Infinity) {
+        heldWeight += weight * (place < PLACES.body ? 1 : BODY_COVERAGE);
+      }
       worstPlace = Math.max(worstPlace, place);
     }
     // Near misses rank a document but never admit it: 按金 does not find 金魚.
-    if (
-      heldWeight === 0 ||
-      Math.max(heldWeight, score) < LEAST_COVERAGE * fullWeight
-    ) {
+    if (heldWeight < LEAST_COVERAGE * fullWeight) {
       return undefined;
     }
     const length = Math.min(titleLength / USUAL_TITLE_LENGTH, 4);

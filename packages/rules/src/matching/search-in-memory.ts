@@ -1,5 +1,4 @@
 import { termsOfDocument, type DocumentTerms } from './document-terms';
-import type { Lexicon } from './lexicon';
 import { parseQuery, type SearchQuery } from './query';
 import { createScorer, orderMatches } from './ranking';
 import { markMatches, snippetOf, type MarkedText } from './snippets';
@@ -20,21 +19,20 @@ export type SearchResult<Document> = {
 // Keyed by the object, so documents kept between keystrokes are read only once.
 const termsByDocument = new WeakMap<SearchDocument, DocumentTerms>();
 
-function termsOf(document: SearchDocument, lexicon: Lexicon): DocumentTerms {
-  const terms =
-    termsByDocument.get(document) ?? termsOfDocument(document, lexicon);
+function termsOf(document: SearchDocument): DocumentTerms {
+  const terms = termsByDocument.get(document) ?? termsOfDocument(document);
   termsByDocument.set(document, terms);
   return terms;
 }
 
 /** The documents that match, best first. */
-export function rankInMemory<Document extends SearchDocument>(
+function rankInMemory<Document extends SearchDocument>(
   query: SearchQuery,
   documents: readonly Document[],
 ): Document[] {
   const read = documents.map(document => ({
     document,
-    ...termsOf(document, query.lexicon),
+    ...termsOf(document),
   }));
   const shares = new Map(
     query.terms.map(term => [

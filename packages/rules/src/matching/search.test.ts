@@ -47,6 +47,12 @@ describe('matching', () => {
     expect(marked(results[0].title)).toEqual(marks);
   });
 
+  test('a phrase finds its halves standing apart', () => {
+    expect(titlesFound('置業', titled('想買間細單位', '想買部手機'))).toEqual([
+      '想買間細單位',
+    ]);
+  });
+
   test('filler carries no weight', () => {
     const { parts } = parseQuery('按金');
     for (const text of ['請問按金點算', '按金怎么办', '有冇人知道按金']) {

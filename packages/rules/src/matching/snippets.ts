@@ -42,7 +42,7 @@ function findMarks(query: SearchQuery, text: string): TextRange[] {
     } else if (spellings.has(key)) {
       mark(at, at + 1);
     }
-    for (const { to, meaning } of wordsAt(query.lexicon, tokens, at)) {
+    for (const { to, meaning } of wordsAt(tokens, at)) {
       if (
         meaning.concepts.some(concepts.has, concepts) ||
         meaning.implied.some(concepts.has, concepts)

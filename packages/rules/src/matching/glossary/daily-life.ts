@@ -30,7 +30,7 @@ export const DAILY_LIFE = `
 便利店|七仔|convenience store|7 eleven
 街市|菜市場|買餸|買菜|wet market
 商場|購物中心|mall|shopping centre
-食|吃|食嘢|食野|進食|eat
+食|吃|食嘢|食野|進食|食唔落|食得|eat
 飲|喝|飲品|飲料|drink|beverage
 食物|嘢食|野食|食品|美食|餸|菜|food|dish
 食飯|吃飯|飯|用餐|伙食|膳食|meal|dine|rice
@@ -138,4 +138,55 @@ youtube|油管|yt > 社交媒體
 熱|炎熱|酷熱|夏天|hot|summer
 凍|冷|寒冷|冬天|cold|winter
 地震|海嘯|天災|earthquake|tsunami|disaster
+會員卡|儲印花|yuu|loyalty card
+搶購|缺貨|斷貨|賣晒|sold out|out of stock
+預購|預售|pre order|preorder
+試用裝|試食|免費試|贈品|free trial|free sample|freebie
+包裝|盒|箱|packaging|box
+轉運|轉運倉|自提|自取|智能櫃|parcel locker|self pickup|forwarding
+信號|訊號|收唔到|斷線|連線|signal|reception|connection|disconnect
+網速|龜速|lag|internet speed
+容量|儲存空間|記憶體|硬碟|storage|memory|hard drive|ssd|ram
+鍵盤|滑鼠|鼠標|keyboard
+顯示卡|顯卡|gpu|cpu|graphics card
+藍牙|bluetooth
+輸入法|打字|倉頡|速成|typing|input method
+excel|試算表|spreadsheet
+google|谷歌
+視像|視頻通話|視訊|zoom|facetime|video call
+出post|發帖|帖|限時動態|story|post
+追蹤者|粉絲|關注|follow|follower|unfollow|fans
+頭像|profile pic|avatar
+論壇|討論區|forum|lihkg|reddit
+死機|當機|hang機|輕機|開唔到機|crash|freeze
+入水|浸水|進水|water damage
+智能手錶|apple watch|smartwatch > 手錶
+遊戲機|ps5|ps4|switch|playstation|nintendo|console > 打機
+首飾|珠寶|頸鏈|項鏈|耳環|手鏈|jewellery|jewelry|necklace|earring|bracelet
+內衣|底褲|胸圍|襪|underwear|bra|socks > 衫
+外套|褸|羽絨|jacket|coat > 衫
+遮|雨傘|傘|umbrella
+紙巾|廁紙|tissue|toilet paper
+洗頭水|洗髮水|沐浴露|番梘|洗面奶|shampoo|soap|cleanser
+膠袋|塑膠|塑料|plastic|plastic bag
+刀|菜刀|剪刀|knife|scissors
+煲|鑊|鍋|廚具|碗|碟|洗碗|pot|pan|wok|dishes
+蛋|雞蛋|egg
+即食麵|麵條|公仔麵|方便麵|米線|拉麵|noodle|ramen
+壽司|日本菜|刺身|魚生|sushi|sashimi
+湯|煲湯|soup
+兩餸飯|飯盒|便當|盒飯|lunch box|bento
+好食|好味|好吃|難食|delicious|tasty
+變壞|變質|過期食品|隔夜|spoiled|leftover
+倉鼠|兔|兔仔|龜|hamster|rabbit|turtle > 寵物
+貓糧|狗糧|貓砂|pet food|cat litter > 寵物
+放狗|遛狗|吠|walk dog|bark > 狗
+流浪貓|流浪狗|棄養|stray|abandoned pet > 寵物
+垂釣|釣魚|fishing
+跳舞|舞蹈|dance
+拳擊|泰拳|武術|boxing|muay thai|martial arts > 運動
+展覽|博物館|書展|exhibition|museum
+活動|節目|event|activity
+鬼|靈異|撞鬼|鬧鬼|ghost|haunted
+污染|空氣質素|pollution|air quality
 `;

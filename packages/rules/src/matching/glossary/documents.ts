@@ -6,7 +6,7 @@ export const DOCUMENTS = `
 國籍|入籍|公民身份|雙重國籍|nationality|citizenship|naturalisation|naturalization
 護照|passport > 證件
 特區護照|香港護照|特區passport|hksar passport|sar passport|hong kong passport > 護照
-bno|英國國民海外|英國國民海外護照|british national overseas|bn o > 護照
+bno|英國國民海外|英國國民海外護照|bno簽證|british national overseas|bn o|5+1|bno visa|lotr > 護照
 回鄉證|回鄉卡|港澳居民來往內地通行證|通行證|home return permit|mainland travel permit > 證件
 單程證|雙程證|港澳通行證|one way permit|two way permit > 證件
 入台證|台簽|taiwan entry permit > 簽證|台灣
@@ -18,7 +18,7 @@ bno|英國國民海外|英國國民海外護照|british national overseas|bn o >
 受養人簽證|配偶簽證|dependant visa|dependent visa|spouse visa > 簽證
 工作假期|打工度假|working holiday|whv|wh > 簽證
 高才通|優才|專才|人才計劃|top talent|ttps|qmas|talent scheme > 簽證
-移民|移居|移英|移加|移澳|移台|潤|走佬|emigrate|emigration|immigrate|immigration|migrate|migration|move abroad
+移民|移居|移英|移加|移澳|移台|潤|走佬|移咗民|離開香港|著草|emigrate|emigration|immigrate|immigration|migrate|migration|move abroad
 回流|返香港|回港|返港|return to hong kong|move back|returnee
 新移民|新來港|港漂|new immigrant|new arrival
 入境|入到境|進入|enter|entry|arrival
@@ -95,4 +95,29 @@ bno|英國國民海外|英國國民海外護照|british national overseas|bn o >
 投訴|舉報|檢舉|告發|complain|complaint|report
 消委會|消費者委員會|消費者|消協|consumer council|consumer
 熱線|查詢|咨詢|hotline|helpline|enquiry|inquiry
+救生艇|stream a|stream b|open work permit|owp|lifeboat scheme > 移民
+技術移民|投資移民|skilled migration|investor visa > 移民
+難民|庇護|政治庇護|refugee|asylum
+放棄國籍|退籍|renounce > 國籍
+戶口本|戶籍|hukou
+居英權|英籍|british citizenship > 國籍|英國
+兒童身份證|成人身份證|回港證|簽證身份書|旅行證件|re entry permit|travel document > 證件
+學生證|工作證|職員證|student card|staff card > 證件
+畢業證書|沙紙|畢業證|學位證|graduation certificate|degree certificate > 證書|畢業
+學歷認證|學歷評審|qualification assessment > 學歷|公證
+存款證明|資產證明|財力證明|資金證明|proof of funds|bank reference > 證明|錢
+指紋|人臉識別|認樣|容貌辨識|生物認證|fingerprint|face recognition|face id|biometric
+串錯|拼錯|寫錯|填錯|打錯|misspell|typo > 錯
+改地址|更改地址|轉地址|change address > 地址|換
+出入境紀錄|出入境記錄|travel record|movement record > 紀錄
+查身份證|截查|搜身|stop and search|id check
+守行為|警司警誡|社會服務令|緩刑|感化|bind over|suspended sentence|community service
+認罪|定罪|無罪|求情|plead guilty|convicted|acquitted
+國安法|國家安全|national security law
+社署|社會福利署|social welfare department
+食環署|食環|fehd
+民政處|民政事務處|區議會|district office|district council
+屋宇署|buildings department
+申訴專員|平機會|私隱專員|ombudsman|equal opportunities commission|privacy commissioner
+政治|政見|示威|politics|political|protest
 `;

@@ -1,5 +1,5 @@
 export const FRAUD = `
-詐騙|騙|呃|呃人|呃錢|騙錢|騙案|騙局|欺詐|行騙|欺騙|騙人|被騙|俾人呃|比人呃|被呃|受騙|上當|scam|fraud|cheat|con|swindle|deceive|defraud|fraudulent|trick
+詐騙|騙|呃|呃人|呃錢|騙錢|騙案|騙局|欺詐|行騙|欺騙|騙人|被騙|俾人呃|比人呃|被呃|受騙|上當|呃咗|呃左|騙咗|騙左|騙走|呃走|搵笨|scam|fraud|cheat|con|swindle|deceive|defraud|fraudulent|trick
 騙徒|騙子|老千|詐騙集團|scammer|fraudster|con man|swindler > 詐騙
 中伏|伏|有伏|陷阱|坑|踩雷|踩坑|黑店|伏味|trap|rip off|ripoff|pitfall
 防騙|反詐|防騙易|防騙視伏器|anti scam|scameter|scam prevention|adcc > 詐騙
@@ -8,7 +8,7 @@ export const FRAUD = `
 網騙|網上騙案|網絡詐騙|網購騙案|online scam|internet fraud|shopping scam > 詐騙|網上
 情騙|網戀騙案|殺豬盤|感情騙子|網上情緣|romance scam|love scam|pig butchering > 詐騙
 投資騙案|投資騙局|龐氏|龐氏騙局|倫敦金|唱高散貨|investment scam|ponzi|pump and dump > 詐騙|投資
-求職騙案|求職陷阱|刷單|點讚員|招聘騙局|job scam|employment scam|task scam|click farming > 詐騙|工作
+求職騙案|求職陷阱|刷單|點讚員|招聘騙局|點讚|like片|讚好賺錢|打字員|job scam|employment scam|task scam|click farming > 詐騙|工作
 傳銷|層壓式|直銷|金字塔|mlm|pyramid scheme|multi level marketing|direct selling
 賣豬仔|人口販賣|詐騙園區|human trafficking|scam farm > 詐騙
 推銷|硬銷|sell我|強迫消費|不良營銷|hard sell|sales pitch|pressure selling
@@ -23,7 +23,7 @@ export const FRAUD = `
 深偽|換臉|deepfake > 假
 可疑|懷疑|疑似|古怪|suspicious|suspect|doubt|dodgy|fishy
 可靠|信得過|靠譜|可信|穩陣|reliable|trustworthy
-盜用|盜刷|被盜|碌走|冒用|盜號|未經授權|不明交易|unauthorised|unauthorized|stolen card|identity theft|misuse|card fraud > 詐騙
+盜用|盜刷|被盜|碌走|冒用|盜號|未經授權|不明交易|無啦啦過咗數|不明扣款|莫名扣款|無故扣款|俾人碌|被人碌|被碌|unauthorised|unauthorized|stolen card|identity theft|misuse|card fraud > 詐騙
 偷|偷竊|盜竊|被偷|偷嘢|偷野|小偷|賊|扒手|打荷包|高買|steal|theft|thief|shoplift|pickpocket
 打劫|搶劫|爆竊|爆格|搶|rob|robbery|burglary
 黑客|駭客|入侵|被黑|騎劫|被hack|hack|hacker|hijack|compromised
@@ -58,4 +58,17 @@ export const FRAUD = `
 黃牛|炒飛|黃牛飛|炒賣|scalper|tout|resell
 收唔到貨|冇收到貨|未收到貨|沒收到貨|唔寄貨|不發貨|貨不對辦|not delivered|never arrived|not as described > 貨
 失聯|消失|失蹤|跑路|走佬|潛水|搵唔到人|disappear|vanish|run away|lose contact
+假冒官員|假公安|假冒公安|冒充公安|假警察|fake police|fake official > 假冒|詐騙
+街頭騙案|祈福黨|寶藥黨|借錢黨|street scam > 詐騙
+貸款騙案|中介騙案|loan scam > 詐騙|貸款
+假入數紙|入數紙|轉帳截圖|過數證明|payment slip|transfer receipt
+截圖|cap圖|截屏|screenshot
+假帳號|假account|分身|小號|fake account|fake profile > 假|戶口
+遙控|遠端控制|屏幕共享|remote access|screen sharing
+定位|追蹤|位置分享|track|tracking|airtag
+匿名|anonymous
+加密|encrypt|encryption
+重設|重置|還原|reset|restore
+解鎖|解封|解凍|unlock|unblock|unfreeze
+調查|查案|涉案|investigate|investigation
 `;

@@ -25,7 +25,7 @@ export const GENERAL = `
 回覆|覆|回應|答覆|回音|回答|reply|respond|response|answer|hear back
 聯絡|聯繫|contact|get in touch
 通知|告知|提醒|notify|notice|notification|inform|remind
-講|說|話|告訴|開口|提出|講出|話俾|話比|say|tell|speak|mention|bring up
+講|說|話|告訴|開口|提出|講出|話俾|話比|嗌|叫|喊|叫我|say|tell|speak|mention|bring up
 解釋|說明|交代|explain|explanation
 睇|看|見到|看到|睇到|望|see|look|view|watch
 聽|聽到|聽講|聽說|hear|listen
@@ -81,7 +81,6 @@ export const GENERAL = `
 目標|夢想|理想|志向|goal|target|dream|ambition
 習慣|適應|慣|habit|adapt|used to|adjust
 生活|人生|日子|過活|life|lifestyle|living
-未來|將來|以後|日後|future
 社會|society
 文化|風氣|習俗|傳統|culture|custom|tradition
 環境|氣氛|氛圍|environment|atmosphere
@@ -121,7 +120,7 @@ export const GENERAL = `
 得閒|有空|空閒|清閒|free time|spare time
 難|困難|好難|艱難|難度|hard|difficult|difficulty
 易|容易|簡單|輕鬆|easy|simple
-平|便宜|廉價|低價|划算|抵|抵買|實惠|性價比|最平|cheap|inexpensive|good value|low cost
+平|便宜|廉價|低價|划算|抵|抵買|實惠|性價比|最平|最抵|最划算|抵玩|cheap|inexpensive|good value|low cost
 貴|昂貴|高價|太貴|expensive|costly|pricey|overpriced
 值得|值唔值|值不值|抵唔抵|值唔值得|值不值得|有冇得諗|有無得諗|值|worth|worthwhile|worth it
 免費|唔使錢|唔洗錢|不用錢|free|free of charge
@@ -156,77 +155,19 @@ export const GENERAL = `
 額外|另外|附加|extra|additional
 快|快速|最快|盡快|加快|加急|速度|fast|quick|speed|express
 慢|緩慢|slow
-早|提早|提前|預先|early|in advance|ahead
-遲|晚|太遲|太晚|late|too late
 新|全新|最新|new|latest
 舊|老|老舊|old
 近|附近|鄰近|就近|near|nearby|close to
 遠|偏遠|遙遠|far|remote
-長期|長遠|長線|長年|long term|long run
-短期|短線|臨時|暫時|short term|temporary
-永久|終身|一世|永遠|一輩子|permanent|forever|lifetime
-成日|經常|常常|成天|總是|老是|不斷|一直|不停|頻繁|係咁|always|often|constantly|frequently|keep
-突然|忽然|無啦啦|無端端|無故|莫名|無緣無故|suddenly|sudden|out of nowhere|for no reason|unexpected
-即刻|立即|馬上|即時|即日|immediately|right away|instant
-同時|一邊|at same time|simultaneously|both
-再次|重新|重複|多次|again|repeat
 第一次|首次|初次|第一份|第一|首|first|first time
 第二|第二次|second
 最後|最終|last|final
 自己|自行|獨自|親自|一個人|own|alone|self|by myself|solo|diy
 一起|一齊|共同|together|jointly
 其他|其它|別的|另一|別人|其他人|other|another|else
-之前|以前|前|事前|從前|before|previous|prior
-之後|後|事後|後來|after|later|afterwards
-期間|途中|during
 以上|超過|多過|多於|over|above|more than|exceed
 以下|以內|少過|少於|唔到|不到|under|below|less than|within
 左右|大約|約莫|around|approximately
-時間|時長|time|duration
-幾耐|多久|幾長時間|多長時間|要幾耐|how long
-幾時|何時|什麼時候|咩時候|幾點|what time
-耐|好耐|很久|久|長|多年|long|long time
-短|short
-分鐘|minute|min
-小時|鐘|鐘頭|個鐘|hour|hrs
-日|天|日數|day
-星期|禮拜|週|week|weekly
-月|個月|月份|month
-年|年度|年份|year|yr|yrs|annual
-每日|每天|日日|天天|daily|every day|everyday|per day > 日
-每月|每個月|月月|monthly|every month|per month > 月
-每年|年年|yearly|annually|every year|per year > 年
-半年|六個月|half year|six months
-今日|今天|今朝|今晚|today|tonight
-聽日|明天|明日|tomorrow
-尋日|琴日|昨天|昨日|尋晚|琴晚|昨晚|yesterday|last night
-最近|近排|近來|近期|呢排|近日|recently|recent|lately
-今年|本年|this year
-出年|明年|下年|next year
-舊年|去年|上年|last year
-年尾|年底|年終|year end|end of year
-週末|星期六|星期日|禮拜六|禮拜日|周六|周日|weekend|saturday|sunday
-平日|工作日|工作天|weekday|working day
-朝早|早上|早晨|上午|上晝|morning
-下晝|下午|晏晝|中午|afternoon|noon
-夜晚|晚上|半夜|深夜|凌晨|夜|夜間|晚黑|night|midnight|evening
-一月|1月|january|jan
-二月|2月|february|feb
-三月|3月|march
-四月|4月|april
-五月|5月|in may
-六月|6月|june
-七月|7月|july
-八月|8月|august
-九月|9月|september|sept
-十月|10月|october|oct
-十一月|11月|november|nov
-十二月|12月|december|dec
-歲|年紀|年齡|歲數|歲仔|age|aged|years old|year old|yo
-後生|年輕|年輕人|後生仔|青年|年青人|青少年|00後|90後|young|youth|young people|teen|teenager
-中年|中佬|中女|大叔|middle aged|midlife
-成年|成人|大人|未成年|adult|underage|minor
-出世|出生|born|birth
 百分比|巴仙|厘|比例|percent|percentage|ratio
 數量|金額|數目|銀碼|amount|quantity|sum
 尺寸|大細|大小|尺碼|size
@@ -234,4 +175,75 @@ export const GENERAL = `
 種類|類型|類別|款式|type|kind|category
 名單|清單|列表|排名|排行|list|ranking
 系統|制度|機制|system
+叫|要求|請求|ask for|request|demand
+問|詢問|提問|問到|enquire
+理會|唔理|不理|無視|忽略|懶理|ignore|neglect
+放|擺|放置|存放|put|place
+包|包括|包含|include|including
+分配|分擔|平分|攤分|split|divide|allocate
+交換|互換|exchange
+補|補交|補回|top up|make up for
+贏|勝|win
+錯過|走寶|miss out
+浪費|嘥|嘥錢|嘥時間|waste
+保持|維持|保存|maintain|preserve
+控制|自制|自律|control|discipline
+保護|自保|protect
+逃避|逃|走甩|擺脫|escape|get away
+承認|認|否認|admit
+確認|確定|肯定|confirm|confirmation|sure
+假設|假如|萬一|what if|suppose
+希望|期望|期待|hope|wish|expect|expectation
+滿意|滿足|不滿|satisfied|unsatisfied|dissatisfied
+失望|disappointed|disappointment
+猶豫|糾結|兩難|掙扎|十五十六|hesitate|dilemma|torn
+衝動|impulse|impulsive
+耐性|耐心|patience|impatient
+勇氣|夠膽|courage|brave
+成熟|幼稚|mature|immature|childish
+獨立|自立|independent|independence
+自由|freedom
+誠實|老實|坦白|honest|honesty
+道德|良心|moral|ethics|conscience
+捉到|被捉|被抓|斷正|被發現|caught
+跟住|跟隨|跟從|following
+企|站立|企喺度|stand
+坐低|久坐|坐下|sit
+跳|jump
+重|沉重|重量|heavy
+輕|輕便|lightweight
+乾|乾燥|dry
+濕|wet
+黑|黑色|暗|black|dark
+白|白色|white
+紅|紅色|red
+黃|黃色|yellow
+藍|藍色|blue
+綠|綠色|green
+靜|安靜|寧靜|quiet
+聲|聲音|sound|voice
+空間|space
+入面|裡面|室內|inside|indoor
+出面|外面|戶外|室外|outside|outdoor
+公開|公眾|公共|public
+正式|正規|formal|proper
+特別|特殊|special
+普通|平凡|ordinary
+基本|基礎|basic
+專業人士|專家|專業|professional|expert
+熱門|流行|受歡迎|人氣|popular|trend
+冷門|小眾|罕見|niche|rare
+自動|automatic|automatically
+直接|direct|directly
+故意|特登|刻意|deliberately|on purpose
+唔小心|不小心|唔覺意|無意|accidentally|by mistake
+偷偷|靜靜雞|私下|背住|secretly|behind back
+一模一樣|相同|類似|差唔多|same|similar
+唯一|只有|淨係|得返|只剩|only
+標準|水平|程度|級別|standard|level
+原則|底線|界線|principle|boundary
+內容|content
+故事|story
+距離|公里|distance|km
+人數|幾多人|population|number of people
 `;

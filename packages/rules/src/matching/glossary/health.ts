@@ -83,7 +83,7 @@ export const HEALTH = `
 中風|腦中風|stroke
 痛風|尿酸|gout|uric acid
 甲狀腺|甲亢|thyroid
-癌症|癌|腫瘤|生cancer|末期|cancer|tumour|tumor > 病
+癌症|癌|腫瘤|生cancer|末期|肺癌|乳癌|大腸癌|肝癌|鼻咽癌|白血病|cancer|tumour|tumor > 病
 化療|電療|放療|標靶|chemo|chemotherapy|radiotherapy > 癌症
 硬塊|腫塊|息肉|水囊|囊腫|粉瘤|淋巴|lump|cyst|polyp|lymph
 腫|水腫|紅腫|swollen|swelling|swell
@@ -97,7 +97,7 @@ export const HEALTH = `
 香港腳|腳氣|灰甲|癬|真菌|athletes foot|fungus|fungal
 汗|出汗|手汗|臭狐|狐臭|體味|sweat|body odour
 頭髮|髮|髮型|hair|hairstyle
-甩頭髮|脫髮|掉頭髮|掉髮|禿頭|地中海|m字額|髮線|植髮|生髮|hair loss|bald|balding|hairline|hair transplant > 頭髮
+甩頭髮|脫髮|掉頭髮|掉髮|禿頭|地中海|m字額|髮線|植髮|生髮|髮際線|髮線後移|頭髮少|頭髮稀疏|hair loss|bald|balding|hairline|hair transplant|finasteride|minoxidil > 頭髮
 眼|眼睛|眼科|視力|eye|eyesight|vision
 近視|散光|遠視|老花|short sighted|myopia|astigmatism|nearsighted > 眼
 激光矯視|矯視|近視手術|lasik|laser eye surgery > 眼|手術
@@ -132,7 +132,7 @@ export const HEALTH = `
 物理治療|脊醫|職業治療|physio|physiotherapy|physiotherapist|chiropractor > 治療
 按摩|推拿|揼骨|massage|spa
 瞓覺|睡覺|瞓|訓覺|睡|睡眠|sleep
-失眠|瞓唔着|瞓唔到|訓唔著|訓唔到|睡不着|睡不好|insomnia|sleepless|cant sleep|cannot sleep|trouble sleeping > 瞓覺
+失眠|瞓唔着|瞓唔到|訓唔著|訓唔到|睡不着|睡不好|扎醒|驚醒|瞓得唔好|瞓唔好|難入睡|insomnia|sleepless|cant sleep|cannot sleep|trouble sleeping > 瞓覺
 安眠藥|褪黑素|sleeping pill|melatonin > 藥
 鼻鼾|打鼾|打呼|睡眠窒息|snore|sleep apnoea|sleep apnea
 捱夜|熬夜|通宵|夜瞓|晚睡|stay up|all nighter
@@ -189,4 +189,51 @@ export const HEALTH = `
 毒品|吸毒|大麻|drug|cannabis|weed|marijuana
 整容|醫美|整形|微整|plastic surgery|cosmetic surgery|botox
 中暑|heatstroke|heat stroke
+頭皮|頭皮屑|頭油|dandruff|scalp
+白頭髮|白髮|grey hair|gray hair > 頭髮
+黑眼圈|眼袋|dark circles|eye bags > 眼
+眼瘡|眼挑針|麥粒腫|紅眼|眼紅|stye|conjunctivitis > 眼
+毛孔|油性皮膚|皺紋|色斑|雀斑|pore|wrinkle|freckle > 皮膚
+鬚|鬍鬚|剃鬚|體毛|腳毛|beard|shave|body hair
+指甲|腳甲|倒甲|嵌甲|nail|ingrown nail
+寒背|駝背|姿勢|脊柱側彎|hunchback|posture|scoliosis
+扁平足|足底筋膜炎|flat feet|plantar fasciitis > 腳
+筋|韌帶|肌腱|勞損|網球肘|tendon|ligament|repetitive strain
+神經|神經線|神經痛|nerve|neurology
+手震|震|發抖|柏金遜|tremor|shaking|parkinson
+癲癇|羊吊|epilepsy|seizure
+流鼻血|nosebleed > 鼻|血
+鼻竇炎|鼻水倒流|sinusitis > 鼻
+磨牙|牙骹|teeth grinding|jaw > 牙
+刷牙|牙膏|牙刷|牙線|brush teeth|toothpaste|toothbrush|floss > 牙
+舌|脷|舌頭|味覺|嗅覺|tongue|taste
+胃口|食慾|厭食|暴食|appetite|anorexia|binge eating|eating disorder
+腸易激|放屁|ibs|irritable bowel|fart > 胃
+幽門螺旋菌|幽門桿菌|胃潰瘍|h pylori|stomach ulcer > 胃
+膽石|膽結石|膽|gallstone|gallbladder
+盲腸|盲腸炎|闌尾炎|appendix|appendicitis
+小腸氣|疝氣|hernia
+便血|屙血|痾血|血尿|blood in stool > 血
+子宮|卵巢|子宮頸|肌瘤|多囊|uterus|ovary|cervical|fibroid|pcos
+陰道|私處|下體|下面|陰莖|睪丸|vagina|penis|testicle|genital
+生蛇|帶狀皰疹|皰疹|唇瘡|水痘|shingles|herpes|chickenpox
+手足口|麻疹|登革熱|肺癆|肺結核|measles|dengue|tuberculosis
+免疫力|抵抗力|免疫|immune|immunity
+遺傳|基因|genetic|hereditary|gene
+濕重|熱氣|上火|氣虛|體質|調理|heaty|constitution
+咬|咬傷|抓傷|bite|bitten
+瘀|瘀傷|瘀青|bruise
+色盲|色弱|colour blind
+聾|失聰|助聽器|deaf|hearing aid
+盲|失明|視障|blind
+口吃|漏口|言語治療|stutter|speech therapy
+暈車|暈船|暈浪|motion sickness|seasick|carsick
+猝死|壽命|長壽|sudden death|lifespan|life expectancy
+安樂死|善終|紓緩治療|euthanasia|hospice|palliative
+復發|翻發|惡化|relapse|recur|worsen
+報告|化驗|化驗報告|指數|report|test result|lab result
+醫療事故|醫療失誤|malpractice|medical error
+尿片|紙尿褲|diaper|nappy
+糖|甜|戒糖|汽水|sugar|sweet|soft drink
+辣|spicy
 `;

@@ -1,7 +1,7 @@
 export const HOUSING = `
-樓|屋|房|房子|房屋|單位|住宅|物業|樓房|房產|樓盤|flat|apartment|house|housing|property|home|real estate
+樓|屋|房|房子|房屋|單位|住宅|物業|樓房|房產|樓盤|盤|間屋|層樓|磚頭|flat|apartment|house|housing|property|home|real estate
 租|租用|租賃|承租|rent|rental|lease|hire
-租樓|租屋|租房|租房子|租單位|租地方|rent flat|rent apartment|rent house|rent place|renting > 租|樓
+租樓|租屋|租房|租房子|租單位|租地方|租盤|搵租盤|rent flat|rent apartment|rent house|rent place|renting > 租|樓
 租金|屋租|房租|月租|交租|租錢|rent|pay rent|monthly rent > 租
 加租|漲租|漲房租|加房租|房租上漲|rent increase|raise rent|rent hike|rent rise > 租金|增加
 減租|降租|降房租|rent cut|rent reduction|lower rent > 租金|減少
@@ -40,7 +40,7 @@ export const HOUSING = `
 服務式住宅|酒店式公寓|serviced apartment > 樓
 屋苑|小區|屋村|estate|housing estate|residential complex
 大廈|大樓|樓宇|building|block
-買樓|買房|買屋|置業|上車|購房|買房子|買單位|buy flat|buy house|buy apartment|buy property|buy home|home purchase|property ladder > 買|樓
+買樓|買房|買屋|置業|上車|購房|買房子|買單位|上到車|上唔到車|做業主|buy flat|buy house|buy apartment|buy property|buy home|home purchase|property ladder > 買|樓
 賣樓|賣房|放盤|賣屋|sell flat|sell house|sell property|sell apartment > 賣|樓
 換樓|換房|細換大|trade up|upgrade flat > 換|樓
 睇樓|看房|睇屋|看樓|搵樓|找房|搵屋|flat viewing|view flat|flat hunting|house hunting > 樓
@@ -49,7 +49,7 @@ export const HOUSING = `
 樓價|房價|樓市|房市|地產市道|property price|house price|housing price|home price|flat price|property market|housing market > 樓|價錢
 呎價|每呎|price per square foot > 樓價
 首期|首付|頭期|down payment|downpayment
-按揭|房貸|樓按|供樓|供款買樓|還房貸|做按|上會|mortgage|home loan > 貸款
+按揭|房貸|樓按|供樓|供款買樓|還房貸|做按|上會|樓貸|供緊樓|借九成|h按|p按|mortgage|home loan|hibor > 貸款
 轉按|加按|重按|remortgage|refinance > 按揭
 按揭保險|按保|高成數|九成按揭|mortgage insurance > 按揭
 壓力測試|壓測|stress test > 按揭
@@ -89,7 +89,7 @@ export const HOUSING = `
 住|居住|住喺|住在|live|reside|stay
 同住|同居|一齊住|一起住|live together|live with|cohabit|cohabitation|move in together > 住
 瞓街|露宿|無家可歸|homeless|sleep rough
-裝修|翻新|裝潢|renovate|renovation|refurbish|decoration|fit out
+裝修|翻新|裝潢|執屋|全屋裝修|renovate|renovation|refurbish|decoration|fit out
 師傅|裝修佬|裝修師傅|判頭|承辦商|包工頭|contractor|handyman|tradesman
 驗樓|驗房|flat inspection|home inspection
 大維修|樓宇維修|圍標|building maintenance|major repair > 維修
@@ -113,7 +113,7 @@ export const HOUSING = `
 客廳|廳|living room
 露台|陽台|天台|平台|balcony|rooftop|roof|terrace
 𨋢|電梯|升降機|lift|elevator
-走廊|樓梯|後樓梯|corridor|hallway|stairs|staircase
+走廊|樓梯|後樓梯|樓道|過道|corridor|hallway|stairs|staircase
 會所|clubhouse
 鄰居|隔籬|隔離屋|隔籬屋|隔壁|街坊|鄰舍|neighbour|next door
 樓上|上面單位|upstairs|flat above > 鄰居
@@ -156,4 +156,32 @@ export const HOUSING = `
 火警|火災|火燭|着火|消防|fire|fire safety
 家居保險|火險|家居保|home insurance|fire insurance > 保險
 風水|feng shui|fung shui
+供滿|供完|供甩|paid off|fully paid|mortgage free
+兩房|2房|兩房一廳|兩居室|two bedroom|2 bedroom > 樓
+三房|3房|三居室|three bedroom|3 bedroom > 樓
+一房|1房|一居室|one bedroom|1 bedroom > 樓
+樓齡|房齡|building age
+間隔|戶型|則|圖則|layout|floor plan
+業主盤|免佣|自讓|direct from owner|no commission
+中原|美聯|利嘉閣|28hse|centaline|midland > 地產經紀
+自住|自用|owner occupied|self use
+空置|吉屋|丟空|vacant|empty flat
+海外物業|海外置業|海外樓|overseas property > 樓|外國
+短租|日租|short term rental|short let > 租|短期
+戶主|戶籍|公屋戶籍|household head|registered tenant
+調遷|分戶|rehousing|flat transfer > 公屋
+資產審查|入息審查|資產上限|入息上限|入息限額|資產申報|means test|income limit|asset limit|asset test
+單人申請|單身人士|一人申請|計分制|single applicant
+土地|地皮|農地|填海|land|reclamation
+雜物|堆放|阻街|阻住|阻塞|囤積|clutter|obstruct|hoarding
+收納|儲物|斷捨離|storage|declutter
+窗簾|curtain|blinds
+晾衫|晾衣|曬衫|dry clothes|hang laundry
+高空擲物|高空拋物|falling object
+抽氣扇|抽油煙機|通風|ventilation|exhaust fan|range hood
+濾水器|飲水機|淨水器|water filter|water purifier
+空氣清新機|空氣淨化器|air purifier
+枕頭|被鋪|棉被|床單|pillow|duvet|bedding
+宜家家居|ikea > 傢俬
+雀|雀仔|鳥|白鴿|鴿|bird|pigeon
 `;

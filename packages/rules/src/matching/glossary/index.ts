@@ -8,6 +8,7 @@ import { MONEY_TAX } from './money-tax';
 import { PLACES } from './places';
 import { RELATIONSHIPS } from './relationships';
 import { STUDY } from './study';
+import { TIMES } from './times';
 import { TRANSPORT } from './transport';
 import { WORK } from './work';
 
@@ -18,7 +19,8 @@ import { WORK } from './work';
  * - The first word names the group, and no other group may start with it.
  * - A word with several meanings stands in each of their groups.
  * - After ` > ` come the names of broader groups or of the parts of a phrase,
- *   so that "bank" finds 渣打 and "buy … flat" finds 置業.
+ *   so that "bank" finds 渣打. Two or more of them together stand for the
+ *   word itself, so that 置業 finds 買間細單位.
  */
 export const GLOSSARY = [
   HOUSING,
@@ -32,5 +34,6 @@ export const GLOSSARY = [
   STUDY,
   DAILY_LIFE,
   PLACES,
+  TIMES,
   GENERAL,
 ].join('');

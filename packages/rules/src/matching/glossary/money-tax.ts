@@ -9,7 +9,7 @@ export const MONEY_TAX = `
 英鎊|鎊|gbp|pound|sterling > 貨幣
 歐羅|歐元|euro > 貨幣
 貨幣|外幣|外匯|currency|foreign currency|forex|fx
-唱錢|換錢|兌換|找換|換匯|找換店|exchange money|currency exchange|money changer|change money
+唱錢|換錢|兌換|找換|換匯|找換店|唱|唱yen|唱錢去|兌|exchange money|currency exchange|money changer|change money
 匯率|兌換率|exchange rate
 價錢|價格|價|幾錢|幾多錢|多少錢|價位|售價|報價|price|cost|quote|pricing
 費用|收費|費|使費|洗費|fee|charge|cost
@@ -22,7 +22,7 @@ export const MONEY_TAX = `
 預算|budget|budgeting|記帳
 慳錢|省錢|慳|節儉|節省|慳家|save money|frugal|thrifty|cut cost
 儲錢|存錢|儲蓄|攢錢|儲|save|saving|save money|save up > 錢
-積蓄|存款|身家|儲蓄|資產|淨資產|savings|net worth|asset|wealth > 錢
+積蓄|存款|身家|儲蓄|資產|淨資產|閒錢|閑錢|savings|net worth|asset|wealth|spare cash|spare money > 錢
 第一桶金|first pot of gold|first million > 積蓄
 月光族|月光|月月清|paycheck to paycheck
 窮|冇錢|無錢|沒錢|貧窮|唔夠錢|不夠錢|窮人|基層|poor|poverty|no money|short of money
@@ -32,7 +32,7 @@ export const MONEY_TAX = `
 理財|財務|財政|財務策劃|管錢|personal finance|finance|financial|financial planning|manage money|money management
 賺錢|搵錢|掙錢|搵銀|搵食|make money|earn money|make living > 賺|錢
 賺|搵|掙|獲利|盈利|利潤|earn|profit|gain
-蝕|虧|蝕錢|虧錢|虧損|虧本|蝕本|輸錢|損失|賠錢|損手|輸|loss|lose|lose money
+蝕|虧|蝕錢|虧錢|虧損|虧本|蝕本|輸錢|損失|賠錢|損手|輸|輸晒|蝕晒|血本無歸|爆倉|loss|lose|lose money
 收入|入息|月入|年收入|進帳|所得|income|earnings
 被動收入|passive income > 收入
 通脹|通貨膨脹|通縮|inflation|deflation
@@ -94,7 +94,7 @@ cut卡|剪卡|銷卡|取消信用卡|cancel card|cancel credit card > 信用卡|
 稅貸|稅務貸款|tax loan > 貸款
 財務公司|財仔|二線財務|網貸|貸款公司|money lender|finance company|lender > 貸款
 大耳窿|高利貸|貴利|loan shark > 貸款
-債|債務|欠債|負債|欠錢|爭錢|欠款|爭人錢|周身債|debt|owe|indebted
+債|債務|欠債|負債|欠錢|爭錢|欠款|爭人錢|周身債|爭落|欠|爭|debt|owe|indebted
 還錢|還款|還債|清數|還清|償還|清還|repay|repayment|pay back|pay off
 拖欠|逾期|遲還|拖數|走數|賴帳|唔還|不還|overdue|arrears|default|late payment
 追數|追債|收數|催收|討債|debt collector|debt collection|chase debt > 債
@@ -128,7 +128,7 @@ cut卡|剪卡|銷卡|取消信用卡|cancel card|cancel credit card > 信用卡|
 消費券|派錢|現金發放|consumption voucher|cash handout|cash payout
 在職家庭津貼|職津|working family allowance > 津貼
 投資|invest|investment|investor
-股票|股|股份|炒股|買股票|港股|玩股票|stock|share|equity|stock trading > 投資
+股票|股|股份|炒股|買股票|港股|玩股票|隻股|持股|選股|揸貨|stock|share|equity|stock trading > 投資
 股市|大市|恒指|恒生指數|指數|stock market|hang seng index|hsi|index > 股票
 美股|納指|標普|us stock|usa stock|nasdaq|s&p|sp500 > 股票
 月供|每月供|定投|月供股票|monthly investment|monthly contribution|monthly instalment|dollar cost averaging|dca
@@ -174,4 +174,50 @@ etf|指數基金|盈富|盈富基金|voo|qqq|spy|index fund|tracker fund > 基�
 佣金|佣|回佣|提成|中介費|經紀佣|commission|agent fee|agency fee
 經紀|代理|中介|中介公司|agent|agency|broker|middleman
 零用錢|零花錢|pocket money
+大額|一筆錢|一筆過|一次過|一次性|lump sum|one off
+現金流|周轉|周轉不靈|cash flow|cashflow
+應急錢|備用金|應急基金|emergency fund
+複利|複息|錢搵錢|錢生錢|滾存|compound|compounding
+保本|低風險|穩健|保守|low risk|capital protected|conservative
+長揸|長線投資|長期持有|價值投資|buy and hold|long term investing > 投資|長期
+短炒|即日鮮|炒賣|短線交易|day trade|day trading|speculate > 投資
+全職炒股|全職投資|full time trader > 股票|長工
+沽空|做空|淡倉|short sell|shorting
+牛市|升市|大升|暴漲|bull market|rally
+泡沫|爆破|bubble
+技術分析|基本面|圖表|technical analysis|fundamentals
+財報|業績|年報|earnings report|annual report
+散戶|韭菜|retail investor
+藍籌|科技股|銀行股|內銀|細價股|仙股|blue chip|tech stock|penny stock > 股票
+騰訊|tencent > 股票
+阿里巴巴|阿里|alibaba|baba > 股票
+英偉達|輝達|nvidia|nvda > 股票
+房託|領展|reit|link reit > 股票
+a股|滬深|內地股票|a share > 股票
+供股|拆股|合股|私有化|除淨|停牌|rights issue|stock split|privatisation
+幣安|交易所|冷錢包|binance|exchange|crypto wallet > 加密貨幣
+挖礦|掘礦|mining|nft > 加密貨幣
+石油|原油|期油|crude oil|oil
+白銀|銀價|silver
+出金|入金|deposit funds|withdraw funds
+資金來源|錢從何來|source of funds
+聯繫匯率|脫鈎|peg|currency peg
+走資|資金轉移|調錢|capital flight|move money abroad
+出糧戶口|工資卡|payroll account > 戶口|出糧
+私人銀行|卓越理財|優先理財|premier|priority banking|private bank > 銀行
+最低結餘|低結餘|minimum balance
+透支|現金透支|套現|overdraft|cash advance
+學生卡|學生信用卡|大專生信用卡|student credit card > 信用卡|學生
+海外簽帳|外幣簽帳|海外消費|foreign transaction|overseas spending > 碌卡|外國
+豁免|免除|寬免|waive|waiver|exempt|exemption
+批卡|出卡|開卡|申請信用卡|辦卡|apply for credit card|card approval > 信用卡|申請
+罰息|滯納金|逾期費|late fee|late charge|penalty interest > 罰款
+核保|不保事項|已有疾病|病歷|病史|underwriting|exclusion|pre existing condition|medical history
+公司醫保|團體醫保|group medical > 醫療保險|公司
+寵物保險|pet insurance > 保險|寵物
+信託|trust fund
+保險箱|夾萬|safe deposit box
+硬幣|散銀|零錢|coin|loose change
+富豪|首富|李嘉誠|tycoon|billionaire|millionaire > 有錢
+貧富懸殊|貧富差距|wealth gap|inequality
 `;

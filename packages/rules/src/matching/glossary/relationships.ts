@@ -1,8 +1,8 @@
 export const RELATIONSHIPS = `
 感情|關係|愛情|戀情|情感|relationship|romance|love
-拍拖|談戀愛|戀愛|交往|一齊|在一起|約會|出pool|脫單|dating|in relationship|going out|together
+拍拖|談戀愛|戀愛|交往|一齊|在一起|約會|出pool|脫單|拖友|拍散拖|有拖拍|dating|in relationship|going out|together
 男朋友|男友|條仔|男票|bf|boyfriend > 伴侶
-女朋友|女友|條女|囡囡|女票|gf|girlfriend > 伴侶
+女朋友|女友|條女|囡囡|女票|女神|gf|girlfriend > 伴侶
 伴侶|另一半|對象|情侶|配偶|夫妻|夫婦|兩公婆|partner|couple|spouse|other half|significant other
 前度|前任|ex|舊情人|舊愛|former partner
 前男友|前男朋友|前夫|ex bf|ex boyfriend|ex husband > 前度|男朋友
@@ -15,19 +15,19 @@ export const RELATIONSHIPS = `
 表白|告白|示愛|confess|confession|confess feelings
 曖昧|friend zone|friendzone|situationship|mixed signals
 觀音兵|做兵|收兵|備胎|舔狗|工具人|simp|backup
-約|約出嚟|約出街|邀請|邀約|ask out|invite|date|invitation
+約|約出嚟|約出街|邀請|邀約|約會|出街|約女仔|ask out|invite|date|invitation
 識人|識女仔|識男仔|識朋友|交友|認識|結識|交朋友|meet people|make friends|meet|get to know
 交友app|交友軟件|交友程式|交友網|tinder|bumble|cmb|dating app|online dating|dating site > 識人
 相睇|相親|婚介|speed dating|matchmaking|blind date
 網友|網戀|online friend|online relationship
 異地戀|遠距離|遠距離戀愛|long d|long distance|ldr > 拍拖
 姊弟戀|年齡差|年齡差距|age gap
-分手|散咗|掟煲|飛咗|被飛|俾人飛|被甩|甩|分開|break up|breakup|split up|dump
+分手|散咗|掟煲|飛咗|被飛|俾人飛|被甩|甩|分開|講分手|提分手|提出分手|散|break up|breakup|split up|dump
 失戀|心碎|情傷|heartbreak|heartbroken > 分手
 復合|箍煲|挽回|和好|追返|get back together|reconcile|win back|make up
 放低|放下|忘記|走出|釋懷|放唔低|放不下|move on|get over|let go
 掛住|想念|思念|懷念|miss
-出軌|偷食|外遇|劈腿|婚外情|戴綠帽|綠帽|一腳踏兩船|不忠|背叛|cheat|cheating|affair|unfaithful|infidelity|betray
+出軌|偷食|外遇|劈腿|婚外情|戴綠帽|綠帽|一腳踏兩船|不忠|背叛|有路|偷情|有第二個|畀綠帽|派帽|有外遇|cheat|cheating|affair|unfaithful|infidelity|betray
 第三者|小三|二奶|情婦|mistress|third party|other woman > 出軌
 渣男|賤男|渣女|玩家|海王|playboy|player|jerk
 呷醋|吃醋|妒忌|嫉妒|眼紅|羨慕|jealous|jealousy|envy
@@ -48,7 +48,7 @@ export const RELATIONSHIPS = `
 價值觀|三觀|金錢觀|values
 公主病|港女|拜金|gold digger|high maintenance|princess syndrome
 孤寒|小氣|吝嗇|摳門|計較|stingy|cheapskate|mean with money
-aa制|aa|夾錢|各付各|分帳|split bill|go dutch
+aa制|買單|埋單|俾晒錢|aa|夾錢|各付各|分帳|split bill|go dutch|who pays
 請食飯|請客|請吃飯|treat|pay for dinner
 結婚|婚姻|成家|嫁|娶|已婚|拉埋天窗|marry|marriage|get married|wed
 求婚|訂婚|propose|proposal|engagement|engaged > 結婚
@@ -138,4 +138,53 @@ aa制|aa|夾錢|各付各|分帳|split bill|go dutch
 拜山|掃墓|清明|拜祭|grave sweeping|ching ming
 宗教|信仰|教會|基督徒|返教會|佛教|拜神|religion|church|christian|buddhist|temple
 算命|星座|塔羅|八字|犯太歲|fortune telling|horoscope|zodiac|tarot
+初次約會|第一次約會|first date > 約|第一次
+新戀情|新感情|新一段感情|下一段|新對象|new relationship|rebound > 感情
+相識|邂逅|搭訕|抄牌|攞電話|攞ig|hit on|chat up|ask for number
+暗示|信號|有意思|有feel|hint|signal
+主動|被動|initiative|make first move|passive
+拒愛|派好人卡|好人卡|食檸檬|被拒絕|rejected|rejection
+擇偶|擇偶條件|理想型|ideal type|dating criteria
+剩女|剩男|盛女|嫁唔出|娶唔到|leftover women|unmarried > 單身
+不婚|唔結婚|不結婚|唔想結婚|not marry|never marry
+再婚|二婚|繼父|繼母|後母|remarry|stepfather|stepmother
+婚前協議|婚前|prenup|premarital
+婚後|married life|after marriage > 結婚
+奉子成婚|未婚懷孕|意外懷孕|搞大個肚|unplanned pregnancy|shotgun marriage > 懷孕
+辦公室戀情|office romance > 同事|拍拖
+異國戀|異地婚姻|中港婚姻|跨國婚姻|interracial|cross border marriage
+有婦之夫|人夫|人妻|有夫之婦|married man|married woman
+食軟飯|軟飯|包養|sugar daddy|kept man
+媽寶|裙腳仔|mama boy|mummy boy
+大男人|大男人主義|chauvinist|sexist
+港男|hong kong men|hong kong guy > 男仔
+宅男|宅|毒撚|隱青|隱蔽青年|otaku|nerd|hikikomori
+家庭主婦|全職媽媽|師奶|主婦|housewife|stay at home mum|homemaker
+原生家庭|童年|細個|小時候|成長|childhood|upbringing|grow up
+怪獸家長|直升機家長|helicopter parent|tiger mum
+反叛|青春期|叛逆|rebellious|puberty
+代溝|generation gap
+干涉|插手|多管閒事|管|理|interfere|meddle
+哦|囉嗦|嘮叨|長氣|日哦夜哦|nag|nagging
+嫌|嫌棄|挑剔|批評|彈|criticise|criticize|picky|find fault
+疏遠|漸行漸遠|生疏|淡咗|drift apart|grow apart
+自私|selfish
+尊重|respect|disrespect
+關心|在乎|著緊|錫|體貼|care about|considerate
+付出|犧牲|遷就|妥協|sacrifice|compromise
+承諾|誓言|commitment|commit
+誤會|誤解|misunderstand|misunderstanding
+秘密|secret
+八卦|講是非|閒話|傳聞|謠言|gossip|rumour
+炫耀|曬命|晒命|放閃|show off|brag
+報復|報仇|revenge
+糾纏|纏|死纏爛打|pester
+浪漫|驚喜|romantic|surprise
+慶祝|celebrate|celebration
+打招呼|稱呼|問候|greet|greeting
+介意|在意|mind|bothered
+叫雞|嫖|嫖妓|召妓|骨場|prostitute|prostitution
+鹹片|av|色情|自慰|打飛機|porn|masturbate
+無性|性冷感|冇性生活|sexless > 性
+緣份|命運|運氣|好彩|黑仔|倒霉|fate|luck|lucky|unlucky
 `;

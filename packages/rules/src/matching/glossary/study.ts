@@ -9,7 +9,7 @@ export const STUDY = `
 中學|高中|初中|中學生|中六|中五|secondary school|high school|middle school > 學校
 國際學校|直資|私校|名校|international school|private school|elite school|dss > 學校
 校網|派位|叩門|學區|school net|school allocation|catchment
-大學|u|入u|讀u|大專|院校|高校|八大|三大|大學生|university|uni|college|undergraduate|tertiary
+大學|u生|大學學位課程|u|入u|讀u|大專|院校|高校|八大|三大|大學生|university|uni|college|undergraduate|tertiary
 港大|香港大學|hku > 大學
 中大|中文大學|cuhk|cu > 大學
 科大|科技大學|hkust|ust > 大學
@@ -60,4 +60,21 @@ export const STUDY = `
 書|書本|睇書|看書|閱讀|小說|book|read|novel
 圖書館|自修室|library|study room
 暑假|summer holiday|summer break|sem break
+迎新營|ocamp|上莊|學會|orientation camp|student society
+學期|開學|sem|semester|term
+學分|credits
+大一|大二|大三|大四|year 1|year 2|year 3|year 4|final year|freshman > 大學
+轉校|插班|轉學|transfer school
+放榜|出成績|results day > 成績
+水泡科|神科|搶手科|popular major > 科目
+醫科|讀醫|醫學院|medical school|med school > 科目
+法律系|讀法律|law school|llb|jd|pcll > 科目|法律
+電腦科學|計算機科學|computer science|comp sci > 科目|資訊科技
+物理|化學|生物|科學|physics|chemistry|biology|science > 科目
+心理學|哲學|社會學|psychology|philosophy|sociology > 科目
+藝術|畫畫|繪畫|art|drawing|painting
+網課|網上課程|遙距課程|online course|distance learning > 課程|網上
+筆記|notes
+詞彙|生字|文法|單詞|語法|vocabulary|grammar
+智商|情商|iq|eq
 `;

@@ -16,9 +16,9 @@ export const TRANSPORT = `
 巴士|公交|公交車|公車|公共汽車|九巴|城巴|大巴|bus|kmb|citybus > 交通
 小巴|van仔|紅van|綠van|minibus > 交通
 直通巴|跨境巴士|金巴|穿梭巴士|邨巴|旅遊巴|shuttle|coach|cross border bus > 巴士
-的士|出租車|計程車|打車|打的|飛的|taxi|cab > 交通
+的士|出租車|計程車|打車|打的|飛的|的士佬|的哥|taxi|cab > 交通
 網約車|白牌車|叫車|call車|滴滴|uber|didi|ride hailing
-拒載|兜路|繞路|濫收車資|劏客|宰客|refuse hire|overcharge|detour
+拒載|兜路|繞路|濫收車資|劏客|宰客|唔載|唔肯載|揀客|refuse hire|overcharge|detour
 船|渡輪|小輪|搭船|碼頭|ferry|boat|pier|ship > 交通
 郵輪|遊輪|cruise
 車站|站|巴士站|地鐵站|月台|station|stop|platform
@@ -33,7 +33,7 @@ export const TRANSPORT = `
 延誤|誤點|晚點|延遲|押後|推遲|delay|postpone
 車|汽車|私家車|車輛|座駕|房車|七人車|car|vehicle|auto|private car
 買車|購車|出車|buy car > 買|車
-養車|養車費|car running cost|own car|car ownership > 車|開支
+養車|養車費|養架車|養部車|car running cost|own car|car ownership > 車|開支
 二手車|used car|second hand car > 車|二手
 電動車|電車|新能源車|特斯拉|比亞迪|tesla|byd|ev|electric car|electric vehicle > 車
 豐田|本田|寶馬|平治|奔馳|奧迪|toyota|honda|bmw|benz|audi > 車
@@ -96,4 +96,31 @@ p牌|暫准駕駛執照|新牌仔|新手司機|p plate|probationary licence|new 
 酒店|旅館|賓館|民宿|住宿|飯店|hotel|hostel|airbnb|accommodation|guesthouse|staycation
 景點|觀光|好去處|attraction|sightseeing
 地圖|導航|map|navigation|gps
+落車|下車|有落|get off|alight
+車廂|車卡|carriage|compartment
+擠迫|逼車|人多|擁擠|迫爆|crowded|packed
+脫班|飛站|等車|候車|wait for bus
+停駛|停運|停航|停飛|取消航班|suspended service|flight cancelled
+改機票|改簽|改期|reschedule|change flight|rebook
+單程|來回|往返|one way|round trip|return ticket
+學生八達通|學生優惠|student octopus|student fare > 八達通|學生
+駕駛筆試|driving theory test > 學車
+切線|爬頭|變道|超車|cut lane|change lane|overtake
+迴旋處|路口|交匯處|roundabout|junction
+倒車|掉頭|reverse|u turn
+響咹|響號|喇叭|按喇叭|honk|horn
+引擎|波箱|偈油|機油|死火|engine|gearbox|engine oil
+剎車|迫力|煞車|brake
+洗車|打蠟|car wash
+改車|改裝|modify car|car mod
+跑車|suv|混能|sports car|hybrid > 車
+過戶|轉名|轉手|transfer ownership
+首次登記稅|一換一|first registration tax > 車|稅
+滑板車|電動單車|平衡車|滑板|e scooter|e bike|skateboard
+纜車|山頂|cable car|peak tram
+免稅店|手信店|duty free
+時差|jet lag
+旅遊警示|外遊警示|travel alert|travel warning > 旅行
+溫泉|滑雪|潛水|賞櫻|hot spring|onsen|ski|diving
+訂房網|agoda|booking com|trip com|klook|expedia > 酒店
 `;

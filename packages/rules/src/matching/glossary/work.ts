@@ -1,26 +1,26 @@
 export const WORK = `
-工作|工|份工|職位|職業|崗位|差事|做嘢|做野|job|work|position|post|occupation|employment|role
+工作|工|份工|職位|職業|崗位|差事|做嘢|做野|返咩工|做咩工|咩工|job|work|position|post|occupation|employment|role
 返工|番工|上班|開工|打工|返緊工|go to work|at work|work|working > 工作
 放工|收工|下班|落班|off work|after work|finish work|leave work
-搵工|找工作|求職|搵嘢做|搵野做|找工|應徵|報工|job hunting|job hunt|job search|find job|look for job|look for work|find work|job seeking|apply for job > 搵|工作
-轉工|跳槽|換工作|換工|轉職|轉公司|change job|switch job|job change|job hopping|job hop > 換|工作
+搵工|找工作|求職|搵嘢做|搵野做|找工|應徵|報工|投簡歷|寄cv|見緊工|搵緊工|job hunting|job hunt|job search|find job|look for job|look for work|find work|job seeking|apply for job|send cv > 搵|工作
+轉工|跳槽|換工作|換工|轉職|轉公司|跳糟|過檔|過底|change job|switch job|job change|job hopping|job hop > 換|工作
 轉行|轉跑道|改行|轉型|career change|change career|switch career|change industry|switch field > 轉工|行業
-辭職|辭工|劈炮|離職|遞信|唔撈|唔做|請辭|遞辭職信|quit|resign|resignation|quit job|leave job|hand in notice
+辭職|辭工|劈炮|離職|遞信|唔撈|唔做|請辭|遞辭職信|辭咗職|劈咗炮|走人|quit|resign|resignation|quit job|leave job|hand in notice
 裸辭|quit without job|quit without offer > 辭職
 辭職信|離職信|resignation letter > 辭職
 解僱|炒|炒魷|炒魷魚|被炒|俾人炒|比人炒|炒人|開除|辭退|勸退|肥雞餐|大信封|fired|fire|sack|dismiss|dismissal|terminate|termination|let go
 裁員|遣散|被裁|炒人潮|縮減人手|layoff|lay off|redundancy|redundant|retrench > 解僱
-失業|冇工做|無工做|冇工返|待業|沒工作|下崗|雙失|unemployed|unemployment|jobless|out of work|lose job
+失業|冇工做|無工做|冇工返|待業|沒工作|下崗|雙失|冇咗份工|冇左份工|無咗份工|丟了工作|冇工開|丟工作|unemployed|unemployment|jobless|out of work|lose job
 空窗期|空白期|gap year|career gap|employment gap|career break
 遣散費|長期服務金|長服金|離職補償|severance|severance pay|long service payment > 賠償
 通知期|離職通知|notice period|one month notice
 代通知金|賠一個月|payment in lieu|pay in lieu of notice > 通知期
 最後一日|last day|lastday > 辭職
 散水餅|散水|離職蛋糕|告別蛋糕|farewell cake|farewell treat|farewell snack|leaving cake|goodbye cake > 辭職
-老細|老闆|僱主|波士|腦細|事頭|老世|boss|employer
+老細|老闆|僱主|波士|腦細|事頭|老世|老闆娘|boss|employer
 上司|上級|主管|經理|領導|阿頭|大佬|老頂|supervisor|manager|superior|team lead|boss
 下屬|手下|下級|subordinate|direct report
-同事|同僚|工友|colleague|coworker|co worker|workmate
+同事|同僚|工友|同事們|舊同事|前輩|colleague|coworker|co worker|workmate
 員工|僱員|打工仔|職員|伙記|夥計|上班族|打工人|社畜|employee|staff|worker
 新人|新同事|新入職|新手|初學者|菜鳥|newcomer|newbie|beginner|new hire|novice
 人事部|人力資源|人事|hr|human resources
@@ -32,13 +32,13 @@ export const WORK = `
 辦公室|寫字樓|office|職場|workplace
 部門|團隊|department|team
 行業|行頭|界別|領域|入行|industry|field|sector
-前途|前景|出路|錢途|發展|事業|職涯|prospect|career|career path|future
+前途|前景|出路|錢途|發展|事業|職涯|上流|向上流|晉升機會|升職機會|prospect|career|career path|future
 請人|招聘|聘請|招人|招工|空缺|hire|hiring|recruit|recruitment|vacancy
 見工|面試|interview|job interview|interviewer|二面|2nd in|final in
 履歷|簡歷|履歷表|cv|resume|curriculum vitae
 求職信|cover letter
 筆試|能力測試|written test|aptitude test > 考試
-取錄|錄取|錄用|聘書|offer|job offer|admit|admission
+取錄|錄取|錄用|聘書|出offer|收offer|offer|job offer|admit|admission
 背景調查|背調|查底|reference check|ref check|background check
 推薦信|離職證明|工作證明|在職證明|reference letter|employment proof|recommendation letter
 入職|返新工|新工|到職|報到|onboard|onboarding|new job|start job|first day > 工作
@@ -157,4 +157,52 @@ export const WORK = `
 工廠|製造業|factory|manufacturing
 義工|志願者|志工|volunteer
 制服|上班服|返工衫|uniform|dress code
+甩底|放飛機|反悔|爽約|甩offer|renege|back out|stand up
+挽留|counter offer|counteroffer
+返舊公司|食回頭草|回巢|回鍋|rejoin|return to old company
+畢業生計劃|管培生|mt|graduate programme|graduate trainee
+初級|低級|junior|entry level
+高級|資深|senior
+管理層|高層|管理|做管理|總監|management|executive|director|ceo
+職銜|職級|頭銜|title|job title|rank
+職責|工作內容|職務|job duties|job description|job scope
+交接|交更|handover
+人手|唔夠人|缺人|manpower|understaffed|short staffed
+工作生活平衡|準時放工|準時收工|work life balance|wlb
+無限ot|無償加班|冇補水|996|unpaid overtime > 加班
+跨區工作|跨區返工|cross district commute > 通勤
+飯鐘|午休|lunch break|lunch hour|meal break
+公司活動|團建|年會|週年晚宴|annual dinner|team building
+求職網|招聘網|jobsdb|linkedin|indeed|job site|job board
+作品集|portfolio
+海外工作|外國做嘢|出國工作|work abroad|work overseas > 工作|外國
+黑工|非法勞工|illegal worker|work illegally
+外勞|輸入勞工|imported labour|foreign worker
+連續性合約|418|468|continuous contract > 合約
+專業試|專業考試|cfa|acca|hkicpa|iiqe|professional exam > 考試
+平安卡|綠卡|safety card
+銀行櫃員|櫃員|teller|bank teller > 銀行
+精算|精算師|actuary|actuarial
+合規|風險管理|反洗錢|compliance|aml|risk management
+顧問|咨詢公司|consultant|consulting
+採購|買手|跟單|船務|貿易|merchandiser|procurement|purchasing|shipping clerk|trading
+產品經理|項目經理|pm|product manager|project manager
+網絡安全|資訊保安|cybersecurity|cyber security > 資訊科技
+研究|科研|研究助理|實驗室|ra|research|lab
+教學助理|助教|ta|teaching assistant
+幼師|幼兒教育|kindergarten teacher > 老師
+收銀|收銀員|cashier
+接待員|前台|receptionist|front desk
+咖啡師|調酒師|barista|bartender
+攝影師|剪片師|photographer|videographer
+演員|歌手|藝人|明星|偶像|模特兒|actor|singer|celebrity|idol|model
+作家|寫作|文案|writer|writing|copywriter
+救生員|lifeguard
+地勤|機場工作|ground staff
+海員|船員|seafarer|sailor
+當兵|軍人|軍隊|army|military|soldier
+擺檔|市集|小販|攤位|stall|hawker|market stall
+成本|毛利|回本|cost price|margin|break even
+競爭|內捲|對手|competition|competitor|rat race
+取代|淘汰|被取代|replaced by|obsolete
 `;
