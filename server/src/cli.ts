@@ -8,6 +8,11 @@ import { startServer } from './server';
 import { readSettings, type Settings } from './settings';
 import { StartupError } from './startup-error';
 
+const USAGE = `Usage: hk-life-q [serve] [--demo]
+       hk-life-q backup FILE
+       hk-life-q restore FILE
+Settings are environment variables, such as PORT, DATA_DIR and DATABASE_URL.`;
+
 function howToSignIn({
   demo,
   SMTP_URL,
@@ -23,8 +28,7 @@ function howToSignIn({
   return `To be the administrator, sign in as ${ADMIN_EMAIL}. The code ${where}.`;
 }
 
-async function serve(demo: boolean): Promise<void> {
-  const settings = readSettings(process.env, demo);
+async function serve(settings: Settings): Promise<void> {
   const { origin, services, stop } = await startServer(settings);
   closeWithGrace({ logger: false }, async ({ err }) => {
     if (err) {
@@ -38,20 +42,42 @@ async function serve(demo: boolean): Promise<void> {
   }
 }
 
-try {
-  const { values } = parseArgs({
-    options: { demo: { type: 'boolean', default: false } },
+async function run(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    options: {
+      demo: { type: 'boolean' },
+      help: { type: 'boolean', short: 'h' },
+    },
     allowPositionals: true,
   });
-  await serve(values.demo);
-} catch (error) {
-  const inUse = (error as NodeJS.ErrnoException).code === 'EADDRINUSE';
+  const [command = 'serve', file, surplus] = positionals;
+  if (values.help) {
+    console.log(USAGE);
+  } else if (command === 'serve' && !file) {
+    await serve(readSettings(process.env, values.demo));
+  } else if (
+    (command === 'backup' || command === 'restore') &&
+    file &&
+    !surplus &&
+    !values.demo
+  ) {
+    const { backUpCommand, restoreCommand } = await import('./backup/commands');
+    await (command === 'backup' ? backUpCommand : restoreCommand)(
+      readSettings(process.env),
+      file,
+    );
+  } else {
+    throw new StartupError(USAGE);
+  }
+}
+
+run().catch((error: NodeJS.ErrnoException) => {
+  // A failed query's own message quotes its values, which may be members' words.
+  const { message } = error.cause instanceof Error ? error.cause : error;
   console.error(
-    inUse
+    error.code === 'EADDRINUSE'
       ? 'That port is in use. Set another PORT.'
-      : error instanceof StartupError
-        ? error.message
-        : error,
+      : message,
   );
   process.exit(1);
-}
+});

@@ -11,6 +11,7 @@ import { createLog } from './log';
 import { createLive } from './outside/live';
 import { createMessenger } from './outside/messenger';
 import { createThrottle } from './outside/throttle';
+import { Refusal } from './refusal';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { openStorage } from './storage';
@@ -34,7 +35,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     db: database.db,
     files,
     log,
-    live: createLive(),
+    live: await createLive(database.pool, log),
     messenger: createMessenger(settings),
     throttle: createThrottle(settings.RATE_LIMITS === 'on'),
     publicUrl: () => settings.PUBLIC_URL ?? app.listeningOrigin,
@@ -45,7 +46,14 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   const identify = createIdentify(services);
   const route = createRoute(app, services, identify);
   const onEvent = createOnEvent(services, identify);
-  route('GET /health', () => database.db.execute(sql`select`).then(() => DONE));
+  route('GET /health/live', () => DONE);
+  route('GET /health', async () => {
+    await database.db.execute(sql`select`);
+    if (!services.live.isRelaying()) {
+      throw new Refusal(503, 'unavailable');
+    }
+    return DONE;
+  });
   [...ROUTES, ...(settings.demo ? [demoRoutes] : [])].forEach(serve =>
     serve(route, services),
   );
@@ -66,6 +74,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
       // Closing the transport, unlike a disconnect, makes clients reconnect by themselves.
       services.live.io.engine.close();
       await Promise.all([app.close(), stopChores()]);
+      await services.live.io.sockets.adapter.close();
       await closeStorage();
     },
   };

@@ -10,6 +10,14 @@ function address(protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> {
     .optional();
 }
 
+function commaList(item: RegExp, example: string): z.ZodType<string[], string> {
+  const error = `must be a comma-separated list such as ${example}`;
+  return z
+    .string()
+    .transform(list => list.split(',').map(part => part.trim()))
+    .pipe(z.array(z.string().regex(item, error)));
+}
+
 const Environment = z.object({
   NODE_ENV: z.string().optional(),
   PORT: z.coerce
@@ -28,6 +36,20 @@ const Environment = z.object({
   PUBLIC_URL: address(/^https?$/, 'https://example.com'),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host'),
   SMS_WEBHOOK_URL: address(/^https?$/, 'https://example.com/send'),
+  SMS_WEBHOOK_TOKEN: z.string().optional(),
+  SMS_COUNTRY_CODES: commaList(/^\+?\d{1,3}$/, '852,853').default(['852']),
+  SMS_DAILY_CAP: z.coerce.number('must be a number').int().min(0).default(1000),
+  S3_URL: address(/^https?$/, 'https://ACCESS_KEY:SECRET@host/bucket'),
+  TRUST_PROXY: commaList(
+    /^(loopback|[\da-f.:]+(\/\d+)?)$/i,
+    'loopback,10.0.0.0/8',
+  ).optional(),
+  IOS_APP_ID: z.string().optional(),
+  ANDROID_APP_ID: z.string().default('hk.lifeq.app'),
+  ANDROID_CERT_SHA256: commaList(
+    /^([\dA-F]{2}:){31}[\dA-F]{2}$/,
+    'AB:CD:… (32 pairs)',
+  ).optional(),
   ADMIN_EMAIL: Email.default('admin@example.com'),
   CONTACT_EMAIL: Email.optional(),
   MAIL_FROM: Email.optional(),
@@ -60,7 +82,7 @@ export function readSettings(
   if (error) {
     throw new StartupError(
       error.issues
-        .map(issue => `Bad setting ${issue.path.join('.')}: ${issue.message}`)
+        .map(issue => `Bad setting ${String(issue.path[0])}: ${issue.message}`)
         .join('\n'),
     );
   }

@@ -4,6 +4,7 @@ import type { Database } from './db/database';
 import type { Log } from './log';
 import { folderStore, memoryStore, type FileStore } from './outside/file-store';
 import { lockFolder } from './outside/folder-lock';
+import { s3Store } from './outside/s3-store';
 import type { Settings } from './settings';
 
 export type Storage = {
@@ -12,13 +13,22 @@ export type Storage = {
   close(): Promise<void>;
 };
 
+export const LOCAL_DATABASE_FOLDER = 'database';
+
+function chooseFileStore({ demo, S3_URL, DATA_DIR }: Settings): FileStore {
+  if (demo) {
+    return memoryStore();
+  }
+  return S3_URL ? s3Store(S3_URL) : folderStore(join(DATA_DIR, 'media'));
+}
+
 /** Opens and migrates what the settings name. Only the driver in use is loaded. */
 export async function openStorage(
   settings: Settings,
   log: Log,
 ): Promise<Storage> {
   const { DATA_DIR, DATABASE_URL, demo } = settings;
-  const files = demo ? memoryStore() : folderStore(join(DATA_DIR, 'media'));
+  const files = chooseFileStore(settings);
   if (DATABASE_URL && !demo) {
     const { openPostgresDatabase } = await import('./db/postgres-database');
     const database = await openPostgresDatabase(DATABASE_URL, log);
@@ -27,7 +37,7 @@ export async function openStorage(
   const unlock = demo ? undefined : lockFolder(DATA_DIR);
   const { openLocalDatabase } = await import('./db/local-database');
   const database = await openLocalDatabase(
-    demo ? undefined : join(DATA_DIR, 'database'),
+    demo ? undefined : join(DATA_DIR, LOCAL_DATABASE_FOLDER),
   );
   return { database, files, close: () => database.close().finally(unlock) };
 }

@@ -62,6 +62,11 @@ export const accountRoutes = defineRoutes({
     access: 'open',
     reply: Done,
   },
+  'GET /health/live': {
+    summary: 'Answers while the process runs, even with no database',
+    access: 'open',
+    reply: Done,
+  },
   'GET /about': {
     summary: 'What this server offers, and who runs it',
     access: 'open',

@@ -12,6 +12,7 @@ import { NOW, signInCodes } from '../db/schema';
 import { sha256 } from '../hash';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
+import type { Settings } from '../settings';
 import { fill, words } from '../words';
 import { write } from '../writing/write';
 import { newSecret } from './sessions';
@@ -47,6 +48,28 @@ async function refuseIfTooMany(db: Db, address: string): Promise<void> {
   }
 }
 
+/** Texts cost the operator money, and fraudsters profit from sending them to dear numbers. */
+async function refuseCostlyText(
+  db: Db,
+  { SMS_COUNTRY_CODES, SMS_DAILY_CAP }: Settings,
+  phone: string,
+): Promise<void> {
+  const prefixes = SMS_COUNTRY_CODES.map(code => code.replace(/^\+?/, '+'));
+  if (!prefixes.some(prefix => phone.startsWith(prefix))) {
+    throw new Refusal(400, 'country_not_served', {
+      prefixes: prefixes.join(', '),
+    });
+  }
+  await takeTurn(db, 'texts');
+  const sentToday = and(
+    eq(signInCodes.channel, 'phone'),
+    gt(signInCodes.createdAt, minutesFromNow(-DAY_MIN)),
+  );
+  if ((await db.$count(signInCodes, sentToday)) >= SMS_DAILY_CAP) {
+    throw new Refusal(429, 'texts_used_up', { seconds: 60 * 60 });
+  }
+}
+
 /** Does the same whether or not the address has an account. */
 export async function sendSignInCode(
   services: Services,
@@ -71,6 +94,9 @@ export async function sendSignInCode(
 
   await write(services, async ({ db }) => {
     await takeTurn(db, `sign-in ${address}`);
+    if (channel === 'phone' && services.settings.SMS_WEBHOOK_URL) {
+      await refuseCostlyText(db, services.settings, address);
+    }
     if (services.settings.RATE_LIMITS === 'on') {
       await refuseIfTooMany(db, address);
     }

@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { Pool } from 'pg';
 
 export type Db = PgDatabase<PgQueryResultHKT>;
 
@@ -8,6 +9,8 @@ export type Database = {
   /** Never use it inside a transaction: the local database would wait for itself. */
   db: Db;
   transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** PostgreSQL's connections, through which nodes also reach one another. */
+  pool?: Pool;
   /** Housekeeping that the database does not do by itself. */
   vacuum?(): Promise<void>;
   close(): Promise<void>;
@@ -21,6 +24,25 @@ export const DEADLOCK = '40P01';
 
 export function sqlStateOf(error: unknown): string | undefined {
   return (error as { cause?: { code?: string } } | null)?.cause?.code;
+}
+
+// PostgreSQL's classes for a lost connection, exhausted resources and an operator's intervention.
+const UNREACHABLE_CODE =
+  /^(08|53|57|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH|EAI_AGAIN)/;
+// The driver's own failures carry no code.
+const UNREACHABLE_MESSAGE =
+  /^(Connection terminated|timeout exceeded|Client has encountered a connection error)/;
+
+export function isUnreachable(error: unknown): boolean {
+  const failure = error as NodeJS.ErrnoException;
+  const { code = '', message = '' } = (failure.cause ??
+    failure) as NodeJS.ErrnoException;
+  return UNREACHABLE_CODE.test(code) || UNREACHABLE_MESSAGE.test(message);
+}
+
+/** For SQL that the query builder cannot write. */
+export async function rowsOf<Row>(db: Db, query: SQL): Promise<Row[]> {
+  return ((await db.execute(query)) as { rows: Row[] }).rows;
 }
 
 /** Lets one transaction at a time, on any node, work on `name`. */

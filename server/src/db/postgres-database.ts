@@ -3,8 +3,9 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
 import type { Log } from '../log';
-import { MIGRATIONS_DIR } from '../paths';
+import { StartupError } from '../startup-error';
 import { DRIZZLE_OPTIONS, type Database, type Db } from './database';
+import { MIGRATIONS, refuseNewerDatabase } from './migrations';
 
 const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 5_000;
@@ -16,12 +17,18 @@ async function migrateAlone(connectionString: string): Promise<void> {
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
-  await client.connect();
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new StartupError(
+      `Cannot reach the database that DATABASE_URL names: ${error.message || error.code}`,
+    );
+  });
   try {
     await client.query(
       "select pg_advisory_lock(hashtextextended('migrations', 0))",
     );
-    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR });
+    const db = drizzle({ client });
+    await migrate(db, MIGRATIONS);
+    await refuseNewerDatabase(db);
   } finally {
     await client.end();
   }
@@ -36,6 +43,7 @@ export async function openPostgresDatabase(
     connectionString,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
     statement_timeout: STATEMENT_TIMEOUT_MS,
   });
   // Without listeners, a lost connection would end the process. Its query fails by itself.
@@ -47,6 +55,7 @@ export async function openPostgresDatabase(
 
   return {
     db: drizzle({ client: pool, ...DRIZZLE_OPTIONS }),
+    pool,
     async transaction(work) {
       const client = await pool.connect();
       const db =

@@ -8,7 +8,8 @@ type Attempt = {
   access: Access;
   viewer: Viewer | null;
   writes: boolean;
-  address: string;
+  /** Absent for a socket's events, which are limited by account. */
+  address?: string;
 };
 
 /** The gate in front of every route and socket event. */
@@ -21,7 +22,9 @@ export async function admit(
     if (viewer) {
       await throttle('writesByAccount', viewer.id);
     }
-    await throttle('writesByAddress', address);
+    if (address) {
+      await throttle('writesByAddress', address);
+    }
   }
   if (access === 'open' || access === 'anyone') {
     return;

@@ -15,6 +15,7 @@ import type { z } from 'zod';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { languageOfHeader } from '../words';
+import { serveAppLinks } from './app-links';
 import { explainFailure, MAX_BODY_BYTES } from './explain-failure';
 import { serveOpenApi } from './openapi';
 import { validate } from './validate';
@@ -48,6 +49,9 @@ export async function createApp({
     // Fastify's own lines hold the query, where search words and link tokens are.
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
+    trustProxy: settings.TRUST_PROXY ?? false,
+    // A request that arrives during a shutdown is still served.
+    return503OnClosing: false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendFailure,
@@ -106,6 +110,7 @@ export async function createApp({
     },
   });
   await serveOpenApi(app);
+  serveAppLinks(app, settings);
   await serveWebApp(app, settings.WEB_DIR);
   return app;
 }

@@ -2,7 +2,11 @@ import type { ErrorReply } from '@hk-life-q/contract';
 import { MAX_UPLOAD_BYTES, type Language } from '@hk-life-q/rules';
 import type { FastifyBaseLogger } from 'fastify';
 
-import { FOREIGN_KEY_VIOLATION, sqlStateOf } from '../db/database';
+import {
+  FOREIGN_KEY_VIOLATION,
+  isUnreachable,
+  sqlStateOf,
+} from '../db/database';
 import { Refusal } from '../refusal';
 import { fill, words } from '../words';
 
@@ -16,6 +20,9 @@ function toRefusal(error: unknown): Refusal | undefined {
   // What the row pointed at was deleted while the request ran.
   if (sqlStateOf(error) === FOREIGN_KEY_VIOLATION) {
     return new Refusal(404, 'not_found');
+  }
+  if (isUnreachable(error)) {
+    return new Refusal(503, 'unavailable');
   }
   const { code, statusCode = 500 } = error as {
     code?: string;
@@ -49,7 +56,7 @@ export function explainFailure(
   log: FastifyBaseLogger,
 ): { status: number; reply: ErrorReply } {
   const refusal = toRefusal(error) ?? new Refusal(500, 'server_error');
-  if (refusal.code === 'server_error') {
+  if (refusal !== error && refusal.status >= 500) {
     log.error({ err: error }, 'request failed');
   }
   const { status, code, blanks, fields } = refusal;

@@ -11,6 +11,8 @@ declare module 'fastify' {
   }
 }
 
+export const HIDDEN_FROM_OPENAPI = { schema: { hide: true } };
+
 /** Register it before the routes, so that it sees them. */
 export async function serveOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
@@ -33,5 +35,5 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
       });
     },
   });
-  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  app.get('/openapi.json', HIDDEN_FROM_OPENAPI, () => app.swagger());
 }

@@ -62,7 +62,6 @@ export function createOnEvent(services: Services, identify: Identify): OnEvent {
         access: 'member',
         viewer,
         writes: spec.writes,
-        address: socket.handshake.address,
       });
       const payload = validate(spec.payload, sent, 'payload') as never;
       return spec.reply.parse(
@@ -75,6 +74,9 @@ export function createOnEvent(services: Services, identify: Identify): OnEvent {
 
   live.io.use(async (socket, next) => {
     try {
+      if (!live.isRelaying()) {
+        throw new Refusal(503, 'unavailable');
+      }
       const { token } = socket.handshake.auth;
       socket.data.viewer = await identify.byToken(
         typeof token === 'string' ? token : '',

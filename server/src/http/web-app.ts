@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-const HIDDEN_FROM_OPENAPI = { schema: { hide: true } };
+import { HIDDEN_FROM_OPENAPI } from './openapi';
 
 /** The browser build. Every path that is not one of its files is a screen, and gets its page. */
 export async function serveWebApp(

@@ -1,5 +1,6 @@
 import { and, eq, gt, lt, not, sql } from 'drizzle-orm';
 
+import { rowsOf } from '../db/database';
 import { prepared, type Slots } from '../db/prepared';
 import { follows, notices, outbox } from '../db/schema';
 import { hasBlocked } from '../db/visibility';
@@ -43,12 +44,13 @@ async function tellOneBatch(tx: Write): Promise<boolean> {
     .map(follower => follower.id)
     .filter(id => id !== update.exceptUserId);
 
-  const { rows } = (await tx.db.execute(sql`
+  const rows = await rowsOf<{ id: string; userId: string }>(
+    tx.db,
+    sql`
     insert into ${notices} (user_id, type, actor_id, target_type, target_id, question_id, answer_id)
     select unnest(${sql.param(userIds)}::uuid[]), 'writer_update', ${writerId}, ${targetType}, ${targetId}, ${questionId}, ${answerId}
-    returning id, user_id as "userId"`)) as {
-    rows: { id: string; userId: string }[];
-  };
+    returning id, user_id as "userId"`,
+  );
 
   const thisUpdate = eq(outbox.id, update.id);
   const toldThrough = followers[BATCH_SIZE - 1]?.seq;

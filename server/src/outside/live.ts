@@ -1,5 +1,8 @@
 import type { ServerEvents } from '@hk-life-q/contract';
+import type { Pool } from 'pg';
 import { Server } from 'socket.io';
+
+import type { Log } from '../log';
 
 // A chat message at its byte ceiling fits, with room for its envelope.
 const MAX_FRAME_BYTES = 64 * 1024;
@@ -21,16 +24,25 @@ export type Live = {
     exceptUserIds?: string[],
   ): void;
   drop(audienceName: string): void;
+  /** False while this node would miss the events of others. */
+  isRelaying(): boolean;
 };
 
-export function createLive(): Live {
+export async function createLive(
+  pool: Pool | undefined,
+  log: Log,
+): Promise<Live> {
   const io = new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_FRAME_BYTES,
   });
+  const isRelaying = pool
+    ? await (await import('./node-relay')).relayBetweenNodes(io, pool, log)
+    : () => true;
   return {
     io,
+    isRelaying,
     send(audiences, name, payload, exceptUserIds = []) {
       // To Socket.IO, no room at all means everyone.
       if (audiences.length > 0) {

@@ -31,11 +31,14 @@ function viaSmtp(url: string, from: string): Send {
   };
 }
 
-function viaGateway(url: string): Send {
+function viaGateway(url: string, token?: string): Send {
   return async ({ to, text }) => {
     const response = await fetch(url, {
       method: 'POST',
-      headers: { 'content-type': 'application/json' },
+      headers: {
+        'content-type': 'application/json',
+        ...(token && { authorization: `Bearer ${token}` }),
+      },
       body: JSON.stringify({ to, text }),
       redirect: 'error',
       signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
@@ -69,7 +72,7 @@ export function createMessenger(settings: Settings): Messenger {
       ? viaSmtp(settings.SMTP_URL, settings.MAIL_FROM ?? settings.CONTACT_EMAIL)
       : terminal,
     phone: settings.SMS_WEBHOOK_URL
-      ? viaGateway(settings.SMS_WEBHOOK_URL)
+      ? viaGateway(settings.SMS_WEBHOOK_URL, settings.SMS_WEBHOOK_TOKEN)
       : localPhone,
   };
 }

@@ -1,19 +1,13 @@
-import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-
 import { afterAll, beforeAll, vi } from 'vitest';
 
+import { peopleOf } from '../../../test-support/people';
 import { startServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
-import { createClient } from './client';
 import { freshStorage } from './fresh-storage';
 
 /** A real server on a fresh database, for the tests of one file or `describe`. */
 export function useServer(extraEnv = () => ({}), { demo = false } = {}) {
-  let storage, running, admin;
-  const origin = () => running.origin;
-  const guest = createClient(origin);
+  let storage, running;
 
   async function start() {
     running = await startServer(
@@ -35,60 +29,11 @@ export function useServer(extraEnv = () => ({}), { demo = false } = {}) {
     await storage.remove();
   });
 
-  async function lastMessageTo(to: string) {
-    const lines = (
-      await readFile(join(storage.env.DATA_DIR, 'mailbox.jsonl'), 'utf8')
-    )
-      .trim()
-      .split('\n');
-    return JSON.parse(lines.findLast(line => JSON.parse(line).to === to));
-  }
-
-  /** Signed in, but with no name and no terms yet. */
-  async function newcomer(email = `${randomUUID()}@example.com`) {
-    await guest.ok('POST /auth/email-link', { email });
-    const { accessToken, refreshToken, user } = await guest.ok(
-      'POST /auth/verify',
-      { email, code: (await lastMessageTo(email)).code },
-    );
-    return {
-      ...createClient(origin, accessToken),
-      id: user.id,
-      email,
-      refreshToken,
-    };
-  }
-
-  async function member(displayName = '阿明', email?: string) {
-    const person = await newcomer(email);
-    await person.ok('PATCH /me', { displayName, acceptTerms: true });
-    return person;
-  }
-
-  const server = {
-    guest,
-    origin,
-    lastMessageTo,
-    newcomer,
-    member,
-    as: (token: string) => createClient(origin, token),
-    admin: () => (admin ??= member('管理員', 'admin@example.com')),
-    async writer(expertise = ['housing'], displayName = '陳答主') {
-      const person = await member(displayName);
-      await (
-        await server.admin()
-      ).ok(`PATCH /admin/users/${person.id}`, { role: 'writer', expertise });
-      return person;
-    },
-    async setVisibility(
-      type: string,
-      id: string,
-      visibility: 'public' | 'hidden',
-    ) {
-      await (
-        await server.admin()
-      ).ok(`PUT /admin/content/${type}/${id}/visibility`, { visibility });
-    },
+  return {
+    ...peopleOf(
+      () => running.origin,
+      () => storage.env.DATA_DIR,
+    ),
     async restart() {
       await running.stop();
       await start();
@@ -98,5 +43,4 @@ export function useServer(extraEnv = () => ({}), { demo = false } = {}) {
       return running.services;
     },
   };
-  return server;
 }

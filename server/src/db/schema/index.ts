@@ -7,4 +7,5 @@ export * from './inbox';
 export * from './media';
 export * from './moderation';
 export * from './questions';
+export * from './relay';
 export * from './search';

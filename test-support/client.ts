@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { io } from 'socket.io-client';
-import { onTestFinished } from 'vitest';
 
 /** One person's view of a server, over real HTTP and a real socket. */
 export function createClient(origin: () => string, token?: string) {
@@ -60,16 +59,14 @@ export function createClient(origin: () => string, token?: string) {
     return call('POST /media', form);
   }
 
-  /** A connected socket, closed when the test ends. `heard` holds `[event, payload]` pairs. */
-  async function connect() {
+  /** A connected socket, which ends with the server. `heard` holds `[event, payload]` pairs. */
+  async function connect(options = {}) {
     const socket = io(origin(), {
       transports: ['websocket'],
       auth: { token },
       reconnection: false,
       forceNew: true,
-    });
-    onTestFinished(() => {
-      socket.close();
+      ...options,
     });
     const heard = [];
     socket.onAny((event, payload) => heard.push([event, payload]));

@@ -1,0 +1,137 @@
+import { createWriteStream } from 'node:fs';
+import { link, rm } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import { promisify } from 'node:util';
+import { constants, createGzip } from 'node:zlib';
+
+import { eq, sql } from 'drizzle-orm';
+import { pack } from 'tar-stream';
+
+import { rowsOf, type Db } from '../db/database';
+import { schemaVersion } from '../db/migrations';
+import { media } from '../db/schema';
+import { thumbnailKey } from '../media/stored-files';
+import { StartupError } from '../startup-error';
+import type { Storage } from '../storage';
+import {
+  BACKUP_FORMAT,
+  MANIFEST_NAME,
+  type Manifest,
+  type Progress,
+} from './archive';
+import { tablesInLoadOrder } from './tables';
+
+const ROWS_PER_ENTRY = 1000;
+
+type AddEntry = (name: string, content: string | Buffer) => Promise<void>;
+type StoredMedia = Pick<
+  typeof media.$inferSelect,
+  'id' | 'kind' | 'storageKey'
+>;
+
+async function addRows(
+  db: Db,
+  add: AddEntry,
+  progress: Progress,
+): Promise<StoredMedia[]> {
+  // One snapshot, so a server may keep running on PostgreSQL meanwhile.
+  await db.execute(
+    sql`set transaction isolation level repeatable read, read only`,
+  );
+  await db.execute(sql`set local statement_timeout = 0`);
+  const [order] = await rowsOf<{ last: string }>(
+    db,
+    sql`select last_value::text as last from row_order`,
+  );
+  const manifest: Manifest = {
+    format: BACKUP_FORMAT,
+    schema: schemaVersion(),
+    createdAt: new Date().toISOString(),
+    rowOrder: Number(order?.last),
+  };
+  await add(MANIFEST_NAME, JSON.stringify(manifest));
+
+  for (const table of tablesInLoadOrder()) {
+    progress.start(table, await db.$count(sql`${sql.identifier(table)}`));
+    await db.execute(
+      sql`declare reading no scroll cursor for select to_json(stored)::text as row from ${sql.identifier(table)} stored`,
+    );
+    for (let part = 1; ; part++) {
+      const rows = await rowsOf<{ row: string }>(
+        db,
+        sql.raw(`fetch ${ROWS_PER_ENTRY} from reading`),
+      );
+      if (rows.length === 0) {
+        break;
+      }
+      await add(
+        `rows/${table}/${part}.json`,
+        `[${rows.map(({ row }) => row).join(',\n')}]`,
+      );
+      progress.advance(rows.length);
+    }
+    await db.execute(sql`close reading`);
+  }
+  return db
+    .select({ id: media.id, kind: media.kind, storageKey: media.storageKey })
+    .from(media);
+}
+
+async function addMedia(
+  { database, files }: Storage,
+  items: StoredMedia[],
+  add: AddEntry,
+  progress: Progress,
+): Promise<void> {
+  progress.start('media files', items.length);
+  for (const { id, kind, storageKey } of items) {
+    for (const key of kind === 'image'
+      ? [storageKey, thumbnailKey(storageKey)]
+      : [storageKey]) {
+      const bytes = await files.get(key).catch(() => undefined);
+      if (bytes) {
+        await add(`media/${key}`, bytes);
+      } else if (await database.db.$count(media, eq(media.id, id))) {
+        // Had the row gone too, a running server would merely have swept it since the snapshot.
+        throw new StartupError(
+          `The media store cannot give the file ${key}. No backup was written.`,
+        );
+      }
+    }
+    progress.advance(1);
+  }
+}
+
+/** The file appears only once it is whole, and never in place of another. */
+export async function backUp(
+  storage: Storage,
+  file: string,
+  progress: Progress,
+): Promise<void> {
+  const partial = `${file}.${process.pid}.partial`;
+  const archive = pack();
+  const add: AddEntry = (name, content) =>
+    promisify<void>(done =>
+      archive.entry({ name, mode: 0o600 }, content, done),
+    )();
+
+  async function fill(): Promise<void> {
+    const items = await storage.database.transaction(db =>
+      addRows(db, add, progress),
+    );
+    await addMedia(storage, items, add, progress);
+    archive.finalize();
+  }
+
+  try {
+    const output = createWriteStream(partial, { mode: 0o600, flush: true });
+    await Promise.all([
+      pipeline(archive, createGzip({ level: constants.Z_BEST_SPEED }), output),
+      fill(),
+    ]);
+    await link(partial, file);
+  } finally {
+    archive.destroy();
+    await rm(partial, { force: true });
+  }
+}

@@ -1,0 +1,72 @@
+import { existsSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+
+import { SingleBar } from 'cli-progress';
+
+import { createLog } from '../log';
+import type { Settings } from '../settings';
+import { StartupError } from '../startup-error';
+import { LOCAL_DATABASE_FOLDER, openStorage, type Storage } from '../storage';
+import type { Progress } from './archive';
+import { backUp } from './back-up';
+import { checkBackup, restore } from './restore';
+
+async function showingProgress<Result>(
+  work: (progress: Progress) => Promise<Result>,
+): Promise<Result> {
+  const bar = new SingleBar({
+    format: '{bar} {percentage}% {stage}',
+    noTTYOutput: true,
+  });
+  return work({
+    start: (stage, total) => bar.start(total, 0, { stage }),
+    advance: amount => bar.increment(amount),
+  }).finally(() => bar.stop());
+}
+
+async function withStorage(
+  settings: Settings,
+  work: (storage: Storage, progress: Progress) => Promise<void>,
+): Promise<void> {
+  const storage = await openStorage(settings, createLog(settings.LOG_LEVEL));
+  await showingProgress(progress => work(storage, progress)).finally(
+    storage.close,
+  );
+}
+
+export async function backUpCommand(
+  settings: Settings,
+  file: string,
+): Promise<void> {
+  if (existsSync(file) || !existsSync(dirname(file))) {
+    throw new StartupError(
+      `${file} must be a new file in a folder that exists.`,
+    );
+  }
+  // A mistyped folder would otherwise give a flawless backup of nothing.
+  if (
+    !settings.DATABASE_URL &&
+    !existsSync(join(settings.DATA_DIR, LOCAL_DATABASE_FOLDER))
+  ) {
+    throw new StartupError(
+      `${settings.DATA_DIR} holds no database. Set DATA_DIR or DATABASE_URL as the server has them.`,
+    );
+  }
+  await withStorage(settings, (storage, progress) =>
+    backUp(storage, file, progress),
+  );
+  console.log(`Backed up to ${file}`);
+}
+
+export async function restoreCommand(
+  settings: Settings,
+  file: string,
+): Promise<void> {
+  const manifest = await showingProgress(progress =>
+    checkBackup(file, progress),
+  );
+  await withStorage(settings, (storage, progress) =>
+    restore(storage, file, manifest, progress),
+  );
+  console.log(`Restored the backup of ${manifest.createdAt}`);
+}

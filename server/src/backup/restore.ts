@@ -1,0 +1,99 @@
+import { stat } from 'node:fs/promises';
+
+import { sql } from 'drizzle-orm';
+
+import type { Db } from '../db/database';
+import { refuseIfNewer, schemaVersion } from '../db/migrations';
+import { users } from '../db/schema';
+import { StartupError } from '../startup-error';
+import type { Storage } from '../storage';
+import {
+  BACKUP_FORMAT,
+  Manifest,
+  MANIFEST_NAME,
+  readEntries,
+  type Progress,
+} from './archive';
+import { tablesInLoadOrder } from './tables';
+
+const ENTRY_NAME = /^(?:rows\/(?<table>\w+)\/\d+\.json|media\/(?<key>[\w-]+))$/;
+
+/** Reads the whole file before anything is opened for writing. */
+export async function checkBackup(
+  file: string,
+  progress: Progress,
+): Promise<Manifest> {
+  let manifest: Manifest | undefined;
+  try {
+    progress.start('checking', (await stat(file)).size);
+    for await (const { name, bytes } of readEntries(file, progress)) {
+      if (name === MANIFEST_NAME) {
+        const written = JSON.parse(bytes.toString());
+        refuseIfNewer('This backup', written.format, BACKUP_FORMAT);
+        refuseIfNewer(
+          'The data in this backup',
+          written.schema,
+          schemaVersion(),
+        );
+        manifest = Manifest.parse(written);
+      } else if (!ENTRY_NAME.test(name)) {
+        throw new Error('it holds a file that no backup has');
+      }
+    }
+    if (!manifest) {
+      throw new Error('it has no manifest');
+    }
+    return manifest;
+  } catch (error) {
+    throw error instanceof StartupError
+      ? error
+      : new StartupError(
+          `${file} is damaged or is not a backup (${(error as Error).message}). Nothing was changed.`,
+        );
+  }
+}
+
+async function insertRows(db: Db, table: string, json: string): Promise<void> {
+  // Only the columns that the backup has, so that any added since take their defaults.
+  const columns = sql.join(
+    Object.keys(JSON.parse(json)[0]).map(name => sql.identifier(name)),
+    sql`, `,
+  );
+  const name = sql.identifier(table);
+  await db.execute(
+    sql`insert into ${name} (${columns}) select ${columns} from json_populate_recordset(null::${name}, ${json}::text::json)`,
+  );
+}
+
+/** One transaction: the database gets all of the backup or none of it. */
+export async function restore(
+  { database, files }: Storage,
+  file: string,
+  manifest: Manifest,
+  progress: Progress,
+): Promise<void> {
+  await database.transaction(async db => {
+    await db.execute(sql`set local statement_timeout = 0`);
+    await db.execute(sql`lock table ${users} in exclusive mode`);
+    // With no account there is nothing but what a first start installs.
+    if ((await db.$count(users)) > 0) {
+      throw new StartupError(
+        'This database already holds accounts. Restore into an empty one. Nothing was changed.',
+      );
+    }
+    for (const table of tablesInLoadOrder().reverse()) {
+      await db.execute(sql`delete from ${sql.identifier(table)}`);
+    }
+    progress.start('restoring', (await stat(file)).size);
+    for await (const { name, bytes } of readEntries(file, progress)) {
+      const { table, key } = ENTRY_NAME.exec(name)?.groups ?? {};
+      if (table) {
+        await insertRows(db, table, bytes.toString());
+      } else if (key) {
+        await files.put(key, bytes);
+      }
+    }
+    await db.execute(sql`select setval('row_order', ${manifest.rowOrder})`);
+    await db.execute(sql`analyze`);
+  });
+}

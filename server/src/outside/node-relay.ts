@@ -1,0 +1,42 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Pool, PoolClient } from 'pg';
+import type { Server } from 'socket.io';
+
+import type { Log } from '../log';
+
+/**
+ * Passes socket events between nodes through PostgreSQL. A node that is not listening would
+ * miss some, so it holds no sockets meanwhile, and its clients catch up when they reconnect.
+ */
+export async function relayBetweenNodes(
+  io: Server,
+  pool: Pool,
+  log: Log,
+): Promise<() => boolean> {
+  let isListening = false;
+  let onListening = (): void => {};
+
+  // The adapter takes a connection of its own only to listen on it.
+  async function connect(): Promise<PoolClient> {
+    const client = await pool.connect();
+    client.once('end', () => {
+      isListening = false;
+      client.release(true);
+      io.sockets.sockets.forEach(socket => socket.conn.close(true));
+    });
+    isListening = true;
+    onListening();
+    return client;
+  }
+
+  await new Promise<void>(resolve => {
+    onListening = resolve;
+    const connections = { connect, query: pool.query.bind(pool) } as Pool;
+    io.adapter(
+      createAdapter(connections, {
+        errorHandler: err => log.warn({ err }, 'could not relay an event'),
+      }),
+    );
+  });
+  return () => isListening;
+}
