@@ -4,6 +4,7 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 
+import { SERVER_URL } from '@/device/build-settings';
 import type { StackParams } from '@/lib/navigation/routes';
 
 import { stackScreens, tabScreens } from './screens';
@@ -15,7 +16,7 @@ function pathsOf(
 }
 
 export const linking: LinkingOptions<StackParams> = {
-  prefixes: ['hklifeq://'],
+  prefixes: ['hklifeq://', SERVER_URL],
   config: {
     // Keeps the tabs underneath a screen that a link opens.
     initialRouteName: 'Tabs',
@@ -25,6 +26,6 @@ export const linking: LinkingOptions<StackParams> = {
     },
   },
   getStateFromPath: (path, config) =>
-    getStateFromPath(path.replace(/^\/?app(?=[/?]|$)/, ''), config),
+    getStateFromPath(path.replace(/^\/?(app|links)(?=[/?]|$)/, ''), config),
   getPathFromState: (state, config) => `/app${getPathFromState(state, config)}`,
 };

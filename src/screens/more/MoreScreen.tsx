@@ -6,6 +6,8 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
+import { AccountRows } from '@/components/auth/AccountRows';
+import { SignOutRows } from '@/components/auth/SignOutRows';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { LinkRow, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
@@ -15,6 +17,7 @@ export function MoreScreen({ navigation }: TabProps<'More'>) {
   const { t } = useTranslation();
   return (
     <Screen header={<TabHeader title={t('common.tabs.more')} />}>
+      <AccountRows />
       <RowGroup>
         <LinkRow
           icon={Ban}
@@ -57,6 +60,7 @@ export function MoreScreen({ navigation }: TabProps<'More'>) {
           onPress={() => navigation.navigate('About')}
         />
       </RowGroup>
+      <SignOutRows />
     </Screen>
   );
 }

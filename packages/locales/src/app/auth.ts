@@ -32,7 +32,6 @@ export const auth = defineMessages({
         'We sent a code to {{address}}. Use it within {{minutes}} minutes.',
       label: 'Six-digit code',
       resend: 'Send a new code',
-      resendIn: 'New code in {{seconds}} s',
       resent: 'A new code is on its way.',
       change: 'Use another email or number',
       local:
@@ -117,7 +116,6 @@ export const auth = defineMessages({
       phone: '驗證碼已傳送至 {{address}}，請在 {{minutes}} 分鐘內使用。',
       label: '六位數字驗證碼',
       resend: '重新傳送驗證碼',
-      resendIn: '{{seconds}} 秒後可重新傳送',
       resent: '已傳送新的驗證碼。',
       change: '改用其他電郵或號碼',
       local:
@@ -201,7 +199,6 @@ export const auth = defineMessages({
       phone: '验证码已发送至 {{address}}，请在 {{minutes}} 分钟内使用。',
       label: '六位数字验证码',
       resend: '重新发送验证码',
-      resendIn: '{{seconds}} 秒后可重新发送',
       resent: '已发送新的验证码。',
       change: '改用其他邮箱或号码',
       local:

@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+import { defineConfig } from '@playwright/test';
+
+const chromiumOnPath = process.env.PATH.split(delimiter)
+  .flatMap(folder =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map(name =>
+      join(folder, name),
+    ),
+  )
+  .find(existsSync);
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  workers: 2,
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-HK',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? chromiumOnPath,
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        '--use-fake-device-for-media-stream',
+      ],
+    },
+  },
+});

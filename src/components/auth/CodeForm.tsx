@@ -1,0 +1,90 @@
+import { SIGN_IN_CODE_LIFE_MIN } from '@hk-life-q/rules';
+import { useMutation } from '@tanstack/react-query';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormError } from '@/components/states/FormError';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { TextField } from '@/components/ui/text-field';
+import { useAbout } from '@/hooks/auth/use-about';
+import {
+  requestCode,
+  type Contact,
+  type Proof,
+} from '@/hooks/auth/use-sign-in';
+import { showErrorOnForm } from '@/lib/api';
+import { showToast } from '@/lib/ui/toast';
+
+import { AuthHeading } from './AuthHeading';
+
+type CodeFormProps = {
+  contact: Contact;
+  signIn: (proof: Proof) => Promise<void>;
+  onChangeContact: () => void;
+};
+
+export function CodeForm({ contact, signIn, onChangeContact }: CodeFormProps) {
+  const { t } = useTranslation();
+  const codesAreLocal = useAbout().data?.localCodes;
+  const form = useForm({ defaultValues: { code: '' } });
+  const { isSubmitting } = useFormState({ control: form.control });
+  const showError = (error: unknown): void => showErrorOnForm(error, form);
+  const submit = form.handleSubmit(({ code }) =>
+    signIn({ ...contact, code }).catch(showError),
+  );
+  const resend = useMutation({
+    mutationFn: requestCode,
+    onSuccess: () => showToast(t('auth.code.resent')),
+    onError: showError,
+  });
+
+  const [channel, address] =
+    'email' in contact
+      ? (['email', contact.email] as const)
+      : (['phone', contact.phone] as const);
+  return (
+    <>
+      <AuthHeading
+        icon={MailCheck}
+        title={t('auth.code.title')}
+        hint={t(`auth.code.${channel}`, {
+          address: address.trim(),
+          minutes: SIGN_IN_CODE_LIFE_MIN,
+        })}
+      />
+      {codesAreLocal && <Banner message={t('auth.code.local')} />}
+      <TextField
+        control={form.control}
+        name="code"
+        label={t('auth.code.label')}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        inputClassName="text-[24px] font-semibold"
+        onSubmitEditing={submit}
+      />
+      <FormError control={form.control} />
+      <View className="gap-2">
+        <Button
+          label={t('auth.signIn')}
+          pending={isSubmitting}
+          onPress={submit}
+        />
+        <Button
+          variant="ghost"
+          label={t('auth.code.resend')}
+          pending={resend.isPending}
+          onPress={() => resend.mutate(contact)}
+        />
+        <Button
+          variant="quiet"
+          label={t('auth.code.change')}
+          onPress={onChangeContact}
+        />
+      </View>
+    </>
+  );
+}
