@@ -7,6 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import { TabDock } from '@/components/shell/TabDock';
 import { tabFrame } from '@/components/shell/ScreenFrame';
+import { useLiveUpdates } from '@/hooks/inbox/use-live-updates';
+import { usePush } from '@/hooks/push/use-push';
+import { useQueueLength } from '@/hooks/questions/use-queue';
 import type { TabParams } from '@/lib/navigation/routes';
 
 import { tabScreens } from './screens';
@@ -19,6 +22,10 @@ function renderDock(props: BottomTabBarProps): ReactElement {
 
 export function MainTabs() {
   const { t } = useTranslation();
+  const queueLength = useQueueLength();
+  // The tabs stay under every other screen, so these last as long as the account does.
+  useLiveUpdates();
+  usePush();
   return (
     <Tabs.Navigator
       tabBar={renderDock}
@@ -30,7 +37,10 @@ export function MainTabs() {
           key={name}
           name={name}
           component={component}
-          options={{ title: t(title) }}
+          options={{
+            title: t(title),
+            tabBarBadge: name === 'Questions' ? queueLength : undefined,
+          }}
         />
       ))}
     </Tabs.Navigator>

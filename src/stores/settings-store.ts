@@ -1,4 +1,8 @@
-import { chooseLanguage, type Language } from '@hk-life-q/rules';
+import {
+  chooseLanguage,
+  type Language,
+  type NoticeType,
+} from '@hk-life-q/rules';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -10,14 +14,26 @@ type Settings = {
   /** Null follows the device. */
   language: Language | null;
   accent: Accent;
+  /** Kinds of notice that raise no system notification. The inbox gets them all. */
+  mutedNotices: NoticeType[];
+  /** Whether the offer to turn notifications on was answered, either way. */
+  pushOffered: boolean;
 };
 
 export const useSettingsStore = create<Settings>()(
-  persist((): Settings => ({ language: null, accent: 'banyan' }), {
-    name: 'settings',
-    storage: createJSONStorage(() => keyValue),
-    skipHydration: true,
-  }),
+  persist(
+    (): Settings => ({
+      language: null,
+      accent: 'banyan',
+      mutedNotices: [],
+      pushOffered: false,
+    }),
+    {
+      name: 'settings',
+      storage: createJSONStorage(() => keyValue),
+      skipHydration: true,
+    },
+  ),
 );
 
 export function changeSettings(change: Partial<Settings>): void {

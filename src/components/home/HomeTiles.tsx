@@ -7,10 +7,13 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Search from 'lucide-react-native/icons/search';
 import { View } from 'react-native';
 
+import { useUnreadCount } from '@/hooks/inbox/use-inbox';
+
 import { HomeTile } from './HomeTile';
 
 export function HomeTiles() {
   const { navigate } = useNavigation();
+  const unreadCount = useUnreadCount();
   return (
     <View className="flex-row flex-wrap gap-3">
       <HomeTile
@@ -46,6 +49,7 @@ export function HomeTiles() {
         name="inbox"
         icon={Inbox}
         tone="purple"
+        badge={unreadCount}
         onPress={() => navigate('Inbox')}
       />
       <HomeTile

@@ -4,15 +4,15 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref } from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { EmptyState, type EmptyStateProps } from '@/components/ui/empty-state';
 import type { PagedQuery } from '@/hooks/queries/use-paged-query';
 import { useRefetchOnReturn } from '@/hooks/queries/use-refetch-on-return';
 import { useBottomRoom } from '@/hooks/ui/use-bottom-room';
+import { usePullToRefresh } from '@/hooks/ui/use-pull-to-refresh';
 import { itemsOf } from '@/lib/queries';
-import { useColors } from '@/lib/theme/theme';
 
 import { NextPageFooter } from './NextPageFooter';
 import { type NoDataLook, NoDataState } from './NoDataState';
@@ -48,17 +48,11 @@ export function PagedList<Item extends { id: string }>({
   listRef,
   ...listProps
 }: PagedListProps<Item>) {
-  const colors = useColors();
   const bottomRoom = useBottomRoom();
-  const [isPulled, setIsPulled] = useState(false);
+  const pull = usePullToRefresh(query);
   useRefetchOnReturn(query);
 
   const data = isGone(query.error) ? undefined : query.data;
-
-  function refresh(): void {
-    setIsPulled(true);
-    void query.refetch().finally(() => setIsPulled(false));
-  }
 
   function loadMore(): void {
     if (query.hasNextPage && !query.isFetching && !query.isError) {
@@ -93,15 +87,7 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={data && <NextPageFooter query={query} />}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
-      refreshControl={
-        <RefreshControl
-          refreshing={isPulled && !query.isPaused}
-          onRefresh={refresh}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.card}
-        />
-      }
+      refreshControl={<RefreshControl {...pull} />}
       // Otherwise a new first row would arrive above the top edge, unseen.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

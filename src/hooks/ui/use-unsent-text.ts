@@ -9,6 +9,7 @@ import { ApiError, isRefusal } from '@/lib/api';
 import { accountStorage } from '@/lib/session';
 
 const SAVE_AFTER_MS = 300;
+const FOLDER = 'unsent/';
 
 type Kept<Values> = { id: string; values: Values };
 
@@ -60,7 +61,7 @@ export function useUnsentText<Values extends FieldValues>(
       return undefined;
     }
     const storage = accountStorage(accountId);
-    const key = `unsent/${name}`;
+    const key = FOLDER + name;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     async function save(): Promise<void> {
@@ -139,4 +140,14 @@ export function useUnsentText<Values extends FieldValues>(
       return result;
     },
   };
+}
+
+/** What follows `prefix` in the name of each composer that holds unsent text. */
+export async function listUnsent(
+  accountId: string,
+  prefix: string,
+): Promise<string[]> {
+  const start = FOLDER + prefix;
+  const names = await accountStorage(accountId).names(start);
+  return names.map(name => name.slice(start.length));
 }

@@ -6,10 +6,17 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { QueueFilter } from '@/lib/questions/queue';
+
 export type TabParams = {
   Home: undefined;
   Questions:
-    | { section?: 'all' | 'mine' | 'queue'; status?: SubmittedStatus }
+    | {
+        section?: 'all' | 'mine' | 'queue';
+        list?: 'drafts' | 'submitted';
+        category?: Category;
+        status?: SubmittedStatus;
+      }
     | undefined;
   Encyclopedia: undefined;
   Community: { section?: 'feed' | 'rooms' } | undefined;
@@ -27,9 +34,12 @@ export type StackParams = {
   EditQuestion: { questionId: string };
 
   Question: { questionId: string; answerId?: string; followUpId?: string };
+  EarlierVersions: { kind: 'questions' | 'answers'; id: string };
 
-  Answer: { questionId: string; answerId?: string };
+  /** With `answerId` it corrects that answer; with `queue` it steps through the queue. */
+  Answer: { questionId: string; answerId?: string } & Partial<QueueFilter>;
   Writer: { writerId: string };
+  WriterAnswers: { writerId: string };
 
   Inbox: undefined;
   NotificationSettings: undefined;

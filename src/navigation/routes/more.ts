@@ -14,7 +14,8 @@ export const moreRoutes: StackRoutes = {
   Profile: {
     title: 'common.screens.profile',
     path: 'profile',
-    load: notBuilt,
+    load: async () =>
+      (await import('@/screens/writers/ProfileScreen')).ProfileScreen,
   },
   Settings: {
     title: 'common.screens.settings',

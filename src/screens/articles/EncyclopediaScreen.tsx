@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CachedArticles } from '@/components/articles/CachedArticles';
 import { CategoryGrid } from '@/components/articles/CategoryGrid';
+import { InboxButton } from '@/components/inbox/InboxButton';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -22,7 +23,15 @@ export function EncyclopediaScreen({ navigation }: TabProps<'Encyclopedia'>) {
   return (
     <Screen
       header={
-        <TabHeader title={t('common.tabs.encyclopedia')} actions={search} />
+        <TabHeader
+          title={t('common.tabs.encyclopedia')}
+          actions={
+            <>
+              {search}
+              <InboxButton />
+            </>
+          }
+        />
       }
     >
       {!isOnline && <CachedArticles />}

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountRows } from '@/components/auth/AccountRows';
 import { SignOutRows } from '@/components/auth/SignOutRows';
+import { InboxButton } from '@/components/inbox/InboxButton';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { LinkRow, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
@@ -16,7 +17,11 @@ import type { TabProps } from '@/lib/navigation/routes';
 export function MoreScreen({ navigation }: TabProps<'More'>) {
   const { t } = useTranslation();
   return (
-    <Screen header={<TabHeader title={t('common.tabs.more')} />}>
+    <Screen
+      header={
+        <TabHeader title={t('common.tabs.more')} actions={<InboxButton />} />
+      }
+    >
       <AccountRows />
       <RowGroup>
         <LinkRow

@@ -1,7 +1,160 @@
 import { defineMessages } from '../define-messages';
 
 export const inbox = defineMessages({
-  en: {},
-  'zh-Hant': {},
-  'zh-Hans': {},
+  en: {
+    bell: 'Notices',
+    bellUnread_one: 'Notices, {{count}} unread',
+    bellUnread_other: 'Notices, {{count}} unread',
+    unread: 'Unread',
+    markAllRead: 'Mark all read',
+    gone: 'It was hidden or deleted, so it cannot be opened.',
+    signIn: 'Sign in to see your inbox',
+    empty: {
+      title: 'No notices yet',
+      hint: 'Answers to your questions and news from writers you follow arrive here.',
+    },
+    types: {
+      new_answer: {
+        name: 'New answer',
+        hint: 'A writer answers your question',
+      },
+      best_answer: {
+        name: 'Best answer',
+        hint: 'An asker picks your answer',
+      },
+      follow_up: {
+        name: 'Follow-up',
+        hint: 'The asker or the writer replies to you',
+      },
+      writer_update: {
+        name: 'Writer update',
+        hint: 'A writer you follow answers or publishes',
+      },
+      report_result: {
+        name: 'Report outcome',
+        hint: 'An administrator closes your report',
+      },
+    },
+    push: {
+      body: 'You have a new notice.',
+      offer:
+        'Get a notification when a reply arrives while the app is running. It never shows what the reply is about.',
+      notNow: 'Not now',
+      turnOn: 'Turn on notifications',
+      off: 'Notifications are off on this device. Your inbox still fills.',
+      denied:
+        'Permission was not given. You can allow notifications in your device’s settings; your inbox fills either way.',
+      openSettings: 'Open settings',
+      inBrowser:
+        'Allow notifications in this site’s settings, beside the browser’s address bar.',
+      kinds: 'Notify me on this device',
+      kindsNote:
+        'Your inbox gets every notice, whatever you choose. A notification never shows a name or a question.',
+      limitTitle: 'Only while the app is running',
+      limit:
+        'This app uses no outside push service, so a notice cannot wake it once it is closed or asleep. Open the app to see what has arrived.',
+    },
+  },
+  'zh-Hant': {
+    bell: '通知',
+    bellUnread_one: '通知，{{count}} 則未讀',
+    bellUnread_other: '通知，{{count}} 則未讀',
+    unread: '未讀',
+    markAllRead: '全部標為已讀',
+    gone: '相關內容已被隱藏或刪除，無法開啟。',
+    signIn: '登入以查看收件箱',
+    empty: {
+      title: '暫時未有通知',
+      hint: '你的問題有新回答，或你關注的答主有新動態，都會在這裏通知你。',
+    },
+    types: {
+      new_answer: {
+        name: '新回答',
+        hint: '答主回答了你的問題',
+      },
+      best_answer: {
+        name: '最佳回答',
+        hint: '你的回答獲發問者選中',
+      },
+      follow_up: {
+        name: '追問',
+        hint: '發問者或答主回覆了你',
+      },
+      writer_update: {
+        name: '答主動態',
+        hint: '你關注的答主有新回答或文章',
+      },
+      report_result: {
+        name: '舉報結果',
+        hint: '管理員已處理你的舉報',
+      },
+    },
+    push: {
+      body: '你有一則新通知。',
+      offer: '應用程式運行期間有新回覆，就即時通知你。通知不會顯示任何內容。',
+      notNow: '暫時不用',
+      turnOn: '開啟通知',
+      off: '這部裝置未開啟通知，但收件箱仍會照常收到。',
+      denied: '未獲授權發出通知。你可以在裝置設定中允許；收件箱仍會照常收到。',
+      openSettings: '開啟設定',
+      inBrowser: '請在瀏覽器網址列旁的網站設定中允許通知。',
+      kinds: '在這部裝置通知我',
+      kindsNote:
+        '無論如何選擇，收件箱都會收到所有通知。系統通知不會顯示名字或問題內容。',
+      limitTitle: '只限應用程式運行期間',
+      limit:
+        '本應用程式不使用第三方推送服務，關閉或休眠後便不會彈出通知。再次開啟時，即可在收件箱查看。',
+    },
+  },
+  'zh-Hans': {
+    bell: '通知',
+    bellUnread_one: '通知，{{count}} 条未读',
+    bellUnread_other: '通知，{{count}} 条未读',
+    unread: '未读',
+    markAllRead: '全部标为已读',
+    gone: '相关内容已被隐藏或删除，无法打开。',
+    signIn: '登录以查看收件箱',
+    empty: {
+      title: '暂时没有通知',
+      hint: '你的问题有新回答，或你关注的答主有新动态，都会在这里通知你。',
+    },
+    types: {
+      new_answer: {
+        name: '新回答',
+        hint: '答主回答了你的问题',
+      },
+      best_answer: {
+        name: '最佳回答',
+        hint: '你的回答被提问者选中',
+      },
+      follow_up: {
+        name: '追问',
+        hint: '提问者或答主回复了你',
+      },
+      writer_update: {
+        name: '答主动态',
+        hint: '你关注的答主有新回答或文章',
+      },
+      report_result: {
+        name: '举报结果',
+        hint: '管理员已处理你的举报',
+      },
+    },
+    push: {
+      body: '你有一条新通知。',
+      offer: '应用运行期间有新回复，就立即通知你。通知不会显示任何内容。',
+      notNow: '暂时不用',
+      turnOn: '开启通知',
+      off: '这台设备未开启通知，但收件箱仍会照常收到。',
+      denied: '未获授权发出通知。你可以在设备设置中允许；收件箱仍会照常收到。',
+      openSettings: '打开设置',
+      inBrowser: '请在浏览器地址栏旁的网站设置中允许通知。',
+      kinds: '在这台设备通知我',
+      kindsNote:
+        '无论如何选择，收件箱都会收到所有通知。系统通知不会显示名字或问题内容。',
+      limitTitle: '仅限应用运行期间',
+      limit:
+        '本应用不使用第三方推送服务，关闭或休眠后便不会弹出通知。再次打开时，即可在收件箱查看。',
+    },
+  },
 });

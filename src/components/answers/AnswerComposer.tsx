@@ -1,0 +1,107 @@
+import type { Answer, Question } from '@hk-life-q/contract';
+import { TEXT_LIMITS } from '@hk-life-q/rules';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ArticlePicker } from '@/components/articles/ArticlePicker';
+import { FormError } from '@/components/states/FormError';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { TextField } from '@/components/ui/text-field';
+import { copyText } from '@/device/clipboard';
+import { useAnswerForm } from '@/hooks/answers/use-answer-form';
+import type { Obstacle } from '@/lib/answers/obstacle';
+import { showToast } from '@/lib/ui/toast';
+
+import { QuestionPane } from './QuestionPane';
+
+type AnswerComposerProps = {
+  questionId: string;
+  /** Undefined once the writer may no longer see it. */
+  question: Question | undefined;
+  corrected: Answer | undefined;
+  obstacle: Obstacle | undefined;
+  submitLabel: string;
+  onSent: (answer: Answer) => void;
+};
+
+export function AnswerComposer({
+  questionId,
+  question,
+  corrected,
+  obstacle,
+  submitLabel,
+  onSent,
+}: AnswerComposerProps) {
+  const { t } = useTranslation();
+  const { form, unsent, isSending, submit } = useAnswerForm(
+    questionId,
+    corrected,
+    onSent,
+  );
+  const hasText = unsent.state !== 'empty';
+
+  async function copy(): Promise<void> {
+    await copyText(form.getValues('body'));
+    showToast(t('answers.copied'));
+  }
+
+  // In the footer, which the keyboard never covers.
+  const footer = obstacle ? (
+    <Banner
+      kind="warning"
+      title={hasText ? t('answers.textKept') : undefined}
+      message={t(`answers.obstacles.${obstacle}`)}
+      action={hasText ? { label: t('answers.copy'), onPress: copy } : undefined}
+    />
+  ) : (
+    <>
+      <FormError control={form.control} />
+      <Button label={submitLabel} pending={isSending} onPress={submit} />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        question && (
+          <QuestionPane question={question} correctedId={corrected?.id} />
+        )
+      }
+      footer={footer}
+    >
+      {(hasText || !obstacle) && (
+        <TextField
+          control={form.control}
+          name="body"
+          label={t('common.screens.answer')}
+          hideLabel
+          placeholder={t('answers.placeholder')}
+          hint={t(
+            unsent.state === 'empty' && corrected
+              ? 'answers.correctionHint'
+              : `answers.saving.${unsent.state}`,
+          )}
+          multiline
+          minLines={6}
+          limit={TEXT_LIMITS.answerBody}
+          readOnly={isSending}
+        />
+      )}
+      {question && !obstacle && (
+        <Controller
+          control={form.control}
+          name="articles"
+          render={({ field }) => (
+            <ArticlePicker
+              about={question.title}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import type { Answer, WriterCard } from '@hk-life-q/contract';
+import { useNavigation } from '@react-navigation/native';
+import Award from 'lucide-react-native/icons/award';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EditedNote } from '@/components/questions/EditedNote';
+import { READING_TEXT } from '@/components/questions/QuestionBody';
+import { Button } from '@/components/ui/button';
+import { Disclaimer } from '@/components/ui/disclaimer';
+import { LinkRow, RowGroup } from '@/components/ui/rows';
+import { StatusChip } from '@/components/ui/status-chip';
+import { Text } from '@/components/ui/text';
+import { UserText } from '@/components/ui/user-text';
+import { WriterLink } from '@/components/writers/WriterLink';
+import { useDates } from '@/lib/i18n/dates';
+
+type AnswerContentProps = {
+  answer: Answer;
+  writer: WriterCard;
+  onPick: () => void;
+};
+
+export function AnswerContent({ answer, writer, onPick }: AnswerContentProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDates();
+  const { id: answerId, questionId, can } = answer;
+  return (
+    <View className="gap-3 px-4 pb-3 pt-4">
+      <WriterLink writer={writer} />
+      {answer.visibility === 'hidden' && (
+        <View className="flex-row items-center gap-2">
+          <StatusChip status="hidden" />
+          <Text variant="caption" className="flex-1">
+            {t('answers.hiddenNote')}
+          </Text>
+        </View>
+      )}
+      <UserText text={answer.body} className={READING_TEXT} />
+      {answer.linkedArticles.length > 0 && (
+        <RowGroup title={t('answers.checkIt')}>
+          {answer.linkedArticles.map(({ id, title }) => (
+            <LinkRow
+              key={id}
+              icon={BookOpen}
+              tone="teal"
+              label={title}
+              onPress={() => navigation.navigate('Article', { articleId: id })}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <View className="-my-2 -mr-3 min-h-11 flex-row items-center">
+        <Text variant="caption" className="flex-1">
+          {t('answers.answered', { when: dates.relative(answer.createdAt) })}
+        </Text>
+        {can.edit && questionId && (
+          <Button
+            variant="ghost"
+            size="sm"
+            icon={Pencil}
+            label={t('answers.correct')}
+            onPress={() =>
+              navigation.navigate('Answer', { questionId, answerId })
+            }
+          />
+        )}
+      </View>
+      <EditedNote kind="answers" record={answer} />
+      <Disclaimer className="rounded-xl bg-background p-2.5" />
+      {can.pickBest && !answer.isBest && (
+        <Button
+          variant="secondary"
+          icon={Award}
+          label={t('answers.pick')}
+          onPress={onPick}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import { TEXT_LIMITS } from '@hk-life-q/rules';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormError } from '@/components/states/FormError';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useFollowUpForm } from '@/hooks/answers/use-follow-up-form';
+
+type FollowUpComposerProps = {
+  questionId: string;
+  answerId: string;
+  /** The other side of the exchange. */
+  toName: string;
+  onSent: (followUpId: string) => void;
+  onClose: () => void;
+};
+
+/** Stands in the screen's footer, since a row of the list may be recycled under the typing. */
+export function FollowUpComposer({
+  questionId,
+  answerId,
+  toName,
+  onSent,
+  onClose,
+}: FollowUpComposerProps) {
+  const { t } = useTranslation();
+  const { control, isSending, submit } = useFollowUpForm(
+    questionId,
+    answerId,
+    onSent,
+  );
+  return (
+    <>
+      <View className="-my-2 flex-row items-center gap-2">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <Text variant="label" numberOfLines={1} className="shrink">
+            {t('answers.followUp.to', { name: toName })}
+          </Text>
+          <Text variant="caption">{t('answers.followUp.public')}</Text>
+        </View>
+        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+      </View>
+      <FormError control={control} />
+      <View className="flex-row items-start gap-2">
+        <TextField
+          control={control}
+          name="body"
+          label={t('answers.followUp.label')}
+          hideLabel
+          autoFocus
+          multiline
+          minLines={1}
+          maxLines={5}
+          limit={TEXT_LIMITS.followUpBody}
+          counter="near-limit"
+          className="flex-1"
+        />
+        <IconButton
+          icon={SendHorizontal}
+          variant="primary"
+          label={t('common.send')}
+          pending={isSending}
+          className="mt-0.5"
+          onPress={submit}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { FollowUp } from '@hk-life-q/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/ui/avatar';
+import { StatusChip } from '@/components/ui/status-chip';
+import { Text } from '@/components/ui/text';
+import { UserText } from '@/components/ui/user-text';
+import { useDates } from '@/lib/i18n/dates';
+import { cn } from '@/lib/ui/cn';
+
+type FollowUpContentProps = {
+  followUp: FollowUp;
+  isByWriter: boolean;
+  isSought: boolean;
+};
+
+export function FollowUpContent({
+  followUp,
+  isByWriter,
+  isSought,
+}: FollowUpContentProps) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const name = followUp.author.displayName;
+  return (
+    <View className="flex-row gap-2 px-4 pb-2">
+      <View className="pt-1">
+        <Avatar name={name} size={28} />
+      </View>
+      <View
+        className={cn(
+          'flex-1 rounded-tile rounded-tl border-2 px-2.5 py-1.5',
+          isByWriter ? 'bg-accent-soft' : 'bg-muted',
+          isSought ? 'border-primary' : 'border-transparent',
+        )}
+      >
+        <View className="flex-row items-center">
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+            <Text variant="label" className="shrink">
+              {name}
+            </Text>
+            <Text variant="caption">
+              {t(isByWriter ? 'writers.role.writer' : 'answers.asker')}
+              {' · '}
+              {dates.relative(followUp.createdAt)}
+            </Text>
+            {followUp.visibility === 'hidden' && <StatusChip status="hidden" />}
+          </View>
+        </View>
+        <UserText text={followUp.body} />
+      </View>
+    </View>
+  );
+}

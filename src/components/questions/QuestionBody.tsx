@@ -1,0 +1,54 @@
+import type { Question, QuestionSummary } from '@hk-life-q/contract';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/ui/avatar';
+import { CategoryChip } from '@/components/ui/category-chip';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { UserText } from '@/components/ui/user-text';
+import { useDates } from '@/lib/i18n/dates';
+
+import { QuestionStatusChip } from './QuestionStatusChip';
+
+/** Long Chinese passages read best a size up, on lines of 1.7. */
+export const READING_TEXT = 'text-[17px] leading-[29px]';
+
+type QuestionBodyProps = {
+  /** A summary shows its title at once, over a placeholder for the rest. */
+  question: Question | QuestionSummary;
+  compact?: boolean;
+};
+
+export function QuestionBody({ question, compact = false }: QuestionBodyProps) {
+  const dates = useDates();
+  const name = question.asker.displayName;
+  return (
+    <View className={compact ? 'gap-1.5' : 'gap-3'}>
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        <CategoryChip category={question.category} />
+        <QuestionStatusChip question={question} />
+      </View>
+      <Text selectable variant={compact ? 'heading' : 'title'}>
+        {question.title}
+      </Text>
+      <View className="flex-row items-center gap-2">
+        {!compact && <Avatar name={name} size={24} />}
+        <Text variant="muted" className="flex-1">
+          {`${name} · ${dates.relative(question.submittedAt)}`}
+        </Text>
+      </View>
+      {'body' in question ? (
+        <UserText
+          text={question.body}
+          className={compact ? '' : READING_TEXT}
+        />
+      ) : (
+        <View className="gap-3 py-1.5">
+          <Skeleton />
+          <Skeleton />
+          <Skeleton className="w-3/5" />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,102 @@
+import type { Category } from '@hk-life-q/rules';
+import { useNavigation } from '@react-navigation/native';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PagedList } from '@/components/states/PagedList';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { Text } from '@/components/ui/text';
+import { useBegunAnswers } from '@/hooks/answers/use-begun-answers';
+import { useMember } from '@/hooks/auth/use-me';
+import { useCountedQueue } from '@/hooks/questions/use-queue';
+import { countInQueue, type QueueFilter } from '@/lib/questions/queue';
+import { waitingTime } from '@/lib/questions/waiting-time';
+
+import { categoryOptions } from './category-options';
+import { QuestionCard } from './QuestionCard';
+
+export function WriterQueue() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { expertise } = useMember();
+  const [chosen, setChosen] = useState<Category>();
+  const [isUnansweredOnly, setIsUnansweredOnly] = useState(false);
+  // An administrator may take a category away while it is chosen.
+  const category = expertise.find(own => own === chosen);
+  const filter: QueueFilter = {
+    queue: isUnansweredOnly ? 'unanswered' : 'open',
+    ...(category && { category }),
+  };
+  const { queue, counts } = useCountedQueue(filter);
+  const begun = useBegunAnswers();
+
+  function counted(label: string, change: Partial<QueueFilter>): string {
+    if (!counts) {
+      return label;
+    }
+    const count = countInQueue(counts, { ...filter, ...change });
+    return `${label} ${count < counts.cap ? count : `${counts.cap}+`}`;
+  }
+
+  return (
+    <PagedList
+      query={queue}
+      header={
+        <View>
+          {expertise.length > 1 && (
+            <ChipRow
+              label={t('questions.filter.category')}
+              options={categoryOptions(t, expertise).map(option => ({
+                ...option,
+                label: counted(option.label, { category: option.value }),
+              }))}
+              value={category}
+              onChange={setChosen}
+            />
+          )}
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4">
+            <Chip
+              label={counted(t('questions.queue.unanswered'), {
+                queue: 'unanswered',
+              })}
+              tone="amber"
+              selected={isUnansweredOnly}
+              onPress={() => setIsUnansweredOnly(!isUnansweredOnly)}
+            />
+            <Text variant="caption">{t('questions.queue.order')}</Text>
+          </View>
+        </View>
+      }
+      renderItem={question => (
+        <QuestionCard
+          question={question}
+          when={waitingTime(t, question.submittedAt)}
+          onPress={() =>
+            navigation.navigate('Answer', {
+              questionId: question.id,
+              ...filter,
+            })
+          }
+        >
+          {begun.has(question.id) && (
+            <Text variant="label" color="primary">
+              {t('questions.queue.begun')}
+            </Text>
+          )}
+        </QuestionCard>
+      )}
+      empty={{
+        icon: PartyPopper,
+        tone: 'green',
+        title: t('questions.queue.emptyTitle'),
+        hint: t(
+          category || isUnansweredOnly
+            ? 'questions.queue.emptyFiltered'
+            : 'questions.queue.emptyHint',
+        ),
+      }}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import type { AnswerSummary } from '@hk-life-q/contract';
+import { useNavigation } from '@react-navigation/native';
+import Award from 'lucide-react-native/icons/award';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { CategoryChip } from '@/components/ui/category-chip';
+import { StatusChip } from '@/components/ui/status-chip';
+import { Text } from '@/components/ui/text';
+import { UserText } from '@/components/ui/user-text';
+import { useDates } from '@/lib/i18n/dates';
+
+type AnswerSummaryCardProps = { answer: AnswerSummary };
+
+export function AnswerSummaryCard({ answer }: AnswerSummaryCardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDates();
+  const { id: answerId, questionId, category, body } = answer;
+  const marks = (
+    <View className="flex-row flex-wrap items-center gap-1.5">
+      {category && <CategoryChip category={category} />}
+      {answer.isBest && (
+        <Badge label={t('answers.best')} tone="green" icon={Award} />
+      )}
+      {answer.visibility === 'hidden' && <StatusChip status="hidden" />}
+      <Text variant="caption" className="grow text-right">
+        {dates.relative(answer.createdAt)}
+      </Text>
+    </View>
+  );
+  return questionId ? (
+    <Card
+      onPress={() => navigation.navigate('Question', { questionId, answerId })}
+    >
+      {marks}
+      <Text variant="strong" numberOfLines={2}>
+        {answer.questionTitle}
+      </Text>
+      <Text variant="muted" numberOfLines={3}>
+        {body}
+      </Text>
+    </Card>
+  ) : (
+    // With its question gone, this is the only place where the writer can read it.
+    <Card>
+      {marks}
+      <Text variant="muted">{t('questions.gone.title')}</Text>
+      <UserText text={body} />
+    </Card>
+  );
+}

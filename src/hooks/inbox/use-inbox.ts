@@ -1,0 +1,93 @@
+import type { NoticeSignal, Reply } from '@hk-life-q/contract';
+import { useNavigation } from '@react-navigation/native';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useMe } from '@/hooks/auth/use-me';
+import {
+  usePagedQuery,
+  type PagedQuery,
+} from '@/hooks/queries/use-paged-query';
+import { api } from '@/lib/api';
+import { inboxKeys } from '@/lib/inbox/keys';
+import { stepToTarget } from '@/lib/inbox/notice-target';
+import { mapPagedItems, refetchChanged } from '@/lib/queries';
+import { questionKeys } from '@/lib/questions/keys';
+import { showToast } from '@/lib/ui/toast';
+
+type InboxPage = Reply<'GET /inbox'>;
+
+export function useInbox(): PagedQuery<InboxPage> {
+  return usePagedQuery('GET /inbox', { queryKey: inboxKeys.list });
+}
+
+export function useUnreadCount(): number {
+  const me = useMe();
+  const { data } = useQuery({
+    queryKey: inboxKeys.unread,
+    queryFn: async ({ signal }) =>
+      (await api('GET /inbox', { query: { limit: 1 }, signal })).unreadCount,
+    enabled: me !== null && !me.needsWelcome,
+  });
+  return data ?? 0;
+}
+
+/** Takes a notice's id, or null for all of them. */
+export function useMarkRead(): UseMutationResult<
+  unknown,
+  Error,
+  string | null
+> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (id: string | null) =>
+      id
+        ? api('PUT /inbox/:id/read', { params: { id } })
+        : api('PUT /inbox/read'),
+    onSuccess: ({ unreadCount }, id) => {
+      // A read that is under way may be older than this, or hold a newer notice.
+      const wasFetching = client.isFetching({ queryKey: inboxKeys.all }) > 0;
+      client.setQueryData(inboxKeys.unread, unreadCount);
+      client.setQueryData<InfiniteData<InboxPage, unknown>>(
+        inboxKeys.list,
+        pages =>
+          mapPagedItems(pages, item =>
+            id === null || item.id === id ? { ...item, read: true } : item,
+          ),
+      );
+      if (wasFetching) {
+        void refetchChanged(inboxKeys.all);
+      }
+    },
+  });
+}
+
+export type OpenedNotice = NoticeSignal & { read?: boolean; gone?: boolean };
+
+/** Marks a notice read and opens its target, or says that the target has gone. */
+export function useOpenNotice(): (notice: OpenedNotice) => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const client = useQueryClient();
+  const { mutate: markRead } = useMarkRead();
+  return notice => {
+    if (!notice.read) {
+      markRead(notice.id);
+    }
+    if (notice.gone) {
+      return showToast(t('inbox.gone'), { kind: 'error' });
+    }
+    if (notice.questionId) {
+      void client.invalidateQueries({
+        queryKey: questionKeys.detail(notice.questionId),
+      });
+    }
+    navigation.dispatch(stepToTarget(notice));
+  };
+}

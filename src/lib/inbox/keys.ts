@@ -1,0 +1,5 @@
+export const inboxKeys = {
+  all: ['inbox'] as const,
+  list: ['inbox', 'list'] as const,
+  unread: ['inbox', 'unread'] as const,
+};

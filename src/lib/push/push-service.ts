@@ -1,0 +1,33 @@
+import type { NoticeSignal } from '@hk-life-q/contract';
+
+import { newId } from '@/device/ids';
+import { askToNotify, mayNotify } from '@/device/notifications';
+import { onLiveEvent } from '@/lib/realtime';
+import { accountStorage, currentAccountId } from '@/lib/session';
+
+const TOKEN_NAME = 'push-token';
+
+/** What a push vendor would have to provide. */
+export type PushService = {
+  /** Asks for permission if need be. Gives this device's token, or null if it is denied. */
+  register(): Promise<string | null>;
+  /** Gives a function that stops listening. */
+  onNotice(listener: (notice: NoticeSignal) => void): () => void;
+};
+
+/** No vendor: notices come over the app's own socket, so only while the app runs. */
+export const pushService: PushService = {
+  async register() {
+    const accountId = currentAccountId();
+    if (!accountId || !((await mayNotify()) || (await askToNotify()))) {
+      return null;
+    }
+    // One for each account, so that a token never ties two accounts to one phone.
+    const storage = accountStorage(accountId);
+    const token =
+      (await storage.read<string>(TOKEN_NAME)) ?? `local:${newId()}`;
+    await storage.write(TOKEN_NAME, token);
+    return token;
+  },
+  onNotice: listener => onLiveEvent('inbox:new', listener),
+};

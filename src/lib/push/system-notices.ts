@@ -1,0 +1,49 @@
+import type { NoticeSignal } from '@hk-life-q/contract';
+
+import {
+  mayNotify,
+  onNotificationTap,
+  showNotification,
+} from '@/device/notifications';
+import { api } from '@/lib/api';
+import { i18n } from '@/lib/i18n/i18n';
+import { rememberMe } from '@/lib/session';
+import { useSessionStore } from '@/stores/session-store';
+import { useSettingsStore } from '@/stores/settings-store';
+
+import { pushService } from './push-service';
+
+/** Registers this device, and puts its token on the account. */
+export async function savePushToken(): Promise<void> {
+  const { me } = useSessionStore.getState();
+  const pushToken = await pushService.register();
+  if (me && pushToken && pushToken !== me.pushToken) {
+    // Notices show without it, and the next start tries again.
+    await api('PATCH /me', { body: { pushToken }, accountId: me.id }).then(
+      rememberMe,
+      () => {},
+    );
+  }
+}
+
+/** The same words for every notice: even its kind could tell on someone from a lock screen. */
+export async function showNotice(notice: NoticeSignal): Promise<void> {
+  const { mutedNotices } = useSettingsStore.getState();
+  if (!mutedNotices.includes(notice.type) && (await mayNotify())) {
+    await showNotification({
+      id: notice.id,
+      title: i18n.t('common.appName'),
+      body: i18n.t('inbox.push.body'),
+      channelName: i18n.t('common.screens.inbox'),
+      data: { notice: JSON.stringify(notice) },
+    });
+  }
+}
+
+export function onNoticeTap(
+  listener: (notice: NoticeSignal) => void,
+): () => void {
+  return onNotificationTap(
+    ({ data }) => data.notice && listener(JSON.parse(data.notice)),
+  );
+}

@@ -1,0 +1,5 @@
+export const writerKeys = {
+  all: ['writer'] as const,
+  profile: (writerId: string) => ['writer', writerId, 'profile'] as const,
+  answers: (writerId: string) => ['writer', writerId, 'answers'] as const,
+};

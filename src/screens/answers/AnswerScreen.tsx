@@ -1,0 +1,97 @@
+import type { Answer, QuestionSummary } from '@hk-life-q/contract';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { useTranslation } from 'react-i18next';
+
+import { AnswerComposer } from '@/components/answers/AnswerComposer';
+import { MembersOnly } from '@/components/auth/MembersOnly';
+import { QuestionPlaceholder } from '@/components/questions/QuestionPlaceholder';
+import { isGone } from '@/components/states/query-state';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { useLiveQuestion } from '@/hooks/questions/use-question';
+import { useNextInQueue, useQueueLength } from '@/hooks/questions/use-queue';
+import { useHeader } from '@/hooks/ui/use-header';
+import { useLatest } from '@/hooks/use-latest';
+import { findObstacle } from '@/lib/answers/obstacle';
+import type { ScreenProps } from '@/lib/navigation/routes';
+import { findPreview, notePreview } from '@/lib/questions/preview';
+import { showToast } from '@/lib/ui/toast';
+
+function Answering({ route, navigation }: ScreenProps<'Answer'>) {
+  const { questionId, answerId, queue, category } = route.params;
+  const { t } = useTranslation();
+  const query = useLiveQuestion(questionId);
+  const question = isGone(query.error) ? undefined : query.data;
+  const filter = queue && { queue, category };
+  const next = useNextInQueue(filter, query.data ?? findPreview(questionId));
+  const queueLength = useQueueLength(filter);
+
+  function stepTo(following: QuestionSummary): void {
+    notePreview(following);
+    navigation.setParams({ questionId: following.id });
+  }
+
+  // The writer may have skipped on, or left, while the answer was on its way.
+  const moveOn = useLatest((answer: Answer) => {
+    showToast(t(answerId ? 'answers.corrected' : 'answers.posted'));
+    if (!navigation.isFocused() || answer.questionId !== questionId) {
+      return;
+    }
+    if (next) {
+      stepTo(next);
+    } else if (queue) {
+      navigation.goBack();
+    } else {
+      navigation.popTo('Question', { questionId, answerId: answer.id });
+    }
+  });
+
+  const usualTitle = t(
+    answerId ? 'answers.correctTitle' : 'common.screens.answer',
+  );
+  useHeader({
+    title:
+      queue && queueLength > 0
+        ? t('answers.inQueue', { count: queueLength })
+        : usualTitle,
+    right: next && (
+      <Button
+        variant="outline"
+        size="sm"
+        icon={SkipForward}
+        label={t('answers.skip')}
+        className="rounded-full"
+        onPress={() => stepTo(next)}
+      />
+    ),
+  });
+
+  if (!query.data) {
+    return (
+      <Screen>
+        <QuestionPlaceholder questionId={questionId} query={query} compact />
+      </Screen>
+    );
+  }
+  const newLabel = next ? 'answers.postAndNext' : 'answers.post';
+  const corrected = query.data.answers.find(({ id }) => id === answerId);
+  return (
+    <AnswerComposer
+      key={corrected?.id ?? questionId}
+      questionId={questionId}
+      question={question}
+      corrected={corrected}
+      obstacle={findObstacle(question, answerId)}
+      submitLabel={t(answerId ? 'answers.saveCorrection' : newLabel)}
+      onSent={moveOn}
+    />
+  );
+}
+
+export function AnswerScreen(props: ScreenProps<'Answer'>) {
+  return (
+    <MembersOnly>
+      <Answering {...props} />
+    </MembersOnly>
+  );
+}

@@ -1,0 +1,88 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useTranslation } from 'react-i18next';
+
+import { MembersOnly } from '@/components/auth/MembersOnly';
+import { NoticeCard } from '@/components/inbox/NoticeCard';
+import { PushOffer } from '@/components/inbox/PushOffer';
+import { PagedList } from '@/components/states/PagedList';
+import { Button } from '@/components/ui/button';
+import { FixedScreen } from '@/components/ui/screen';
+import {
+  useInbox,
+  useMarkRead,
+  useOpenNotice,
+  useUnreadCount,
+} from '@/hooks/inbox/use-inbox';
+import { useHeader } from '@/hooks/ui/use-header';
+import { describeError } from '@/lib/api';
+import type { ScreenProps } from '@/lib/navigation/routes';
+import { showToast } from '@/lib/ui/toast';
+
+function MarkAllReadButton() {
+  const { t } = useTranslation();
+  const unreadCount = useUnreadCount();
+  const { mutate, isPending } = useMarkRead();
+  return (
+    <Button
+      variant="ghost"
+      size="sm"
+      icon={CheckCheck}
+      label={t('inbox.markAllRead')}
+      disabled={unreadCount === 0}
+      pending={isPending}
+      className="-mr-2 shrink"
+      onPress={() =>
+        mutate(null, {
+          onError: error => showToast(describeError(error), { kind: 'error' }),
+        })
+      }
+    />
+  );
+}
+
+type NoticesProps = { onBrowse: () => void };
+
+function Notices({ onBrowse }: NoticesProps) {
+  const { t } = useTranslation();
+  const inbox = useInbox();
+  const openNotice = useOpenNotice();
+  useHeader({ right: <MarkAllReadButton /> });
+  return (
+    <PagedList
+      query={inbox}
+      header={<PushOffer className="mx-4" />}
+      renderItem={notice => (
+        <NoticeCard notice={notice} onPress={() => openNotice(notice)} />
+      )}
+      empty={{
+        icon: Inbox,
+        tone: 'purple',
+        title: t('inbox.empty.title'),
+        hint: t('inbox.empty.hint'),
+        action: {
+          label: t('questions.browse'),
+          variant: 'secondary',
+          onPress: onBrowse,
+        },
+      }}
+    />
+  );
+}
+
+export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
+  const { t } = useTranslation();
+  return (
+    <FixedScreen>
+      <MembersOnly
+        icon={Inbox}
+        title={t('inbox.signIn')}
+        hint={t('inbox.empty.hint')}
+      >
+        <Notices
+          onBrowse={() => navigation.popTo('Tabs', { screen: 'Questions' })}
+        />
+      </MembersOnly>
+    </FixedScreen>
+  );
+}

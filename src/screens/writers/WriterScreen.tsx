@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { ArticleCard } from '@/components/articles/ArticleCard';
+import { ScreenStates } from '@/components/states/ScreenStates';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { AnswerSummaryCard } from '@/components/writers/AnswerSummaryCard';
+import { WriterHero } from '@/components/writers/WriterHero';
+import { useWriter } from '@/hooks/writers/use-writer';
+import type { ScreenProps } from '@/lib/navigation/routes';
+
+export function WriterScreen({ route, navigation }: ScreenProps<'Writer'>) {
+  const { writerId } = route.params;
+  const { t } = useTranslation();
+  const query = useWriter(writerId);
+  const seeAll = {
+    label: t('common.seeAll'),
+    onPress: () => navigation.navigate('WriterAnswers', { writerId }),
+  };
+  return (
+    <Screen>
+      <ScreenStates query={query}>
+        {writer => (
+          <>
+            <WriterHero writer={writer} />
+            <Section
+              title={t('writers.recentAnswers')}
+              action={
+                writer.answerCount > writer.recentAnswers.length
+                  ? seeAll
+                  : undefined
+              }
+            >
+              {writer.recentAnswers.map(answer => (
+                <AnswerSummaryCard key={answer.id} answer={answer} />
+              ))}
+              {writer.recentAnswers.length === 0 && (
+                <Text variant="muted">{t('writers.noAnswers')}</Text>
+              )}
+            </Section>
+            {writer.articles.length > 0 && (
+              <Section title={t('writers.articles')}>
+                {writer.articles.map(article => (
+                  <ArticleCard key={article.id} article={article} />
+                ))}
+              </Section>
+            )}
+          </>
+        )}
+      </ScreenStates>
+    </Screen>
+  );
+}
