@@ -25,7 +25,7 @@ test('acceptance check 12: emergency help opens from every tab, offline too', as
     const { x, y } = await button(page, /Emergency help/).boundingBox();
     expect([x > 300, y > 680]).toEqual([true, true]);
     await button(page, /Emergency help/).click();
-    for (const number of [/999$/, /18222$/, /18111$/]) {
+    for (const number of [/, 999$/, /18222$/, /18111$/]) {
       await expect(button(sheet(page), number)).toBeInViewport();
     }
     await page.keyboard.press('Escape');

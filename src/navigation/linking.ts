@@ -1,5 +1,4 @@
 import {
-  getPathFromState,
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
@@ -18,6 +17,7 @@ function pathsOf(
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['hklifeq://', SERVER_URL],
   config: {
+    path: 'app',
     // Keeps the tabs underneath a screen that a link opens.
     initialRouteName: 'Tabs',
     screens: {
@@ -25,7 +25,10 @@ export const linking: LinkingOptions<StackParams> = {
       ...pathsOf(stackScreens),
     },
   },
+  // The browser's addresses start with /app, shared links with /links, and the scheme's with neither.
   getStateFromPath: (path, config) =>
-    getStateFromPath(path.replace(/^\/?(app|links)(?=[/?]|$)/, ''), config),
-  getPathFromState: (state, config) => `/app${getPathFromState(state, config)}`,
+    getStateFromPath(
+      `/app/${path.replace(/^\/?((app|links)(\/|$))?/, '')}`,
+      config,
+    ),
 };
