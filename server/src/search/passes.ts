@@ -29,13 +29,15 @@ export type Scope = {
 /** The most matches that a pass takes from the index, which gives them in no useful order. */
 export const INDEX_ROW_LIMIT = 1000;
 const ROW_LIMIT = 60;
-const LOOSE_ROW_LIMIT = 150;
+const WIDE_ROW_LIMIT = 150;
 const TITLE_SCAN_LIMIT = 3000;
 const BODY_SCAN_LIMIT = 200;
-/** Words of one subject stand together more often than chance, so a loose pass aims low. */
-const LOOSE_EXPECTED_ROWS = 60;
-const MAX_LOOSE_PARTS = 9;
 const MAX_PARTS_TOGETHER = 3;
+// Words of one subject stand together more often than chance, so a loose pass expects
+// fewer rows than it takes. The index pays for each term of a condition at each entry,
+// and outside the title a term counts twice.
+const LOOSE_IN_TITLE = { parts: 8, expectedRows: 60, rowLimit: 150 };
+const LOOSE_ANYWHERE = { parts: 4, expectedRows: 25, rowLimit: ROW_LIMIT };
 /** The index walks every entry of the rarest part in each combination. */
 const MAX_ENTRIES_WALKED = 30_000;
 
@@ -102,12 +104,16 @@ function strictPass(
     condition,
     titleOnly,
     ROW_LIMIT,
-    mostRows > INDEX_ROW_LIMIT / 4,
+    mostRows > INDEX_ROW_LIMIT / 2,
   );
 }
 
-/** The least summed weight that only about `LOOSE_EXPECTED_ROWS` entries reach. */
-function weightToAsk(clauses: Clause[], size: number): number {
+/** The least summed weight that only about `expectedRows` entries reach. */
+function weightToAsk(
+  clauses: Clause[],
+  size: number,
+  expectedRows: number,
+): number {
   let shareByWeight = [1];
   for (const { share } of clauses) {
     const weight = Math.round(weightOfShare(share));
@@ -122,7 +128,7 @@ function weightToAsk(clauses: Clause[], size: number): number {
   let rows = (shareByWeight[asked] ?? 0) * size;
   while (
     asked > 1 &&
-    (rows += (shareByWeight[asked - 1] ?? 0) * size) <= LOOSE_EXPECTED_ROWS
+    (rows += (shareByWeight[asked - 1] ?? 0) * size) <= expectedRows
   ) {
     asked--;
   }
@@ -148,25 +154,31 @@ function loosePasses(
   titleOnly: boolean,
 ): Pass[] {
   const { size } = scope.counts;
-  const clauses = clausesOf(query.parts, scope, titleOnly);
+  const { parts, expectedRows, rowLimit } = titleOnly
+    ? LOOSE_IN_TITLE
+    : LOOSE_ANYWHERE;
+  // A text that spells a known word also holds its concept.
+  const brief = query.parts.map(part =>
+    part.concepts.length > 0 ? { ...part, spelling: [] } : part,
+  );
+  const clauses = clausesOf(brief, scope, titleOnly);
   const lone = clauses.filter(({ share }) => share * size <= 1);
-  const combined = clauses.slice(lone.length, lone.length + MAX_LOOSE_PARTS);
+  const combined = clauses.slice(lone.length, lone.length + parts);
   let walked = 0;
   const affordable = combined.filter(
     ({ share }) => (walked += share * size) <= MAX_ENTRIES_WALKED,
   );
   const rare = lone.map(clause => clause.condition);
-  const together = waysToReach(combined, weightToAsk(combined, size)).slice(
-    0,
-    affordable.length,
-  );
+  const together = waysToReach(
+    combined,
+    weightToAsk(combined, size, expectedRows),
+  ).slice(0, affordable.length);
   // When even all of the common parts together are common, they would crowd out the rare ones.
   const isCrowded =
-    combined.reduce((rows, { share }) => rows * share, size) >
-    LOOSE_EXPECTED_ROWS;
+    combined.reduce((rows, { share }) => rows * share, size) > expectedRows;
   return (isCrowded ? [rare, together] : [[...rare, ...together]])
     .filter(ways => ways.length > 0)
-    .map(ways => passOf(scope, anyOf(ways), titleOnly, LOOSE_ROW_LIMIT));
+    .map(ways => passOf(scope, anyOf(ways), titleOnly, rowLimit));
 }
 
 /** Entries that hold any part: all that could match, so if it does not fill up, nothing is missed. */
@@ -175,7 +187,7 @@ function widePass(clauses: Clause[], scope: Scope, isCommon: boolean): Pass {
     scope,
     anyOf(clauses.map(clause => clause.condition)),
     false,
-    LOOSE_ROW_LIMIT,
+    WIDE_ROW_LIMIT,
     isCommon,
   );
 }

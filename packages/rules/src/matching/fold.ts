@@ -1,6 +1,7 @@
 import { FOLD_FROM, FOLD_TO } from './script-table.generated';
 
 const ACCENT_OR_INVISIBLE = /[\p{M}\p{Default_Ignorable_Code_Point}\u2800]/gu;
+const MAX_ARGUMENTS = 4096;
 const PLAIN_ASCII = /^[ -~]*$/;
 
 /** Builds a table on first use, so that importing this package costs nothing. */
@@ -14,25 +15,31 @@ const simplifiedForms = lazily(() => {
   return new Map(Array.from(FOLD_FROM, (from, at) => [from, targets[at]]));
 });
 
-// Holds the basic plane only, which bounds its size.
-const foldedCharacters = new Map<string, string>();
-
 function foldCharacter(character: string): string {
-  let folded = foldedCharacters.get(character);
-  if (folded === undefined) {
-    folded = Array.from(
-      character
-        .normalize('NFKD')
-        .toLowerCase()
-        .replace(ACCENT_OR_INVISIBLE, ''),
-      part => simplifiedForms().get(part) ?? part,
-    ).join('');
-    if (character.length === 1) {
-      foldedCharacters.set(character, folded);
-    }
-  }
-  return folded;
+  return Array.from(
+    character.normalize('NFKD').toLowerCase().replace(ACCENT_OR_INVISIBLE, ''),
+    part => simplifiedForms().get(part) ?? part,
+  ).join('');
 }
+
+const NOT_ONE_UNIT = 0xffff;
+const unitTable = lazily(() =>
+  new Uint16Array(0x10000).fill(NOT_ONE_UNIT, 0xd800, 0xe000),
+);
+
+/** Nearly every character folds to one code unit, which is remembered here. */
+function foldUnit(table: Uint16Array, unit: number): number {
+  const known = table[unit];
+  if (known) {
+    return known;
+  }
+  const folded = foldCharacter(String.fromCharCode(unit));
+  return (table[unit] =
+    folded.length === 1 ? folded.charCodeAt(0) : NOT_ONE_UNIT);
+}
+
+const characterAt = (text: string, at: number): string =>
+  String.fromCodePoint(text.codePointAt(at) ?? 0);
 
 /**
  * One spelling for every script, width, case and accent, with invisible
@@ -42,11 +49,21 @@ export function foldText(text: string): string {
   if (PLAIN_ASCII.test(text)) {
     return text.toLowerCase();
   }
+  const table = unitTable();
   let folded = '';
-  for (const character of text) {
-    folded += foldCharacter(character);
+  let units: number[] = [];
+  for (let at = 0; at < text.length; at++) {
+    const unit = foldUnit(table, text.charCodeAt(at));
+    if (unit !== NOT_ONE_UNIT && units.length < MAX_ARGUMENTS) {
+      units.push(unit);
+    } else {
+      const character = characterAt(text, at);
+      folded += String.fromCharCode(...units) + foldCharacter(character);
+      units = [];
+      at += character.length - 1;
+    }
   }
-  return folded;
+  return folded + String.fromCharCode(...units);
 }
 
 /** Offsets in UTF-16 code units, as `slice` takes them. */
@@ -60,19 +77,26 @@ export function unfoldRanges<Range extends TextRange>(
   if (ranges.length === 0) {
     return [];
   }
+  const table = unitTable();
   const starts: number[] = [];
   const ends: number[] = [];
+  const lastEnd = ranges.reduce((last, { end }) => Math.max(last, end), 0);
   let offset = 0;
-  for (const character of text) {
-    const { length } = foldCharacter(character);
-    for (let unit = 0; unit < length; unit++) {
-      starts.push(offset);
-      ends.push(offset + character.length);
+  while (offset < text.length && ends.length <= lastEnd) {
+    const start = offset;
+    let length = 1;
+    if (foldUnit(table, text.charCodeAt(offset++)) === NOT_ONE_UNIT) {
+      const character = characterAt(text, start);
+      offset = start + character.length;
+      length = foldCharacter(character).length;
     }
-    offset += character.length;
     // An accent stays with the letter before it.
     if (length === 0 && ends.length > 0) {
       ends[ends.length - 1] = offset;
+    }
+    for (; length > 0; length--) {
+      starts.push(start);
+      ends.push(offset);
     }
   }
   return ranges.map(range => ({

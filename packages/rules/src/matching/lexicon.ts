@@ -31,9 +31,9 @@ const UNKNOWN_TOKEN_COST = 1.25;
 // Dearer than a word, or 渣打張卡 would read as 渣 and 打卡.
 const INFIX_COST = 1.1;
 
-function meaningAt(root: Branch, word: string): Meaning {
+function meaningAt(root: Branch, tokens: Token[]): Meaning {
   let branch = root;
-  for (const { key } of tokenize(word)) {
+  for (const { key } of tokens) {
     const next = (branch.next ??= new Map<string, Branch>());
     branch = next.get(key) ?? {};
     next.set(key, branch);
@@ -51,30 +51,40 @@ function addOnce(terms: string[], term: string): void {
 }
 
 /** Every word of the glossary and of the filler, as a tree of tokens. */
-const lexicon = lazily((): Branch => {
+const lexicon = lazily(() => {
   const root: Branch = {};
+  const firstKeys = new Map<string, string[]>();
   for (const word of foldText(FILLER).trim().split(/[|\n]/)) {
-    meaningAt(root, word).isFiller = true;
+    meaningAt(root, tokenize(word)).isFiller = true;
   }
   for (const line of foldText(GLOSSARY).split('\n').filter(Boolean)) {
     const [members = '', implied] = line.split(' > ');
     const words = members.split('|');
     const concept = conceptNamed(words[0] ?? '');
-    for (const word of words) {
-      const meaning = meaningAt(root, word);
+    const broader = implied?.split('|').map(conceptNamed) ?? [];
+    const spellings = words.map(tokenize);
+    for (const tokens of spellings) {
+      const meaning = meaningAt(root, tokens);
       addOnce(meaning.concepts, concept);
-      implied
-        ?.split('|')
-        .forEach(head => addOnce(meaning.implied, conceptNamed(head)));
+      broader.forEach(term => addOnce(meaning.implied, term));
+    }
+    const keys = spellings.flatMap(([first]) => first?.key ?? []);
+    for (const term of [concept, ...broader]) {
+      firstKeys.set(term, keys.concat(firstKeys.get(term) ?? []));
     }
   }
-  return root;
+  return { root, firstKeys };
 });
+
+/** The tokens that begin a word which states or implies a concept. A number has none. */
+export function firstKeysOf(concept: string): string[] | undefined {
+  return lexicon().firstKeys.get(concept);
+}
 
 /** Every known word and number that starts at the token `from`. */
 export function wordsAt(tokens: readonly Token[], from: number): Word[] {
   const words: Word[] = [];
-  const first = lexicon().next?.get(tokens[from]?.key ?? '');
+  const first = lexicon().root.next?.get(tokens[from]?.key ?? '');
   const stepTo = (
     branch: Branch | undefined,
     at: number,

@@ -1,4 +1,4 @@
-import { readWords, type Word } from './lexicon';
+import { firstKeysOf, readWords, type Word } from './lexicon';
 import { pairEndingAt, tokensOfText, type Token } from './tokens';
 
 /** One thing that a query asks for: a known word, or a piece of an unknown one. */
@@ -16,6 +16,16 @@ export type QueryPart = {
   share: number;
 };
 
+type Marked = {
+  spellings: ReadonlySet<string>;
+  concepts: ReadonlySet<string>;
+  /** The tokens that such words begin with, and the first code unit of each. */
+  firstKeys: ReadonlySet<string>;
+  firstUnits: ReadonlySet<number>;
+  /** A number has too many spellings to list. */
+  hasNumber: boolean;
+};
+
 export type SearchQuery = {
   /** Empty when the text holds no word, character or emoji. */
   parts: QueryPart[];
@@ -24,7 +34,7 @@ export type SearchQuery = {
   /** Every term above, once. */
   terms: string[];
   /** What a snippet highlights. */
-  marked: { spellings: ReadonlySet<string>; concepts: ReadonlySet<string> };
+  marked: Marked;
 };
 
 const MAX_PARTS = 32;
@@ -69,6 +79,19 @@ function partsOfUnknown(tokens: Token[]): QueryPart[] {
     characters: words.has(term) ? [] : Array.from(term),
     share: words.has(term) || terms.length === 1 ? 1 : 0.7,
   }));
+}
+
+function markedOf(parts: QueryPart[]): Marked {
+  const spellings = parts.flatMap(part => part.spelling);
+  const concepts = parts.flatMap(part => [...part.concepts, ...part.pieces]);
+  const keys = concepts.flatMap(concept => firstKeysOf(concept) ?? []);
+  return {
+    spellings: new Set(spellings),
+    concepts: new Set(concepts),
+    firstKeys: new Set(keys),
+    firstUnits: new Set([...spellings, ...keys].map(key => key.charCodeAt(0))),
+    hasNumber: !concepts.every(firstKeysOf),
+  };
 }
 
 /** Filler such as 請問 and "how do I" is left out, unless the text holds nothing else. */
@@ -118,11 +141,5 @@ export function parseQuery(text: string): SearchQuery {
   )
     .filter(pair => !asked.has(pair))
     .slice(0, MAX_PARTS);
-  const marked = {
-    spellings: new Set(parts.flatMap(part => part.spelling)),
-    concepts: new Set(
-      parts.flatMap(part => [...part.concepts, ...part.pieces]),
-    ),
-  };
-  return { parts, links, terms: [...asked, ...links], marked };
+  return { parts, links, terms: [...asked, ...links], marked: markedOf(parts) };
 }

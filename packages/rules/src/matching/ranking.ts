@@ -39,7 +39,7 @@ const BODY_COVERAGE = 0.22;
 /** An upper bound: the terms of one part nearly always stand together. */
 export function shareOfPart(part: QueryPart, shareOf: TermShare): number {
   return Math.max(
-    Math.min(...part.spelling.map(shareOf)),
+    part.spelling.length > 0 ? Math.min(...part.spelling.map(shareOf)) : 0,
     ...part.concepts.map(shareOf),
   );
 }

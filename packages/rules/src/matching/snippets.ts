@@ -1,9 +1,8 @@
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 
-import { foldText, unfoldRanges, type TextRange } from './fold';
-import { wordsAt } from './lexicon';
+import type { TextRange } from './fold';
+import { findMarks } from './marks';
 import type { SearchQuery } from './query';
-import { pairEndingAt, tokenize } from './tokens';
 
 /** Text as its author typed it, with the ranges to highlight, in order. */
 export type MarkedText = { text: string; marks: TextRange[] };
@@ -11,65 +10,10 @@ export type MarkedText = { text: string; marks: TextRange[] };
 const SNIPPET_UNITS = 90;
 const LEAD_IN_UNITS = 16;
 const SCAN_UNITS = 240;
-const SCAN_OVERLAP_UNITS = 40;
-
-function joinTouching(ranges: TextRange[]): TextRange[] {
-  const joined: TextRange[] = [];
-  for (const range of ranges) {
-    const last = joined[joined.length - 1];
-    if (last && range.start <= last.end) {
-      last.end = Math.max(last.end, range.end);
-    } else {
-      joined.push(range);
-    }
-  }
-  return joined;
-}
-
-function findMarks(query: SearchQuery, text: string): TextRange[] {
-  const { spellings, concepts } = query.marked;
-  const tokens = tokenize(foldText(text));
-  const ranges: TextRange[] = [];
-  const mark = (from: number, to: number): void => {
-    ranges.push({
-      start: tokens[from]?.start ?? 0,
-      end: tokens[to - 1]?.end ?? 0,
-    });
-  };
-  tokens.forEach(({ key }, at) => {
-    if (spellings.has(pairEndingAt(tokens, at + 1) ?? '')) {
-      mark(at, at + 2);
-    } else if (spellings.has(key)) {
-      mark(at, at + 1);
-    }
-    for (const { to, meaning } of wordsAt(tokens, at)) {
-      if (
-        meaning.concepts.some(concepts.has, concepts) ||
-        meaning.implied.some(concepts.has, concepts)
-      ) {
-        mark(at, to);
-      }
-    }
-  });
-  return joinTouching(unfoldRanges(text, ranges));
-}
 
 /** The whole of a short text, such as a title, with its matches marked. */
 export function markMatches(query: SearchQuery, text: string): MarkedText {
   return { text, marks: findMarks(query, text) };
-}
-
-/** A long text is read piece by piece, and only as far as its first match. */
-function findFirstMatch(query: SearchQuery, text: string): number {
-  for (let from = 0; from < text.length; from += SCAN_UNITS) {
-    const start = cutNear(text, from);
-    const end = cutNear(text, from + SCAN_UNITS + SCAN_OVERLAP_UNITS);
-    const [first] = findMarks(query, text.slice(start, end));
-    if (first) {
-      return start + first.start;
-    }
-  }
-  return 0;
 }
 
 const LONGEST_CUT_SHIFT = 24;
@@ -93,16 +37,45 @@ function cutNear(text: string, at: number): number {
   return cut;
 }
 
+/** A long text is read piece by piece, and only as far as its first match. */
+function findFirstMarks(query: SearchQuery, text: string): TextRange[] {
+  for (let from = 0; from < text.length; from += SCAN_UNITS) {
+    const offset = cutNear(text, from);
+    // Each piece runs on for a whole snippet, so that the marks of one are all in it.
+    const piece = text.slice(
+      offset,
+      cutNear(text, from + SCAN_UNITS + SNIPPET_UNITS),
+    );
+    const marks = findMarks(query, piece);
+    if (
+      marks[0] &&
+      (marks[0].start < SCAN_UNITS || offset + piece.length === text.length)
+    ) {
+      return shifted(marks, offset);
+    }
+  }
+  return [];
+}
+
+function shifted(marks: TextRange[], by: number): TextRange[] {
+  return marks.map(({ start, end }) => ({ start: start + by, end: end + by }));
+}
+
 /** A line or two around the first match, or the opening when there is none. */
 export function snippetOf(query: SearchQuery, text: string): MarkedText {
-  const line = text.replace(/\s+/g, ' ').trim();
-  const first = line.length > SNIPPET_UNITS ? findFirstMatch(query, line) : 0;
+  const line = text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+  const marks = findFirstMarks(query, line);
+  const first = line.length > SNIPPET_UNITS ? (marks[0]?.start ?? 0) : 0;
   const start = cutNear(line, first - LEAD_IN_UNITS);
   const end = cutNear(line, start + SNIPPET_UNITS);
-  return markMatches(
-    query,
-    (start > 0 ? '…' : '') +
-      line.slice(start, end).trim() +
-      (end < line.length ? '…' : ''),
-  );
+  const opening = start > 0 ? '…' : '';
+  return {
+    text: opening + line.slice(start, end) + (end < line.length ? '…' : ''),
+    marks: shifted(
+      marks
+        .filter(mark => mark.start < end)
+        .map(mark => ({ ...mark, end: Math.min(mark.end, end) })),
+      opening.length - start,
+    ),
+  };
 }
