@@ -44,6 +44,7 @@ CREATE TABLE "users" (
 	"email" text,
 	"phone" text,
 	"display_name" text DEFAULT '' NOT NULL,
+	"folded_name" text DEFAULT '' NOT NULL,
 	"role" text DEFAULT 'member' NOT NULL,
 	"expertise" text[] DEFAULT '{}' NOT NULL,
 	"bio" text DEFAULT '' NOT NULL,
@@ -67,6 +68,7 @@ CREATE TABLE "articles" (
 	"sources" jsonb NOT NULL,
 	"author_id" uuid,
 	"visibility" text DEFAULT 'public' NOT NULL,
+	"ever_public" boolean DEFAULT false NOT NULL,
 	"published_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "articles_translation_unique" UNIQUE("group_id","language")
@@ -165,6 +167,19 @@ CREATE TABLE "media" (
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "admin_log" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint DEFAULT nextval('row_order') NOT NULL,
+	"admin_id" uuid NOT NULL,
+	"act" text NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"subject_id" uuid,
+	"detail" text[] DEFAULT '{}' NOT NULL,
+	"reason" text DEFAULT '' NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint DEFAULT nextval('row_order') NOT NULL,
@@ -174,6 +189,7 @@ CREATE TABLE "reports" (
 	"target_author_id" uuid,
 	"reason" text NOT NULL,
 	"note" text DEFAULT '' NOT NULL,
+	"watched_terms" text[] DEFAULT '{}' NOT NULL,
 	"copy" jsonb,
 	"media_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"status" text DEFAULT 'open' NOT NULL,
@@ -273,10 +289,23 @@ CREATE TABLE "writer_totals" (
 	CONSTRAINT "writer_totals_writer_id_slot_pk" PRIMARY KEY("writer_id","slot")
 );
 --> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigint PRIMARY KEY DEFAULT nextval('row_order') NOT NULL,
+	"payload" "bytea",
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "search_entries" (
-	"target_type" text NOT NULL,
 	"target_id" uuid NOT NULL,
-	"folded" text NOT NULL,
+	"target_type" text NOT NULL,
+	"result_id" uuid NOT NULL,
+	"result_group" text NOT NULL,
+	"seq" bigint DEFAULT nextval('row_order') NOT NULL,
+	"owner_id" uuid,
+	"terms_version" text NOT NULL,
+	"title_length" smallint NOT NULL,
+	"title_terms" "tsvector" NOT NULL,
+	"body_terms" "tsvector" NOT NULL,
 	CONSTRAINT "search_entries_target_id_target_type_pk" PRIMARY KEY("target_id","target_type")
 );
 --> statement-breakpoint
@@ -305,6 +334,7 @@ ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_author_id_users_id_fk" FOREI
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_answer_id_answers_id_fk" FOREIGN KEY ("answer_id") REFERENCES "public"."answers"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "writer_totals" ADD CONSTRAINT "writer_totals_writer_id_users_id_fk" FOREIGN KEY ("writer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocker_id_seq_index" ON "blocks" USING btree ("blocker_id","seq");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "follows_writer_id_seq_index" ON "follows" USING btree ("writer_id","seq");--> statement-breakpoint
@@ -314,15 +344,19 @@ CREATE INDEX "token_pairs_session_id_index" ON "token_pairs" USING btree ("sessi
 CREATE INDEX "token_pairs_user_id_index" ON "token_pairs" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_refresh_expires_at_index" ON "token_pairs" USING btree ("refresh_expires_at");--> statement-breakpoint
 CREATE INDEX "users_seq_index" ON "users" USING btree ("seq");--> statement-breakpoint
+CREATE INDEX "users_name_characters_index" ON "users" USING gin (string_to_array(folded_name, null));--> statement-breakpoint
 CREATE INDEX "users_role_index" ON "users" USING btree ("role") WHERE role <> 'member';--> statement-breakpoint
 CREATE INDEX "articles_seq_index" ON "articles" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "articles_category_seq_index" ON "articles" USING btree ("category","seq");--> statement-breakpoint
 CREATE INDEX "articles_author_id_seq_index" ON "articles" USING btree ("author_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_room_id_position_index" ON "messages" USING btree ("room_id","position");--> statement-breakpoint
+CREATE INDEX "messages_hidden_index" ON "messages" USING btree ("seq") WHERE visibility = 'hidden';--> statement-breakpoint
 CREATE INDEX "messages_author_id_index" ON "messages" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "comments_post_id_seq_index" ON "comments" USING btree ("post_id","seq");--> statement-breakpoint
+CREATE INDEX "comments_hidden_index" ON "comments" USING btree ("seq") WHERE visibility = 'hidden';--> statement-breakpoint
 CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "posts_seq_index" ON "posts" USING btree ("seq");--> statement-breakpoint
+CREATE INDEX "posts_hidden_index" ON "posts" USING btree ("seq") WHERE visibility = 'hidden';--> statement-breakpoint
 CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "notices_user_id_seq_index" ON "notices" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "notices_user_id_actor_id_index" ON "notices" USING btree ("user_id","actor_id") WHERE not read;--> statement-breakpoint
@@ -331,23 +365,33 @@ CREATE INDEX "outbox_seq_index" ON "outbox" USING btree ("seq");--> statement-br
 CREATE INDEX "media_parent_id_index" ON "media" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_created_at_index" ON "media" USING btree ("created_at") WHERE not attached;--> statement-breakpoint
+CREATE INDEX "admin_log_seq_index" ON "admin_log" USING btree ("seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_reporter_id_target_type_target_id_index" ON "reports" USING btree ("reporter_id","target_type","target_id");--> statement-breakpoint
 CREATE INDEX "reports_status_seq_index" ON "reports" USING btree ("status","seq");--> statement-breakpoint
-CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "reports_target_id_seq_index" ON "reports" USING btree ("target_id","seq");--> statement-breakpoint
+CREATE INDEX "reports_seq_index" ON "reports" USING btree ("seq");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_seq_index" ON "reports" USING btree ("reporter_id","seq");--> statement-breakpoint
 CREATE INDEX "reports_target_author_id_index" ON "reports" USING btree ("target_author_id");--> statement-breakpoint
 CREATE INDEX "reports_media_ids_index" ON "reports" USING gin ("media_ids") WHERE media_ids <> '{}';--> statement-breakpoint
 CREATE INDEX "answers_question_id_seq_index" ON "answers" USING btree ("question_id","seq");--> statement-breakpoint
+CREATE INDEX "answers_hidden_index" ON "answers" USING btree ("seq") WHERE visibility = 'hidden';--> statement-breakpoint
 CREATE INDEX "answers_author_id_seq_index" ON "answers" USING btree ("author_id","seq");--> statement-breakpoint
 CREATE INDEX "answers_author_id_question_id_index" ON "answers" USING btree ("author_id","question_id") WHERE shadowed;--> statement-breakpoint
 CREATE INDEX "drafts_owner_id_gone_seq_index" ON "drafts" USING btree ("owner_id","gone","seq");--> statement-breakpoint
 CREATE INDEX "earlier_versions_target_id_seq_index" ON "earlier_versions" USING btree ("target_id","seq");--> statement-breakpoint
 CREATE INDEX "earlier_versions_author_id_index" ON "earlier_versions" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "follow_ups_answer_id_seq_index" ON "follow_ups" USING btree ("answer_id","seq");--> statement-breakpoint
+CREATE INDEX "follow_ups_hidden_index" ON "follow_ups" USING btree ("seq") WHERE visibility = 'hidden';--> statement-breakpoint
 CREATE INDEX "follow_ups_author_id_index" ON "follow_ups" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "questions_seq_index" ON "questions" USING btree ("seq");--> statement-breakpoint
+CREATE INDEX "questions_hidden_index" ON "questions" USING btree ("seq") WHERE visibility = 'hidden';--> statement-breakpoint
 CREATE INDEX "questions_category_seq_index" ON "questions" USING btree ("category","seq");--> statement-breakpoint
 CREATE INDEX "questions_author_id_seq_index" ON "questions" USING btree ("author_id","seq");--> statement-breakpoint
 CREATE INDEX "questions_status_seq_index" ON "questions" USING btree ("status","seq") WHERE status <> 'resolved';--> statement-breakpoint
 CREATE INDEX "questions_category_status_seq_index" ON "questions" USING btree ("category","status","seq") WHERE status <> 'resolved';--> statement-breakpoint
 CREATE INDEX "questions_resolved_seq_index" ON "questions" USING btree ("resolved_seq") WHERE status = 'resolved';--> statement-breakpoint
-CREATE INDEX "questions_category_resolved_seq_index" ON "questions" USING btree ("category","resolved_seq") WHERE status = 'resolved';
+CREATE INDEX "questions_category_resolved_seq_index" ON "questions" USING btree ("category","resolved_seq") WHERE status = 'resolved';--> statement-breakpoint
+CREATE INDEX "search_entries_result_group_seq_index" ON "search_entries" USING btree ("result_group","seq");--> statement-breakpoint
+CREATE INDEX "search_entries_owner_id_index" ON "search_entries" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "search_entries_terms_version_index" ON "search_entries" USING btree ("terms_version");--> statement-breakpoint
+CREATE INDEX "search_entries_terms_index" ON "search_entries" USING gin ((title_terms || body_terms)) WITH (gin_pending_list_limit=128);

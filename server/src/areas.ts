@@ -1,11 +1,14 @@
 import { accountRoutes } from './accounts/routes';
 import { articleRoutes } from './articles/routes';
 import { installStarterArticles } from './articles/starter-articles';
+import { installRooms } from './chat/rooms';
+import { chatEvents, chatRoutes } from './chat/routes';
+import { communityRoutes } from './community/routes';
 import type { Route } from './http/route';
 import type { OnEvent } from './http/socket-event';
 import { inboxRoutes } from './inbox/routes';
 import { mediaRoutes } from './media/routes';
-import { moderationRoutes } from './moderation/routes';
+import { moderationRoutes, safetyRoutes } from './moderation/routes';
 import { questionEvents } from './questions/events';
 import {
   answerRoutes,
@@ -20,20 +23,25 @@ export const ROUTES: ((route: Route, services: Services) => void)[] = [
   accountRoutes,
   answerRoutes,
   articleRoutes,
+  chatRoutes,
+  communityRoutes,
   draftRoutes,
   inboxRoutes,
   mediaRoutes,
   moderationRoutes,
+  safetyRoutes,
   questionRoutes,
   searchRoutes,
   writerRoutes,
 ];
 
 export const EVENTS: ((onEvent: OnEvent, services: Services) => void)[] = [
+  chatEvents,
   questionEvents,
 ];
 
 /** What exists from the first start. Each runs at every start, on every node, and overwrites nothing. */
 export const INSTALLS: ((services: Services) => Promise<void>)[] = [
+  installRooms,
   installStarterArticles,
 ];

@@ -1,5 +1,10 @@
 import {
   ACCOUNT_STATUSES,
+  ADMIN_ACTS,
+  REPORT_ACTIONS,
+  REPORT_REASONS,
+  REPORT_STATUSES,
+  WATCHED_TERM_ACTIONS,
   CONTENT_TYPES,
   maximumOnly,
   ROLES,
@@ -10,14 +15,24 @@ import { z } from 'zod';
 import {
   CategoryChoice,
   distinct,
+  Flag,
   Id,
   IdParams,
   PageQuery,
   problem,
   typedText,
 } from './inputs';
-import { Done, pageOf, Person, Time, VisibilityChoice } from './records';
+import { MediaItem } from './media';
+import {
+  Done,
+  pageOf,
+  Person,
+  RecordId,
+  Time,
+  VisibilityChoice,
+} from './records';
 import { defineRoutes } from './route';
+import { Report } from './safety';
 
 export const ManagedUser = Person.extend({
   expertise: z.array(CategoryChoice),
@@ -26,9 +41,145 @@ export const ManagedUser = Person.extend({
 });
 export type ManagedUser = z.output<typeof ManagedUser>;
 
+const ContentCopy = z.object({
+  title: z.string().optional(),
+  body: z.string(),
+  media: z.array(MediaItem),
+});
+export type ContentCopy = z.output<typeof ContentCopy>;
+
+export const FiledReport = Report.extend({
+  reporterName: z.string().nullable(),
+  watchedTerms: z.array(z.string()),
+  handledBy: RecordId.nullable(),
+  /** The target as it was reported. Null once handled, if its author has deleted their account. */
+  copy: ContentCopy.nullable(),
+  /** These two cover every report of this status on the same target. */
+  reportCount: z.number(),
+  reasons: z.array(z.enum(REPORT_REASONS)),
+});
+export type FiledReport = z.output<typeof FiledReport>;
+
+export const ReportDetail = FiledReport.extend({
+  /** The latest reports on the same target, this one included. */
+  reports: z.array(FiledReport),
+  /** Null if the target is a person, or no longer exists. */
+  visibility: VisibilityChoice.nullable(),
+  /** What it was written under or after, oldest first. */
+  context: z.array(
+    z.object({ id: RecordId, authorName: z.string(), text: z.string() }),
+  ),
+  author: ManagedUser.extend({
+    timesReported: z.number(),
+    timesActioned: z.number(),
+  }).nullable(),
+  can: z.object({
+    hide: z.boolean(),
+    dismiss: z.boolean(),
+    disable: z.boolean(),
+  }),
+});
+export type ReportDetail = z.output<typeof ReportDetail>;
+
+export const HiddenContent = z.object({
+  id: RecordId,
+  targetType: z.enum(CONTENT_TYPES),
+  authorName: z.string(),
+  text: z.string(),
+  createdAt: Time,
+  can: z.object({ restore: z.boolean() }),
+});
+export type HiddenContent = z.output<typeof HiddenContent>;
+
+export const LogEntry = z.object({
+  id: RecordId,
+  adminId: RecordId,
+  /** Names are looked up when the log is read, and are null once an account is deleted. */
+  adminName: z.string().nullable(),
+  act: z.enum(ADMIN_ACTS),
+  targetType: z.string(),
+  targetId: RecordId,
+  subjectName: z.string().nullable(),
+  /** The role and categories that were given, or the watched term. */
+  detail: z.array(z.string()),
+  reason: z.string(),
+  createdAt: Time,
+});
+export type LogEntry = z.output<typeof LogEntry>;
+
+export const WatchedTerm = z.object({
+  id: RecordId,
+  term: z.string(),
+  action: z.enum(WATCHED_TERM_ACTIONS),
+});
+export type WatchedTerm = z.output<typeof WatchedTerm>;
+
 const Reason = typedText(TEXT_LIMITS.adminReason).optional();
 
 export const adminRoutes = defineRoutes({
+  'GET /admin/reports': {
+    summary: 'Reports: open ones oldest first, others newest first',
+    access: 'admin',
+    query: PageQuery.extend({
+      status: z.enum(REPORT_STATUSES).optional(),
+      /** One report for each target. */
+      grouped: Flag.optional(),
+      /** Privacy and scam reports only. */
+      urgent: Flag.optional(),
+    }),
+    reply: pageOf(FiledReport),
+  },
+  'GET /admin/reports/:id': {
+    summary: "A report in its context, with its author's record",
+    access: 'admin',
+    params: IdParams,
+    reply: ReportDetail,
+  },
+  'POST /admin/reports/:id/resolution': {
+    summary: 'Handle a report; 409 if another administrator came first',
+    access: 'admin',
+    params: IdParams,
+    body: z.object({
+      action: z.enum(REPORT_ACTIONS),
+      reason: Reason,
+      /** Closes the other open reports on the target too, as hiding always does. */
+      wholeTarget: z.boolean().default(false),
+    }),
+    reply: ReportDetail,
+  },
+  'GET /admin/hidden': {
+    summary: 'Hidden content, newest first',
+    access: 'admin',
+    query: PageQuery,
+    reply: pageOf(HiddenContent),
+  },
+  'GET /admin/log': {
+    summary: 'Every administrative act, newest first',
+    access: 'admin',
+    query: PageQuery,
+    reply: pageOf(LogEntry),
+  },
+  'GET /admin/terms': {
+    summary: 'The watched terms',
+    access: 'admin',
+    query: PageQuery,
+    reply: pageOf(WatchedTerm),
+  },
+  'PUT /admin/terms/:id': {
+    summary: 'Watch a term: text that holds it is refused, or reported',
+    access: 'admin',
+    params: IdParams,
+    body: WatchedTerm.pick({ action: true }).extend({
+      term: typedText(TEXT_LIMITS.watchedTerm),
+    }),
+    reply: WatchedTerm,
+  },
+  'DELETE /admin/terms/:id': {
+    summary: 'Stop watching a term',
+    access: 'admin',
+    params: IdParams,
+    reply: Done,
+  },
   'GET /admin/users': {
     summary:
       'Find users by name, or by their whole email address or phone number',

@@ -11,7 +11,14 @@ import {
   problem,
   typedText,
 } from './inputs';
-import { pageOf, Person, RecordId, Time, VisibilityChoice } from './records';
+import {
+  pageOf,
+  Person,
+  RecordId,
+  Remark,
+  Time,
+  VisibilityChoice,
+} from './records';
 import { defineRoutes } from './route';
 
 export const WriterCard = Person.extend({
@@ -21,16 +28,7 @@ export const WriterCard = Person.extend({
 });
 export type WriterCard = z.output<typeof WriterCard>;
 
-export const FollowUp = z.object({
-  id: RecordId,
-  answerId: RecordId.nullable(),
-  authorId: RecordId,
-  author: Person,
-  body: z.string(),
-  visibility: VisibilityChoice,
-  createdAt: Time,
-  can: z.object({ report: z.boolean() }),
-});
+export const FollowUp = Remark.extend({ answerId: RecordId.nullable() });
 export type FollowUp = z.output<typeof FollowUp>;
 
 export const Answer = z.object({

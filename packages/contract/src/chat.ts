@@ -1,3 +1,61 @@
+import { MESSAGE_KINDS, TEXT_LIMITS } from '@hk-life-q/rules';
+import { z } from 'zod';
+
+import { CategoryChoice, Id, IdParams, PageQuery, typedText } from './inputs';
+import { MediaItem } from './media';
+import { pageOf, Person, RecordId, Remark, Time } from './records';
 import { defineRoutes } from './route';
 
-export const chatRoutes = defineRoutes({});
+export const Message = Remark.pick({
+  id: true,
+  visibility: true,
+  createdAt: true,
+  can: true,
+}).extend({
+  roomId: RecordId,
+  /** Counts up within its room. After a gap, fetch the room again. */
+  position: z.number(),
+  senderId: RecordId,
+  sender: Person,
+  kind: z.enum(MESSAGE_KINDS),
+  text: z.string().nullable(),
+  mediaId: RecordId.nullable(),
+  media: MediaItem.nullable(),
+});
+export type Message = z.output<typeof Message>;
+
+export const ChatRoom = z.object({
+  id: RecordId,
+  name: z.string(),
+  topic: CategoryChoice.nullable(),
+  createdAt: Time,
+  lastMessage: Message.nullable(),
+});
+export type ChatRoom = z.output<typeof ChatRoom>;
+
+/** A text message needs `text`, and the other kinds `mediaId`. */
+export const NewMessage = z.object({
+  id: Id,
+  roomId: Id,
+  kind: z.enum(MESSAGE_KINDS),
+  text: typedText(TEXT_LIMITS.messageText).nullish(),
+  mediaId: Id.nullish(),
+  altText: typedText(TEXT_LIMITS.altText).optional(),
+});
+export type NewMessage = z.output<typeof NewMessage>;
+
+export const chatRoutes = defineRoutes({
+  'GET /rooms': {
+    summary: 'The chat rooms, each with its last message',
+    access: 'member',
+    query: PageQuery,
+    reply: pageOf(ChatRoom),
+  },
+  'GET /rooms/:id/messages': {
+    summary: "A room's messages, newest first",
+    access: 'member',
+    params: IdParams,
+    query: PageQuery,
+    reply: pageOf(Message),
+  },
+});

@@ -1,3 +1,55 @@
+import { TEXT_LIMITS } from '@hk-life-q/rules';
+import { z } from 'zod';
+
+import { Id, IdParams, PageQuery, typedText } from './inputs';
+import { ImageList, MediaItem } from './media';
+import { pageOf, RecordId, Remark } from './records';
 import { defineRoutes } from './route';
 
-export const communityRoutes = defineRoutes({});
+export const Post = Remark.extend({
+  images: z.array(MediaItem),
+  commentCount: z.number(),
+});
+export type Post = z.output<typeof Post>;
+
+export const Comment = Remark.extend({ postId: RecordId.nullable() });
+export type Comment = z.output<typeof Comment>;
+
+export const communityRoutes = defineRoutes({
+  'GET /posts': {
+    summary: 'The feed, newest first',
+    access: 'member',
+    query: PageQuery,
+    reply: pageOf(Post),
+  },
+  'POST /posts': {
+    summary: 'Post to the feed',
+    access: 'member',
+    body: z.object({
+      id: Id,
+      body: typedText(TEXT_LIMITS.postBody),
+      images: ImageList.default([]),
+    }),
+    reply: Post,
+  },
+  'GET /posts/:id': {
+    summary: 'A post',
+    access: 'member',
+    params: IdParams,
+    reply: Post,
+  },
+  'GET /posts/:id/comments': {
+    summary: "A post's comments, oldest first",
+    access: 'member',
+    params: IdParams,
+    query: PageQuery,
+    reply: pageOf(Comment),
+  },
+  'POST /posts/:id/comments': {
+    summary: 'Comment on a post',
+    access: 'member',
+    params: IdParams,
+    body: z.object({ id: Id, body: typedText(TEXT_LIMITS.commentBody) }),
+    reply: Comment,
+  },
+});

@@ -1,15 +1,20 @@
 import { z } from 'zod';
 
+import { Message, NewMessage } from './chat';
 import type { NoticeSignal } from './inbox';
 import { Id } from './inputs';
 import { Done, type ErrorReply } from './records';
 
 const QuestionRef = z.object({ questionId: Id });
+const RoomRef = z.object({ roomId: Id });
 
 /** What a client emits. Each is acknowledged with its reply or an `ErrorReply`. */
 export const clientEvents = {
   'question:watch': { payload: QuestionRef, reply: Done, writes: false },
   'question:unwatch': { payload: QuestionRef, reply: Done, writes: false },
+  'room:join': { payload: RoomRef, reply: Done, writes: false },
+  'room:leave': { payload: RoomRef, reply: Done, writes: false },
+  'message:send': { payload: NewMessage, reply: Message, writes: true },
 };
 
 type ClientEvents = typeof clientEvents;
@@ -31,6 +36,9 @@ export type ServerEvents = {
   'inbox:new': NoticeSignal;
   /** To the asker, and to whoever watches the question. */
   'question:changed': { questionId: string };
+  /** To those who joined the room, and to the sender. A restored message comes again. */
+  'message:new': Message;
+  'message:hidden': { id: string; roomId: string };
   /** One's own role, expertise or blocks changed, so what one may see and do has too. */
   'account:changed': Record<string, never>;
 };

@@ -18,6 +18,18 @@ export const Person = z.object({
 });
 export type Person = z.output<typeof Person>;
 
+/** A short piece that a member wrote. */
+export const Remark = z.object({
+  id: RecordId,
+  authorId: RecordId,
+  author: Person,
+  body: z.string(),
+  visibility: VisibilityChoice,
+  createdAt: Time,
+  can: z.object({ report: z.boolean() }),
+});
+export type Remark = z.output<typeof Remark>;
+
 export type Page<Item> = { items: Item[]; nextCursor: string | null };
 
 export function pageOf<Item extends z.ZodType>(

@@ -1,3 +1,82 @@
+import {
+  REPORT_REASONS,
+  REPORT_STATUSES,
+  REPORT_TARGET_TYPES,
+  TEXT_LIMITS,
+} from '@hk-life-q/rules';
+import { z } from 'zod';
+
+import { Id, PageQuery, typedText } from './inputs';
+import { Done, pageOf, Person, RecordId, Time } from './records';
 import { defineRoutes } from './route';
 
-export const safetyRoutes = defineRoutes({});
+/** As its reporter sees it. */
+export const Report = z.object({
+  id: RecordId,
+  /** Null if a watched term filed it, or its reporter has left. */
+  reporterId: RecordId.nullable(),
+  targetType: z.enum(REPORT_TARGET_TYPES),
+  targetId: RecordId,
+  reason: z.enum(REPORT_REASONS),
+  note: z.string(),
+  status: z.enum(REPORT_STATUSES),
+  handledAt: Time.nullable(),
+  createdAt: Time,
+});
+export type Report = z.output<typeof Report>;
+
+export const BlockedUser = Person.extend({
+  blockerId: RecordId,
+  blockedId: RecordId,
+  createdAt: Time,
+});
+export type BlockedUser = z.output<typeof BlockedUser>;
+
+const UserParams = z.object({ userId: Id });
+
+export const safetyRoutes = defineRoutes({
+  'POST /reports': {
+    summary: 'Report content or a person, once',
+    access: 'member',
+    body: Report.pick({ targetType: true, reason: true }).extend({
+      id: Id,
+      targetId: Id,
+      note: typedText(TEXT_LIMITS.reportNote).default(''),
+    }),
+    reply: Report,
+  },
+  'GET /me/reports': {
+    summary: 'My reports and their outcomes',
+    access: 'member',
+    query: PageQuery,
+    reply: pageOf(Report),
+  },
+  'GET /blocks': {
+    summary: 'The people I block',
+    access: 'member',
+    query: PageQuery,
+    reply: pageOf(BlockedUser),
+  },
+  'PUT /blocks/:userId': {
+    summary: 'Block someone, who is not told',
+    access: 'member',
+    params: UserParams,
+    reply: Done,
+  },
+  'DELETE /blocks/:userId': {
+    summary: 'Unblock someone',
+    access: 'member',
+    params: UserParams,
+    reply: Done,
+  },
+  'GET /me/export': {
+    summary: "All my data, without other people's identities",
+    access: 'account',
+    reply: z.record(z.string(), z.unknown()),
+  },
+  'DELETE /me': {
+    summary: 'Delete my account, with its content and media',
+    access: 'account',
+    reply: Done,
+  },
+});

@@ -35,6 +35,7 @@ export const MAX_LINKED_ARTICLES = 5;
 export const MAX_ARTICLE_SOURCES = 20;
 export const MAX_CACHED_ARTICLES = 40;
 export const MAX_FOLLOW_UPS_PER_ANSWER = 50;
+export const MAX_WATCHED_TERMS = 500;
 export const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 100;
 export const SIGN_IN_CODE_LENGTH = 6;

@@ -80,3 +80,20 @@ export type NoticeTargetType = (typeof NOTICE_TARGET_TYPES)[number];
 
 export const WATCHED_TERM_ACTIONS = ['refuse', 'report'] as const;
 export type WatchedTermAction = (typeof WATCHED_TERM_ACTIONS)[number];
+
+export const URGENT_REASONS: readonly ReportReason[] = ['privacy', 'scam'];
+
+export const REPORT_ACTIONS = ['hide', 'dismiss', 'disable'] as const;
+export type ReportAction = (typeof REPORT_ACTIONS)[number];
+
+export const ADMIN_ACTS = [
+  ...REPORT_ACTIONS,
+  'restore',
+  'enable',
+  'set_role',
+  'watch_term',
+  'unwatch_term',
+  'add_article',
+  'edit_article',
+] as const;
+export type AdminAct = (typeof ADMIN_ACTS)[number];

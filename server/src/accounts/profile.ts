@@ -1,4 +1,5 @@
 import type { Checked, Me } from '@hk-life-q/contract';
+import { foldText } from '@hk-life-q/rules/matching';
 import { eq, sql } from 'drizzle-orm';
 
 import { users } from '../db/schema';
@@ -37,7 +38,13 @@ export function updateMe(
   return write(services, async tx => {
     const [updated] = await tx.db
       .update(users)
-      .set({ displayName, bio, pushToken, termsAcceptedAt })
+      .set({
+        displayName,
+        foldedName: displayName && foldText(displayName),
+        bio,
+        pushToken,
+        termsAcceptedAt,
+      })
       .where(eq(users.id, id))
       .returning();
     const user = found(updated);

@@ -7,6 +7,7 @@ import { takeTurn } from '../db/database';
 import { articles, NOW, users } from '../db/schema';
 import { found, Refusal } from '../refusal';
 import { indexText } from '../writing/index-text';
+import { logAct, type Mandate } from '../writing/log-act';
 import { notifyFollowers } from '../writing/record-notice';
 import type { Write } from '../writing/write';
 
@@ -76,11 +77,11 @@ async function store(
   }
 }
 
-/** Resolves to false for a repeat, which changes nothing. */
 export async function addArticle(
   tx: Write,
+  mandate: Mandate,
   { id, translationOf, ...content }: Checked<'POST /admin/articles', 'body'>,
-): Promise<boolean> {
+): Promise<void> {
   const first = await lockArticle(tx, id);
   if (first && !holds(first, content)) {
     throw new Refusal(409, 'id_taken');
@@ -90,22 +91,30 @@ export async function addArticle(
       ? found(await lockArticle(tx, translationOf)).groupId
       : id;
     await store(tx, { id, groupId }, content);
+    await logAct(tx, mandate, {
+      act: 'add_article',
+      targetType: 'article',
+      targetId: id,
+    });
   }
-  return !first;
 }
 
-/** Resolves to false if nothing changed. */
 export async function editArticle(
   tx: Write,
+  mandate: Mandate,
   id: string,
   content: ArticleContent,
-): Promise<boolean> {
+): Promise<void> {
   const stored = found(await lockArticle(tx, id));
-  if (holds(stored, content)) {
-    return false;
+  if (!holds(stored, content)) {
+    await store(tx, stored, content, stored);
+    const hiding = content.visibility === 'hidden' ? 'hide' : 'restore';
+    await logAct(tx, mandate, {
+      act: content.visibility === stored.visibility ? 'edit_article' : hiding,
+      targetType: 'article',
+      targetId: id,
+    });
   }
-  await store(tx, stored, content, stored);
-  return true;
 }
 
 /** Adds what is missing, and never touches an article that is there. */

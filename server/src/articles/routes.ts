@@ -20,11 +20,13 @@ export function articleRoutes(route: Route, services: Services): void {
     listArticles(services, CONSOLE_SIGHT, query),
   );
   route('POST /admin/articles', async ({ viewer, body }) => {
-    await write(services, tx => addArticle(tx, body));
+    await write(services, tx => addArticle(tx, { adminId: viewer.id }, body));
     return readArticle(services, viewer, CONSOLE_SIGHT, body.id);
   });
   route('PUT /admin/articles/:id', async ({ viewer, params, body }) => {
-    await write(services, tx => editArticle(tx, params.id, body));
+    await write(services, tx =>
+      editArticle(tx, { adminId: viewer.id }, params.id, body),
+    );
     return readArticle(services, viewer, CONSOLE_SIGHT, params.id);
   });
 }

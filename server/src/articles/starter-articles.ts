@@ -3,16 +3,13 @@ import { join } from 'node:path';
 
 import { ArticleContent } from '@hk-life-q/contract';
 import { inArray } from 'drizzle-orm';
-import { v5 as idFromName } from 'uuid';
 
 import { articles } from '../db/schema';
+import { fixedId } from '../hash';
 import { STARTER_ARTICLES_DIR } from '../paths';
 import type { Services } from '../services';
 import { write } from '../writing/write';
 import { addIfAbsent } from './edit-articles';
-
-// Changing it would install every starter article a second time.
-const ID_NAMESPACE = '6f1d3c52-8a47-4b0e-9c35-2e7b9a04d852';
 
 /** Each file is `<name>.<language>.md`: YAML between two rules, then the body. */
 async function readStarterArticle(
@@ -24,7 +21,7 @@ async function readStarterArticle(
     await readFile(join(STARTER_ARTICLES_DIR, file), 'utf8')
   ).split(/^---$/m);
   return {
-    groupId: idFromName(name, ID_NAMESPACE),
+    groupId: fixedId(name),
     content: ArticleContent.parse({
       ...parse(heading),
       language,
@@ -43,7 +40,7 @@ export async function installStarterArticles(
     files
       .sort()
       .reverse()
-      .map(file => [idFromName(file, ID_NAMESPACE), file]),
+      .map(file => [fixedId(file), file]),
   );
   const present = await services.db
     .select({ id: articles.id })

@@ -1,10 +1,17 @@
-import type { MediaItem } from '@hk-life-q/contract';
-import type { MediaParentType } from '@hk-life-q/rules';
+import type { MediaItem, Remark } from '@hk-life-q/contract';
+import {
+  canReport,
+  type Actor,
+  type ContentType,
+  type MediaParentType,
+} from '@hk-life-q/rules';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
+import { CONTENT_TABLES } from './content-tables';
 import type { Db } from './database';
 import { prepared, type Slots } from './prepared';
 import { articles, blocks, media, users } from './schema';
+import { shownVisibility } from './visibility';
 
 // What several areas show of one another's tables. Listing the fields keeps private ones out.
 
@@ -13,6 +20,27 @@ export const personColumns = {
   displayName: users.displayName,
   role: users.role,
 };
+
+/** Join `users` on the author. */
+export function remarkColumns(type: ContentType) {
+  const { id, seq, authorId, body, createdAt } = CONTENT_TABLES[type];
+  return {
+    id,
+    seq,
+    authorId,
+    author: personColumns,
+    body,
+    visibility: shownVisibility(type),
+    createdAt,
+  };
+}
+
+export function presentRemark<Row extends Omit<Remark, 'can'>>(
+  viewer: Actor | null,
+  row: Row,
+): Row & Remark {
+  return { ...row, can: { report: canReport(viewer, row) } };
+}
 
 export const articleSummaryColumns = {
   id: articles.id,

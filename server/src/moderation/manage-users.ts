@@ -1,6 +1,7 @@
 import type { Checked, ManagedUser, Page } from '@hk-life-q/contract';
 import { tidyEmail } from '@hk-life-q/rules';
-import { and, desc, eq, or, sql } from 'drizzle-orm';
+import { foldText } from '@hk-life-q/rules/matching';
+import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 
 import { readPhoneNumber } from '../accounts/phone-number';
 import { takeTurn } from '../db/database';
@@ -10,9 +11,10 @@ import { users } from '../db/schema';
 import { audience } from '../outside/live';
 import { found, invalidField, Refusal } from '../refusal';
 import type { Services } from '../services';
+import { logAct, type Mandate } from '../writing/log-act';
 import type { Write } from '../writing/write';
 
-const managedColumns = {
+export const managedColumns = {
   ...personColumns,
   seq: users.seq,
   expertise: users.expertise,
@@ -20,63 +22,94 @@ const managedColumns = {
   createdAt: users.createdAt,
 };
 
+function matching(typed: string): SQL | undefined {
+  const name = foldText(typed);
+  // The index narrows it to names that hold every character.
+  const inName = sql`string_to_array(${users.foldedName}, null) @> string_to_array(${name}, null) and strpos(${users.foldedName}, ${name}) > 0`;
+  return or(
+    inName,
+    eq(users.email, tidyEmail(typed)),
+    eq(users.phone, readPhoneNumber(typed) ?? typed),
+  );
+}
+
 export async function findUsers(
   { db }: Services,
   query: Checked<'GET /admin/users', 'query'>,
 ): Promise<Page<ManagedUser>> {
-  const { q } = query;
   const { cursor, rowLimit } = pagingOf(query);
-  const matches = q
-    ? or(
-        sql`strpos(lower(${users.displayName}), lower(${q})) > 0`,
-        eq(users.email, tidyEmail(q)),
-        eq(users.phone, readPhoneNumber(q) ?? q),
-      )
-    : undefined;
   const rows = await db
     .select(managedColumns)
     .from(users)
-    .where(and(matches, before(users.seq, cursor)))
+    .where(
+      and(query.q ? matching(query.q) : undefined, before(users.seq, cursor)),
+    )
     .orderBy(desc(users.seq))
     .limit(rowLimit);
   return toPage(rows, query, row => row);
 }
 
-export async function changeUser(
+/** Runs a change to one account, and refuses it if it leaves no active administrator. */
+export async function keepingAnAdministrator<Result>(
   tx: Write,
   id: string,
-  changes: Checked<'PATCH /admin/users/:id', 'body'>,
-): Promise<ManagedUser> {
+  change: (user: typeof users.$inferSelect) => Promise<Result>,
+): Promise<Result> {
   // Two administrators demoting each other must not both succeed.
   await takeTurn(tx.db, 'administrators');
-  const [stored] = await tx.db
-    .select(managedColumns)
-    .from(users)
-    .where(eq(users.id, id));
-  const user = found(stored);
-  const { role = user.role, status = user.status } = changes;
-  const expertise =
-    role === 'writer' ? (changes.expertise ?? user.expertise) : [];
-  if (role === 'writer' && expertise.length === 0) {
-    throw invalidField('expertise', 'required');
-  }
-  await tx.db
-    .update(users)
-    .set({ role, status, expertise })
-    .where(eq(users.id, id));
+  const user = found(
+    (await tx.db.select().from(users).where(eq(users.id, id)))[0],
+  );
+  const result = await change(user);
   if (
     user.role === 'admin' &&
-    (await tx.db.$count(
+    !(await tx.db.$count(
       users,
       sql`${users.role} = 'admin' and ${users.status} = 'active'`,
-    )) === 0
+    ))
   ) {
     throw new Refusal(409, 'last_admin');
   }
-  tx.afterCommit(({ live }) =>
-    status === 'disabled'
-      ? live.drop(audience.user(id))
-      : live.send([audience.user(id)], 'account:changed', {}),
-  );
-  return { ...user, role, status, expertise };
+  return result;
+}
+
+export function changeUser(
+  tx: Write,
+  mandate: Mandate,
+  id: string,
+  changes: Checked<'PATCH /admin/users/:id', 'body'>,
+): Promise<ManagedUser> {
+  return keepingAnAdministrator(tx, id, async user => {
+    const { role = user.role, status = user.status } = changes;
+    const expertise =
+      role === 'writer' ? (changes.expertise ?? user.expertise) : [];
+    if (role === 'writer' && expertise.length === 0) {
+      throw invalidField('expertise', 'required');
+    }
+    await tx.db
+      .update(users)
+      .set({ role, status, expertise })
+      .where(eq(users.id, id));
+
+    const target = { targetType: 'user', targetId: id, subjectId: id };
+    if (role !== user.role || expertise.join() !== user.expertise.join()) {
+      await logAct(tx, mandate, {
+        act: 'set_role',
+        ...target,
+        detail: [role, ...expertise],
+      });
+    }
+    if (status !== user.status) {
+      await logAct(tx, mandate, {
+        act: status === 'disabled' ? 'disable' : 'enable',
+        ...target,
+      });
+    }
+    tx.afterCommit(({ live }) =>
+      status === 'disabled'
+        ? live.drop(audience.user(id))
+        : live.send([audience.user(id)], 'account:changed', {}),
+    );
+    return { ...user, role, status, expertise };
+  });
 }

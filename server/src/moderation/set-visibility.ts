@@ -1,62 +1,99 @@
-import type { ContentType, Visibility } from '@hk-life-q/rules';
-import { eq } from 'drizzle-orm';
+import type { HiddenContent, Page, PageQuery } from '@hk-life-q/contract';
+import {
+  CONTENT_TYPES,
+  type ContentType,
+  type Visibility,
+} from '@hk-life-q/rules';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
+import { announceMessage } from '../chat/send-message';
 import { CONTENT_TABLES } from '../db/content-tables';
-import { answers, followUps } from '../db/schema';
+import { before, pagingOf, toPage } from '../db/paging';
+import { messages } from '../db/schema';
 import { CONSOLE_SIGHT } from '../db/visibility';
 import { announceChange, lockQuestion } from '../questions/lock-question';
 import { settleQuestion } from '../questions/settle-question';
 import { found, Refusal } from '../refusal';
+import type { Services } from '../services';
+import { logAct, type Mandate } from '../writing/log-act';
 import type { Write } from '../writing/write';
+import { closeReports, lockTarget, onTarget } from './close-reports';
+import { listChain, listContent } from './content-context';
 
-export type Target = { targetType: ContentType; targetId: string };
-
-async function questionIdOf(
-  { db }: Write,
-  { targetType, targetId }: Target,
-): Promise<string | null | undefined> {
-  if (targetType !== 'answer' && targetType !== 'follow_up') {
-    return targetType === 'question' ? targetId : undefined;
-  }
-  const answerId =
-    targetType === 'answer'
-      ? targetId
-      : db
-          .select({ id: followUps.answerId })
-          .from(followUps)
-          .where(eq(followUps.id, targetId));
-  const [answer] = await db
-    .select({ questionId: answers.questionId })
-    .from(answers)
-    .where(eq(answers.id, answerId));
-  return answer?.questionId;
-}
+type Target = { targetType: ContentType; targetId: string };
 
 export async function setVisibility(
   tx: Write,
+  mandate: Mandate,
   target: Target,
   visibility: Visibility,
 ): Promise<void> {
-  const questionId = await questionIdOf(tx, target);
-  const question = questionId
-    ? await lockQuestion(tx, CONSOLE_SIGHT, questionId)
-    : undefined;
-  const isQuestion = target.targetType === 'question';
+  const { targetType, targetId } = target;
+  await lockTarget(tx, target);
+  const root = found((await listChain(tx.db, targetType, targetId)).at(-1));
+  const question =
+    root.targetType === 'question'
+      ? await lockQuestion(tx, CONSOLE_SIGHT, root.id)
+      : undefined;
+  const isQuestion = targetType === 'question';
   if (isQuestion && question?.withdrawn && visibility === 'public') {
     throw new Refusal(409, 'withdrawn');
   }
-  const table = CONTENT_TABLES[target.targetType];
+  if (visibility === 'hidden') {
+    await closeReports(tx, onTarget(target), 'actioned', mandate.adminId);
+  }
+
+  const table = CONTENT_TABLES[targetType];
   const [changed] = await tx.db
     .update(table)
     .set({ visibility })
-    .where(eq(table.id, target.targetId))
+    .where(and(eq(table.id, targetId), ne(table.visibility, visibility)))
     .returning({ authorId: table.authorId });
-  const { authorId } = found(changed);
+  if (!changed) {
+    return;
+  }
+  await logAct(tx, mandate, {
+    act: visibility === 'hidden' ? 'hide' : 'restore',
+    ...target,
+    subjectId: changed.authorId,
+  });
   if (question) {
     await settleQuestion(
       tx,
       isQuestion ? { ...question, visibility } : question,
     );
-    announceChange(tx, question, authorId);
+    announceChange(tx, question, changed.authorId);
+  } else if (targetType === 'message') {
+    announceMessage(
+      tx,
+      found(
+        (
+          await tx.db.select().from(messages).where(eq(messages.id, targetId))
+        )[0],
+      ),
+    );
   }
+}
+
+export async function listHidden(
+  { db }: Services,
+  query: PageQuery,
+): Promise<Page<HiddenContent>> {
+  const { cursor, rowLimit } = pagingOf(query);
+  const ofEachType = CONTENT_TYPES.map(type => {
+    const table = CONTENT_TABLES[type];
+    return listContent(
+      db,
+      type,
+      and(sql`${table.visibility} = 'hidden'`, before(table.seq, cursor)),
+      rowLimit,
+    );
+  });
+  const lines = (await Promise.all(ofEachType))
+    .flat()
+    .sort((a, b) => b.seq - a.seq);
+  return toPage(lines, query, line => ({
+    ...line,
+    can: { restore: !line.withdrawn },
+  }));
 }

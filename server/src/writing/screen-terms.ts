@@ -1,22 +1,13 @@
-import type { ReportTargetType } from '@hk-life-q/rules';
 import {
   holdsWatchedTerm,
   prepareWatchedText,
 } from '@hk-life-q/rules/matching';
 
 import { prepared, type Slots } from '../db/prepared';
-import { reports, watchedTerms } from '../db/schema';
+import { watchedTerms } from '../db/schema';
 import { Refusal } from '../refusal';
+import { fileReport, type Reported } from './file-report';
 import type { Write } from './write';
-
-type Written = {
-  type: ReportTargetType;
-  id: string;
-  authorId: string;
-  title?: string;
-  body: string;
-  altTexts?: string[];
-};
 
 const selectTerms = prepared((db, _: Slots<Record<string, never>>) =>
   db
@@ -27,27 +18,28 @@ const selectTerms = prepared((db, _: Slots<Record<string, never>>) =>
 /** Call it once the row and its media are written. A watched term refuses the text or files a report. */
 export async function screenTerms(
   tx: Write,
-  { type, id, authorId, title, body, altTexts = [] }: Written,
+  written: Reported & { altTexts?: string[] },
 ): Promise<void> {
   const terms = await selectTerms(tx.db, {});
   if (terms.length === 0) {
     return;
   }
-  const text = prepareWatchedText([title, body, ...altTexts].join('\n'));
-  const held = terms.filter(({ term }) => holdsWatchedTerm(text, term));
+  const texts = [
+    written.title ?? '',
+    written.body,
+    ...(written.altTexts ?? []),
+  ].map(prepareWatchedText);
+  const held = terms.filter(({ term }) =>
+    texts.some(text => holdsWatchedTerm(text, term)),
+  );
   const refused = held.find(({ action }) => action === 'refuse');
   if (refused) {
     throw new Refusal(400, 'refused_term', { term: refused.term });
   }
   if (held.length > 0) {
-    const note = held.map(({ term }) => term).join(', ');
-    await tx.db.insert(reports).values({
-      targetType: type,
-      targetId: id,
-      targetAuthorId: authorId,
+    await fileReport(tx, written, {
       reason: 'other',
-      note,
-      copy: { title, body },
+      watchedTerms: held.map(({ term }) => term),
     });
   }
 }

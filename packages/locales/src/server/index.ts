@@ -1,7 +1,17 @@
+import { categories } from '../app/categories';
 import { errors } from './errors';
 import { mail } from './mail';
 import { notices } from './notices';
 import { pages } from './pages';
+import { rooms } from './rooms';
 import { fields } from '../fields';
 
-export const serverMessages = { errors, mail, notices, pages, fields };
+export const serverMessages = {
+  categories,
+  rooms,
+  errors,
+  mail,
+  notices,
+  pages,
+  fields,
+};

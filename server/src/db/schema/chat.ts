@@ -9,7 +9,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { nowColumn, orderColumn } from './columns';
-import { contentColumns } from './content-columns';
+import { contentColumns, hiddenIndex } from './content-columns';
 
 export const chatRooms = pgTable('chat_rooms', {
   id: uuid().primaryKey(),
@@ -34,6 +34,7 @@ export const messages = pgTable(
   },
   table => [
     uniqueIndex().on(table.roomId, table.position),
+    hiddenIndex('messages', table.seq),
     index().on(table.authorId),
   ],
 );

@@ -1,9 +1,10 @@
 import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
 
-import { contentColumns } from './content-columns';
+import { contentColumns, hiddenIndex } from './content-columns';
 
 export const posts = pgTable('posts', contentColumns(), table => [
   index().on(table.seq),
+  hiddenIndex('posts', table.seq),
   index().on(table.authorId),
 ]);
 
@@ -13,5 +14,9 @@ export const comments = pgTable(
     ...contentColumns(),
     postId: uuid().references(() => posts.id, { onDelete: 'set null' }),
   },
-  table => [index().on(table.postId, table.seq), index().on(table.authorId)],
+  table => [
+    index().on(table.postId, table.seq),
+    hiddenIndex('comments', table.seq),
+    index().on(table.authorId),
+  ],
 );

@@ -1,8 +1,23 @@
 import type { Visibility } from '@hk-life-q/rules';
-import { boolean, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  text,
+  uuid,
+  type ExtraConfigColumn as IndexColumn,
+  type IndexBuilder,
+} from 'drizzle-orm/pg-core';
 
 import { ownerColumn } from './accounts';
 import { nowColumn, orderColumn } from './columns';
+
+/** For the console's list of hidden content. */
+export function hiddenIndex(name: string, seq: IndexColumn): IndexBuilder {
+  return index(`${name}_hidden_index`)
+    .on(seq)
+    .where(sql`visibility = 'hidden'`);
+}
 
 /** What everything that members write has in common, so one filter and one retry rule serve all. */
 export const contentColumns = () => ({

@@ -1,4 +1,6 @@
+import type { ContentCopy } from '@hk-life-q/contract';
 import type {
+  AdminAct,
   ReportReason,
   ReportStatus,
   ReportTargetType,
@@ -17,8 +19,6 @@ import {
 import { mentionColumn } from './accounts';
 import { nowColumn, orderColumn, time } from './columns';
 
-export type ReportedCopy = { title?: string; body: string };
-
 export const reports = pgTable(
   'reports',
   {
@@ -31,8 +31,9 @@ export const reports = pgTable(
     targetAuthorId: mentionColumn(),
     reason: text().$type<ReportReason>().notNull(),
     note: text().notNull().default(''),
+    watchedTerms: text().array().notNull().default([]),
     /** The target as it was reported, for administrators only. */
-    copy: jsonb().$type<ReportedCopy>(),
+    copy: jsonb().$type<ContentCopy>(),
     mediaIds: uuid().array().notNull().default([]),
     status: text().$type<ReportStatus>().notNull().default('open'),
     handledBy: uuid(),
@@ -42,12 +43,33 @@ export const reports = pgTable(
   table => [
     uniqueIndex().on(table.reporterId, table.targetType, table.targetId),
     index().on(table.status, table.seq),
-    index().on(table.targetId),
+    index().on(table.targetId, table.seq),
+    index().on(table.seq),
+    index().on(table.reporterId, table.seq),
     index().on(table.targetAuthorId),
     index()
       .using('gin', table.mediaIds)
       .where(sql`media_ids <> '{}'`),
   ],
+);
+
+/** A trigger refuses to change or remove a row. People are held as bare ids, which outlive their accounts. */
+export const adminLog = pgTable(
+  'admin_log',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    seq: orderColumn(),
+    adminId: uuid().notNull(),
+    act: text().$type<AdminAct>().notNull(),
+    targetType: text().notNull(),
+    targetId: uuid().notNull(),
+    /** Whose account or content it was. */
+    subjectId: uuid(),
+    detail: text().array().notNull().default([]),
+    reason: text().notNull().default(''),
+    createdAt: nowColumn(),
+  },
+  table => [index().on(table.seq)],
 );
 
 export const watchedTerms = pgTable('watched_terms', {

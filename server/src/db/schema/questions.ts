@@ -15,7 +15,7 @@ import {
 
 import { ownerColumn } from './accounts';
 import { nowColumn, orderColumn, time } from './columns';
-import { contentColumns } from './content-columns';
+import { contentColumns, hiddenIndex } from './content-columns';
 
 export type DraftImage = { id: string; altText: string | null };
 
@@ -59,6 +59,7 @@ export const questions = pgTable(
   },
   table => [
     index().on(table.seq),
+    hiddenIndex('questions', table.seq),
     index().on(table.category, table.seq),
     index().on(table.authorId, table.seq),
     index()
@@ -91,6 +92,7 @@ export const answers = pgTable(
   },
   table => [
     index().on(table.questionId, table.seq),
+    hiddenIndex('answers', table.seq),
     index().on(table.authorId, table.seq),
     index()
       .on(table.authorId, table.questionId)
@@ -104,7 +106,11 @@ export const followUps = pgTable(
     ...contentColumns(),
     answerId: uuid().references(() => answers.id, { onDelete: 'set null' }),
   },
-  table => [index().on(table.answerId, table.seq), index().on(table.authorId)],
+  table => [
+    index().on(table.answerId, table.seq),
+    hiddenIndex('follow_ups', table.seq),
+    index().on(table.authorId),
+  ],
 );
 
 /** A writer's totals are the sum of a few rows, so that their answers do not all wait on one lock. */

@@ -11,7 +11,11 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
-import { articleSummaryColumns, personColumns } from '../../db/projections';
+import {
+  articleSummaryColumns,
+  presentRemark,
+  remarkColumns,
+} from '../../db/projections';
 import {
   answers,
   articles,
@@ -68,15 +72,7 @@ type AnswerRow = Awaited<ReturnType<typeof selectAnswers>>[number];
 const selectFollowUps = prepared(
   (db, slots: Slots<Sight & { answerIds?: string[]; id?: string }>) =>
     db
-      .select({
-        id: followUps.id,
-        answerId: followUps.answerId,
-        authorId: followUps.authorId,
-        author: personColumns,
-        body: followUps.body,
-        visibility: shownVisibility('follow_up'),
-        createdAt: followUps.createdAt,
-      })
+      .select({ ...remarkColumns('follow_up'), answerId: followUps.answerId })
       .from(followUps)
       .innerJoin(users, eq(users.id, followUps.authorId))
       .where(
@@ -96,7 +92,7 @@ export async function listFollowUps(
   which: { answerIds: string[] } | { id: string },
 ): Promise<FollowUp[]> {
   const rows = await selectFollowUps(db, { ...sightOf(viewer), ...which });
-  return rows.map(row => ({ ...row, can: { report: canReport(viewer, row) } }));
+  return rows.map(row => presentRemark(viewer, row));
 }
 
 export async function listVisibleArticles(

@@ -3,7 +3,6 @@ import type { Language } from '@hk-life-q/rules';
 import { defineMessages } from '../../define-messages';
 import { accounts } from './accounts';
 import { articles } from './articles';
-import { community } from './community';
 import { media } from './media';
 import { moderation } from './moderation';
 import { operation } from './operation';
@@ -13,7 +12,6 @@ import { requests } from './requests';
 const inLanguage = (language: Language) => ({
   ...accounts[language],
   ...articles[language],
-  ...community[language],
   ...media[language],
   ...moderation[language],
   ...operation[language],

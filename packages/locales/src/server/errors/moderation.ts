@@ -2,18 +2,37 @@ import { defineMessages } from '../../define-messages';
 
 export const moderation = defineMessages({
   en: {
+    own_content: 'You cannot report yourself or what you wrote.',
+    already_reported: 'You have already reported this.',
+    already_handled: 'Another administrator has already handled this report.',
+    cannot_hide_person:
+      'A person cannot be hidden. Disable the account or dismiss the report.',
+    block_self: 'You cannot block yourself.',
+    term_cap: 'At most {{limit}} terms can be watched.',
     admins_only: 'Only administrators can do that.',
     last_admin: 'This is the last active administrator. Appoint another first.',
     withdrawn: 'The asker withdrew this question, so it cannot be restored.',
     refused_term: '“{{term}}” is not allowed here. Please reword it.',
   },
   'zh-Hant': {
+    own_content: '你不能舉報自己或自己的內容。',
+    already_reported: '你已經舉報過這項內容。',
+    already_handled: '另一位管理員已處理這項舉報。',
+    cannot_hide_person: '不能隱藏用戶，請停用帳戶或駁回舉報。',
+    block_self: '你不能封鎖自己。',
+    term_cap: '最多只可監察 {{limit}} 個字詞。',
     admins_only: '只有管理員才可以這樣做。',
     last_admin: '這是最後一位有效的管理員，請先委任另一位。',
     withdrawn: '發問者已撤回這條問題，不能還原。',
     refused_term: '這裡不容許「{{term}}」，請修改內容。',
   },
   'zh-Hans': {
+    own_content: '你不能举报自己或自己的内容。',
+    already_reported: '你已经举报过这项内容。',
+    already_handled: '另一位管理员已处理这项举报。',
+    cannot_hide_person: '不能隐藏用户，请停用账户或驳回举报。',
+    block_self: '你不能屏蔽自己。',
+    term_cap: '最多只能监控 {{limit}} 个字词。',
     admins_only: '只有管理员才能这样做。',
     last_admin: '这是最后一位有效的管理员，请先任命另一位。',
     withdrawn: '提问者已撤回这个问题，不能恢复。',

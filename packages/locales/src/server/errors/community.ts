@@ -1,7 +1,0 @@
-import { defineMessages } from '../../define-messages';
-
-export const community = defineMessages({
-  en: {},
-  'zh-Hant': {},
-  'zh-Hans': {},
-});

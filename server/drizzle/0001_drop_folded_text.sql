@@ -1,1 +1,0 @@
-DROP TABLE "search_entries" CASCADE;

@@ -1,1 +1,0 @@
-ALTER TABLE "articles" ADD COLUMN "ever_public" boolean DEFAULT false NOT NULL;

@@ -1,0 +1,81 @@
+import type { ChatRoom, Page, PageQuery } from '@hk-life-q/contract';
+import { CATEGORIES, type Category, type Language } from '@hk-life-q/rules';
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { Db } from '../db/database';
+import { after, asLimit, pagingOf, toPage, type Paging } from '../db/paging';
+import { prepared, type Slots } from '../db/prepared';
+import { chatRooms, messages } from '../db/schema';
+import { sightOf, visible, type Sight } from '../db/visibility';
+import { fixedId } from '../hash';
+import { found } from '../refusal';
+import type { Services, Viewer } from '../services';
+import { words } from '../words';
+import { listMessages } from './read-messages';
+
+function nameOf(topic: Category | null, language: Language): string {
+  return topic
+    ? words.categories[language].name[topic]
+    : words.rooms[language].general;
+}
+
+export async function installRooms({ db }: Services): Promise<void> {
+  const rooms = [null, ...CATEGORIES].map(topic => ({
+    id: fixedId(`room ${topic}`),
+    topic,
+    name: nameOf(topic, 'en'),
+  }));
+  await db.insert(chatRooms).values(rooms).onConflictDoNothing();
+}
+
+const selectRooms = prepared((db, slots: Slots<Sight & Paging>) =>
+  db
+    .select({
+      id: chatRooms.id,
+      seq: chatRooms.seq,
+      topic: chatRooms.topic,
+      createdAt: chatRooms.createdAt,
+      lastId: sql<
+        string | null
+      >`(select id from ${messages} where ${and(eq(messages.roomId, chatRooms.id), visible('message', slots))} order by position desc limit 1)`,
+    })
+    .from(chatRooms)
+    .where(after(chatRooms.seq, slots.cursor))
+    .orderBy(chatRooms.seq)
+    .limit(asLimit(slots.rowLimit)),
+);
+
+export async function listRooms(
+  { db }: Services,
+  viewer: Viewer,
+  query: PageQuery,
+  language: Language,
+): Promise<Page<ChatRoom>> {
+  const rooms = await selectRooms(db, {
+    ...sightOf(viewer),
+    ...pagingOf(query),
+  });
+  const ids = rooms.flatMap(room => room.lastId ?? []);
+  const { items } = await listMessages(
+    db,
+    viewer,
+    { ids },
+    { limit: ids.length },
+  );
+  return toPage(rooms, query, room => ({
+    ...room,
+    name: nameOf(room.topic, language),
+    lastMessage: items.find(message => message.id === room.lastId) ?? null,
+  }));
+}
+
+const selectRoom = prepared((db, slots: Slots<{ id: string }>) =>
+  db
+    .select({ id: chatRooms.id })
+    .from(chatRooms)
+    .where(eq(chatRooms.id, slots.id)),
+);
+
+export async function refuseUnknownRoom(db: Db, id: string): Promise<void> {
+  found((await selectRoom(db, { id }))[0]);
+}

@@ -1,0 +1,69 @@
+import type { BlockedUser, Page, PageQuery } from '@hk-life-q/contract';
+import { and, desc, eq } from 'drizzle-orm';
+
+import { before, pagingOf, toPage } from '../db/paging';
+import { personColumns } from '../db/projections';
+import { blocks, follows, users } from '../db/schema';
+import { audience } from '../outside/live';
+import { Refusal } from '../refusal';
+import type { Services, Viewer } from '../services';
+import { write } from '../writing/write';
+
+export async function listBlocks(
+  { db }: Services,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Page<BlockedUser>> {
+  const { cursor, rowLimit } = pagingOf(query);
+  const rows = await db
+    .select({
+      ...personColumns,
+      seq: blocks.seq,
+      blockerId: blocks.blockerId,
+      blockedId: blocks.blockedId,
+      createdAt: blocks.createdAt,
+    })
+    .from(blocks)
+    .innerJoin(users, eq(users.id, blocks.blockedId))
+    .where(and(eq(blocks.blockerId, viewer.id), before(blocks.seq, cursor)))
+    .orderBy(desc(blocks.seq))
+    .limit(rowLimit);
+  return toPage(rows, query, row => row);
+}
+
+/** Nothing here reaches the blocked person, not even the loss of their own follow. */
+export function setBlocked(
+  services: Services,
+  { id: blockerId }: Viewer,
+  blockedId: string,
+  isBlocked: boolean,
+): Promise<void> {
+  if (blockerId === blockedId) {
+    throw new Refusal(400, 'block_self');
+  }
+  return write(services, async ({ db, afterCommit }) => {
+    if (isBlocked) {
+      await db
+        .insert(blocks)
+        .values({ blockerId, blockedId })
+        .onConflictDoNothing();
+      await db
+        .delete(follows)
+        .where(
+          and(
+            eq(follows.followerId, blockerId),
+            eq(follows.writerId, blockedId),
+          ),
+        );
+    } else {
+      await db
+        .delete(blocks)
+        .where(
+          and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)),
+        );
+    }
+    afterCommit(({ live }) =>
+      live.send([audience.user(blockerId)], 'account:changed', {}),
+    );
+  });
+}

@@ -1,0 +1,95 @@
+import type { Checked, Page, PageQuery, Report } from '@hk-life-q/contract';
+import type { ReportTargetType } from '@hk-life-q/rules';
+import { and, desc, eq, or } from 'drizzle-orm';
+
+import { CONTENT_TABLES } from '../db/content-tables';
+import type { Db } from '../db/database';
+import { before, pagingOf, toPage } from '../db/paging';
+import { questions, reports, users } from '../db/schema';
+import { visible } from '../db/visibility';
+import { allow, found, Refusal } from '../refusal';
+import type { Services, Viewer } from '../services';
+import { fileReport, type Reported } from '../writing/file-report';
+import { write } from '../writing/write';
+
+async function findTarget(
+  db: Db,
+  viewer: Viewer,
+  type: ReportTargetType,
+  id: string,
+): Promise<Reported> {
+  if (type === 'user') {
+    const [user] = await db
+      .select({ title: users.displayName, body: users.bio })
+      .from(users)
+      .where(eq(users.id, id));
+    return { type, id, authorId: id, ...found(user) };
+  }
+  const table = CONTENT_TABLES[type];
+  const [content] = await db
+    .select({
+      authorId: table.authorId,
+      body: table.body,
+      ...(type === 'question' && { title: questions.title }),
+    })
+    .from(table)
+    // Blocking someone first must not stand in the way of reporting them.
+    .where(
+      and(
+        eq(table.id, id),
+        visible(type, { viewerId: viewer.id, ignoresBlocks: true }),
+      ),
+    );
+  return { type, id, ...found(content) };
+}
+
+export function report(
+  services: Services,
+  viewer: Viewer,
+  sent: Checked<'POST /reports', 'body'>,
+): Promise<Report> {
+  const { id, targetType, targetId, reason, note } = sent;
+  const onThisTarget = and(
+    eq(reports.reporterId, viewer.id),
+    eq(reports.targetType, targetType),
+    eq(reports.targetId, targetId),
+  );
+  return write(services, async tx => {
+    const findClash = async (): Promise<Report | undefined> =>
+      (
+        await tx.db
+          .select()
+          .from(reports)
+          .where(or(eq(reports.id, id), onThisTarget))
+      )[0];
+    let stored = await findClash();
+    if (!stored) {
+      const target = await findTarget(tx.db, viewer, targetType, targetId);
+      allow(target.authorId !== viewer.id, 'own_content');
+      await fileReport(tx, target, { id, reporterId: viewer.id, reason, note });
+      stored = found(await findClash());
+    }
+    if (stored.reporterId !== viewer.id || stored.targetId !== targetId) {
+      throw new Refusal(409, 'id_taken');
+    }
+    if (stored.id !== id || stored.reason !== reason || stored.note !== note) {
+      throw new Refusal(409, 'already_reported');
+    }
+    return stored;
+  });
+}
+
+export async function listOwnReports(
+  { db }: Services,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Page<Report>> {
+  const { cursor, rowLimit } = pagingOf(query);
+  const rows = await db
+    .select()
+    .from(reports)
+    .where(and(eq(reports.reporterId, viewer.id), before(reports.seq, cursor)))
+    .orderBy(desc(reports.seq))
+    .limit(rowLimit);
+  return toPage(rows, query, row => row);
+}

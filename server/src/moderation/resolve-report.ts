@@ -1,0 +1,61 @@
+import type { Checked } from '@hk-life-q/contract';
+import { and, eq } from 'drizzle-orm';
+
+import { reports } from '../db/schema';
+import { found, Refusal } from '../refusal';
+import { logAct } from '../writing/log-act';
+import type { Write } from '../writing/write';
+import { closeReports, lockTarget, onTarget } from './close-reports';
+import { changeUser } from './manage-users';
+import { setVisibility } from './set-visibility';
+
+export async function resolveReport(
+  tx: Write,
+  adminId: string,
+  id: string,
+  decision: Checked<'POST /admin/reports/:id/resolution', 'body'>,
+): Promise<void> {
+  const { action, reason, wholeTarget } = decision;
+  const [stored] = await tx.db.select().from(reports).where(eq(reports.id, id));
+  const {
+    targetType,
+    targetId,
+    targetAuthorId,
+    reason: complaint,
+  } = found(stored);
+  const target = { targetType, targetId };
+  await lockTarget(tx, target);
+  if (
+    !(await tx.db.$count(
+      reports,
+      and(eq(reports.id, id), eq(reports.status, 'open')),
+    ))
+  ) {
+    throw new Refusal(409, 'already_handled');
+  }
+
+  const mandate = { adminId, reason: reason || `report: ${complaint}` };
+  if (action === 'hide' && targetType === 'user') {
+    throw new Refusal(400, 'cannot_hide_person');
+  }
+  // With no author left, the content is gone too, and only the report remains to be closed.
+  if (action === 'dismiss' || !targetAuthorId) {
+    await logAct(tx, mandate, {
+      act: action,
+      ...target,
+      subjectId: targetAuthorId,
+    });
+  } else if (targetType !== 'user' && action === 'hide') {
+    await setVisibility(tx, mandate, { targetType, targetId }, 'hidden');
+  } else {
+    await changeUser(tx, mandate, targetAuthorId, { status: 'disabled' });
+  }
+  const which =
+    wholeTarget || action === 'hide' ? onTarget(target) : eq(reports.id, id);
+  await closeReports(
+    tx,
+    which,
+    action === 'dismiss' ? 'dismissed' : 'actioned',
+    adminId,
+  );
+}

@@ -1,0 +1,76 @@
+import type { Page, PageQuery, WatchedTerm } from '@hk-life-q/contract';
+import { MAX_WATCHED_TERMS } from '@hk-life-q/rules';
+import {
+  holdsWatchedTerm,
+  prepareWatchedText,
+} from '@hk-life-q/rules/matching';
+import { desc, eq } from 'drizzle-orm';
+
+import { before, pagingOf, toPage } from '../db/paging';
+import { watchedTerms } from '../db/schema';
+import { invalidField, Refusal } from '../refusal';
+import type { Services } from '../services';
+import { logAct, type Mandate } from '../writing/log-act';
+import type { Write } from '../writing/write';
+
+export async function listTerms(
+  { db }: Services,
+  query: PageQuery,
+): Promise<Page<WatchedTerm>> {
+  const { cursor, rowLimit } = pagingOf(query);
+  return toPage(
+    await db
+      .select()
+      .from(watchedTerms)
+      .where(before(watchedTerms.seq, cursor))
+      .orderBy(desc(watchedTerms.seq))
+      .limit(rowLimit),
+    query,
+    row => row,
+  );
+}
+
+export async function watchTerm(
+  tx: Write,
+  mandate: Mandate,
+  watched: WatchedTerm,
+): Promise<WatchedTerm> {
+  const { id, term, action } = watched;
+  // Punctuation alone, for one, could never be matched.
+  if (!holdsWatchedTerm(prepareWatchedText(term), term)) {
+    throw invalidField('term', 'invalid');
+  }
+  await tx.db
+    .insert(watchedTerms)
+    .values(watched)
+    .onConflictDoUpdate({ target: watchedTerms.id, set: { term, action } });
+  if ((await tx.db.$count(watchedTerms)) > MAX_WATCHED_TERMS) {
+    throw new Refusal(409, 'term_cap', { limit: MAX_WATCHED_TERMS });
+  }
+  await logAct(tx, mandate, {
+    act: 'watch_term',
+    targetType: 'term',
+    targetId: id,
+    detail: [term],
+  });
+  return watched;
+}
+
+export async function unwatchTerm(
+  tx: Write,
+  mandate: Mandate,
+  id: string,
+): Promise<void> {
+  const [removed] = await tx.db
+    .delete(watchedTerms)
+    .where(eq(watchedTerms.id, id))
+    .returning();
+  if (removed) {
+    await logAct(tx, mandate, {
+      act: 'unwatch_term',
+      targetType: 'term',
+      targetId: id,
+      detail: [removed.term],
+    });
+  }
+}
