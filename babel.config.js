@@ -7,6 +7,7 @@ module.exports = api => {
       // Jest cannot hoist mocks past the compiler's caches, nor run import().
       underJest ? 'dynamic-import-node' : 'react-compiler',
       ['module-resolver', { alias: { '@': './src' } }],
+      './scripts/phone-settings',
     ],
   };
 };

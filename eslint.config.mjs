@@ -1,6 +1,8 @@
 import reactNative from '@react-native/eslint-config/flat';
 import globals from 'globals';
 
+import { hermesLint } from './scripts/hermes-lint.mjs';
+
 // Flow is not used here, and its plugin does not run on this ESLint.
 const withoutFlow = reactNative.filter(config => !config.plugins?.['ft-flow']);
 
@@ -24,6 +26,7 @@ export default [
       'react-native/no-inline-styles': 'off',
     },
   },
+  hermesLint,
   { files: ['jest/**'], languageOptions: { globals: globals.jest } },
   {
     // A name that starts with `use` is a hook only in the app.

@@ -1,7 +1,13 @@
 const { getDefaultConfig } = require('@react-native/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+const { cacheVersion } = require('./scripts/phone-settings');
+
+const config = { ...getDefaultConfig(__dirname), cacheVersion };
+
+module.exports = withNativeWind(config, {
   input: './global.css',
   inlineRem: 16,
+  // Otherwise bundling rewrites tsconfig.json.
+  disableTypeScriptGeneration: true,
 });

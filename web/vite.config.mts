@@ -17,6 +17,7 @@ const NEEDS_WORKLETS =
 export default defineConfig({
   root: pathTo('.'),
   base: '/app/',
+  envPrefix: 'SENTRY_DSN',
   plugins: [
     rnw({
       jsxImportSource: 'nativewind',
