@@ -16,7 +16,7 @@ export function EmergencyButton() {
   return (
     <>
       <Touchable
-        aria-label={t('emergency.title')}
+        aria-label={t('emergency.buttonLabel')}
         feedback="grow"
         className="h-14 w-14 items-center justify-center gap-0.5 rounded-full bg-destructive"
         style={FLOATING_SHADOW}

@@ -19,10 +19,10 @@ import { HotlineRow } from './HotlineRow';
 const FIRST_CALL: HotlineId = 'emergency-999';
 
 function FirstCall() {
-  const { number, name, label, reach } = useHotline(FIRST_CALL);
+  const { number, name, labelFor, reach } = useHotline(FIRST_CALL);
   return (
     <Touchable
-      aria-label={label}
+      aria-label={labelFor(number, name)}
       className="flex-row items-center gap-4 rounded-card bg-destructive p-4"
       onPress={reach}
     >

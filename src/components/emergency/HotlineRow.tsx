@@ -11,11 +11,10 @@ import { useHotline } from '@/hooks/emergency/use-hotline';
 type HotlineRowProps = { id: HotlineId };
 
 export function HotlineRow({ id }: HotlineRowProps) {
-  const { name, number, detail, action, label, reach } = useHotline(id);
+  const { name, number, detail, action, labelFor, reach } = useHotline(id);
   return (
     <Touchable
-      aria-label={label}
-      accessibilityHint={detail}
+      aria-label={labelFor(name, detail, number)}
       className="min-h-[52px] flex-row flex-wrap items-center gap-x-3 gap-y-1 py-2 pl-4 pr-3 web:!-outline-offset-2"
       onPress={reach}
     >

@@ -29,8 +29,6 @@ export function HomeTile({
   return (
     <Card
       tone={tone}
-      aria-label={badge > 0 ? `${title}, ${badge}` : title}
-      accessibilityHint={hint}
       className="grow basis-[45%] rounded-tile"
       onPress={onPress}
     >

@@ -99,10 +99,6 @@ export function TabCapsule({
                       weight={active ? 'duotone' : 'regular'}
                     />
                   )}
-                  <CountBadge
-                    count={Number(tabBarBadge ?? 0)}
-                    className="absolute -top-1 left-4"
-                  />
                 </View>
                 <Text
                   color={color}
@@ -112,6 +108,10 @@ export function TabCapsule({
                 >
                   {title}
                 </Text>
+                <CountBadge
+                  count={Number(tabBarBadge ?? 0)}
+                  className="absolute left-1/2 top-0.5 ml-1"
+                />
               </Touchable>
             );
           })}

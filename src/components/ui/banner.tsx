@@ -63,11 +63,16 @@ export function Banner({
           )}
           <Text className="text-sm">{message}</Text>
         </View>
+        {action && (
+          <Button
+            variant="ghost"
+            size="sm"
+            className="-my-[11px] -mr-2 max-w-[45%] self-center"
+            {...action}
+          />
+        )}
       </View>
       {children}
-      {action && (
-        <Button variant="outline" size="sm" className="self-end" {...action} />
-      )}
     </Card>
   );
 }

@@ -124,6 +124,7 @@ export function SheetPanel({
                 </Text>
                 <IconButton
                   icon={X}
+                  className="web:!-outline-offset-2"
                   label={t('common.close')}
                   onPress={onClose}
                 />

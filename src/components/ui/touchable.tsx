@@ -9,6 +9,7 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { cn } from '@/lib/ui/cn';
+import { pressOnKey } from '@/lib/ui/host';
 
 const PRESSED: Record<'grow' | 'dim', ViewStyle> = {
   grow: { transform: [{ scale: 1.05 }] },
@@ -50,6 +51,10 @@ export function Touchable({
         setPressed(false);
         onPressOut?.(event);
       }}
+      {...(props.role &&
+        props.role !== 'button' &&
+        !props.disabled &&
+        pressOnKey(' '))}
       {...props}
     />
   );

@@ -1,6 +1,7 @@
 import { splitAtLinks } from '@hk-life-q/rules';
 import { Text as NativeText } from 'react-native';
 
+import { pressOnKey } from '@/lib/ui/host';
 import { openUserLink } from '@/lib/ui/open-user-link';
 
 import { Text, type TextProps } from './text';
@@ -19,7 +20,7 @@ export function UserText({ text, ...props }: UserTextProps) {
             // On a coloured bubble the link keeps the text's colour, for contrast.
             className={props.color ? 'underline' : 'text-primary underline'}
             onPress={() => void openUserLink(part, host)}
-            {...keyboardPress(() => void openUserLink(part, host))}
+            {...pressOnKey('Enter')}
           >
             {part}
           </NativeText>
@@ -29,11 +30,4 @@ export function UserText({ text, ...props }: UserTextProps) {
       )}
     </Text>
   );
-}
-
-/** A browser presses a link with Enter only if it has an address of its own. */
-function keyboardPress(press: () => void): object {
-  return {
-    onKeyDown: ({ key }: { key: string }) => key === 'Enter' && press(),
-  };
 }

@@ -11,7 +11,8 @@ type ShownHotline = Hotline & {
   name: string;
   /** Its hours and whom it is for, where they are known. */
   detail: string;
-  label: string;
+  /** Says what a press does, before the words that the control shows. */
+  labelFor: (...shown: string[]) => string;
   reach: () => void;
 };
 
@@ -34,6 +35,12 @@ export function useHotline(id: HotlineId): ShownHotline {
     );
   }
 
-  const label = t(`emergency.${action}`, { name, number });
-  return { ...hotline, name, detail, label, reach };
+  return {
+    ...hotline,
+    name,
+    detail,
+    reach,
+    labelFor: (...shown) =>
+      t(`emergency.${action}`, { line: shown.filter(Boolean).join(', ') }),
+  };
 }

@@ -1,5 +1,6 @@
 /// <reference lib="dom" />
 import type { Language } from '@hk-life-q/rules';
+import type { KeyboardEvent } from 'react';
 
 import type { Theme } from '@/lib/theme/theme';
 
@@ -29,4 +30,16 @@ export function dressPage(theme: Theme, language: Language): void {
   for (const [name, value] of Object.entries(theme.variables)) {
     page.style.setProperty(name, value);
   }
+}
+
+/** Props that let a key press a control, which a browser arranges only for real buttons and links. */
+export function pressOnKey(key: string): object {
+  return {
+    onKeyDownCapture: (event: KeyboardEvent<HTMLElement>) => {
+      if (event.key === key) {
+        event.preventDefault();
+        event.currentTarget.click();
+      }
+    },
+  };
 }

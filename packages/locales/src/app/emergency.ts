@@ -4,8 +4,9 @@ export const emergency = defineMessages({
   en: {
     title: 'Emergency help',
     button: 'SOS',
-    call: 'Call {{name}}, {{number}}',
-    sms: 'Text {{name}}, {{number}}',
+    buttonLabel: 'SOS: Emergency help',
+    call: 'Call {{line}}',
+    sms: 'Text {{line}}',
     copied: 'No dialler here, so {{number}} was copied.',
     unreachable:
       'This device cannot dial or copy. Use a phone to reach {{number}}.',
@@ -69,8 +70,9 @@ export const emergency = defineMessages({
   'zh-Hant': {
     title: '緊急求助',
     button: '求助',
-    call: '致電{{name}}，{{number}}',
-    sms: '傳短訊至{{name}}，{{number}}',
+    buttonLabel: '緊急求助',
+    call: '致電 {{line}}',
+    sms: '傳短訊至 {{line}}',
     copied: '此裝置無法撥號，已複製 {{number}}。',
     unreachable: '此裝置無法撥號或複製，請用電話聯絡 {{number}}。',
     footnote:
@@ -131,8 +133,9 @@ export const emergency = defineMessages({
   'zh-Hans': {
     title: '紧急求助',
     button: '求助',
-    call: '致电{{name}}，{{number}}',
-    sms: '发短信至{{name}}，{{number}}',
+    buttonLabel: '紧急求助',
+    call: '致电 {{line}}',
+    sms: '发短信至 {{line}}',
     copied: '此设备无法拨号，已复制 {{number}}。',
     unreachable: '此设备无法拨号或复制，请用电话联系 {{number}}。',
     footnote:
