@@ -1,0 +1,93 @@
+import { TEXT_LIMITS, type MediaParentType } from '@hk-life-q/rules';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Trash from 'lucide-react-native/icons/trash';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { TextField } from '@/components/ui/text-field';
+import { Touchable } from '@/components/ui/touchable';
+import type { Attachment } from '@/lib/images/kept-images';
+import { imagePath } from '@/lib/images/uploads';
+
+import { PrivateImage } from './PrivateImage';
+import { UploadStatus } from './UploadStatus';
+
+export type WithImages = { images: Attachment[] };
+
+type AttachmentCardProps = {
+  control: Control<WithImages>;
+  parentType: MediaParentType;
+  id: string;
+  index: number;
+  total: number;
+  onView: () => void;
+  onMove: (to: number) => void;
+  onRemove: () => void;
+};
+
+export function AttachmentCard({
+  control,
+  parentType,
+  id,
+  index,
+  total,
+  onView,
+  onMove,
+  onRemove,
+}: AttachmentCardProps) {
+  const { t } = useTranslation();
+  const place = { number: index + 1, total };
+  return (
+    <Card className="gap-3 p-3">
+      <View className="flex-row gap-3">
+        <Touchable aria-label={t('images.place', place)} onPress={onView}>
+          <PrivateImage
+            url={`${imagePath(id)}/thumbnail`}
+            keptId={id}
+            className="h-20 w-20 rounded-xl"
+          />
+        </Touchable>
+        <View className="flex-1 justify-between">
+          <UploadStatus id={id} index={index} parentType={parentType} />
+          <View className="-mb-1 -mr-1 flex-row justify-end">
+            {total > 1 && (
+              <>
+                <IconButton
+                  icon={ArrowUp}
+                  label={t('images.moveUp', place)}
+                  disabled={index === 0}
+                  onPress={() => onMove(index - 1)}
+                />
+                <IconButton
+                  icon={ArrowDown}
+                  label={t('images.moveDown', place)}
+                  disabled={index === total - 1}
+                  onPress={() => onMove(index + 1)}
+                />
+              </>
+            )}
+            <IconButton
+              icon={Trash}
+              label={t('images.remove', place)}
+              onPress={onRemove}
+            />
+          </View>
+        </View>
+      </View>
+      <TextField
+        control={control}
+        name={`images.${index}.altText`}
+        label={t('images.description', place)}
+        hideLabel
+        placeholder={t('images.describe')}
+        limit={TEXT_LIMITS.altText}
+        multiline
+        minLines={1}
+      />
+    </Card>
+  );
+}

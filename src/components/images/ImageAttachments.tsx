@@ -1,0 +1,135 @@
+import { MAX_IMAGES, type MediaParentType } from '@hk-life-q/rules';
+import Camera from 'lucide-react-native/icons/camera';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { useState } from 'react';
+import { useFieldArray, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import type { ImageSource } from '@/device/images';
+import { openSystemSettings } from '@/device/system-settings';
+import { useImagePicker } from '@/hooks/images/use-image-picker';
+import { imagePath } from '@/lib/images/uploads';
+import { announce } from '@/lib/ui/host';
+import { showToast } from '@/lib/ui/toast';
+
+import { AttachmentCard, type WithImages } from './AttachmentCard';
+import { ImageViewer } from './ImageViewer';
+
+const SOURCES = [
+  { source: 'library', icon: ImagePlus, label: 'images.add' },
+  { source: 'camera', icon: Camera, label: 'images.take' },
+] as const;
+
+type ImageAttachmentsProps<Values extends WithImages> = {
+  form: UseFormReturn<Values>;
+  parentType: MediaParentType;
+  limit?: number;
+};
+
+/** Fills a form's `images`: pick, describe, reorder, upload. Send them with `publishWithImages`. */
+export function ImageAttachments<Values extends WithImages>({
+  form,
+  parentType,
+  limit = MAX_IMAGES,
+}: ImageAttachmentsProps<Values>) {
+  const { t } = useTranslation();
+  const { control, getValues } = form as unknown as UseFormReturn<WithImages>;
+  const { fields, append, insert, move, remove } = useFieldArray({
+    control,
+    name: 'images',
+    keyName: 'key',
+  });
+  const picker = useImagePicker();
+  const [viewed, setViewed] = useState<number>();
+  const total = fields.length;
+
+  async function add(source: ImageSource): Promise<void> {
+    append(await picker.pick(source, limit - total), { shouldFocus: false });
+  }
+
+  function removeWithUndo(index: number): void {
+    const image = getValues(`images.${index}`);
+    remove(index);
+    picker.clearProblems();
+    const undo = (): void => {
+      if (getValues('images').length < limit) {
+        insert(index, image, { shouldFocus: false });
+      } else {
+        showToast(t('images.refused.surplus', { limit }), { kind: 'error' });
+      }
+    };
+    showToast(t('images.removed'), {
+      action: { label: t('common.undo'), onPress: undo },
+    });
+  }
+
+  return (
+    <View className="gap-2">
+      <View>
+        <View className="flex-row items-center justify-between gap-3">
+          <Text variant="label">{t('images.title')}</Text>
+          <Text variant="caption">{`${total} / ${limit}`}</Text>
+        </View>
+        <Text variant="caption">{t('images.hint')}</Text>
+      </View>
+      {fields.map(({ key, id }, index) => (
+        <AttachmentCard
+          key={key}
+          control={control}
+          parentType={parentType}
+          id={id}
+          index={index}
+          total={total}
+          onView={() => setViewed(index)}
+          onMove={to => {
+            move(index, to);
+            announce(t('images.moved', { number: to + 1, total }));
+          }}
+          onRemove={() => removeWithUndo(index)}
+        />
+      ))}
+      {picker.problems.map(problem => (
+        <Banner
+          key={problem}
+          kind="warning"
+          message={t(`images.refused.${problem}`, { limit })}
+          action={
+            problem === 'denied'
+              ? { label: t('images.openSettings'), onPress: openSystemSettings }
+              : undefined
+          }
+        />
+      ))}
+      <View className="flex-row flex-wrap gap-2">
+        {SOURCES.map(({ source, icon, label }) => (
+          <Button
+            key={source}
+            variant="secondary"
+            size="sm"
+            className="grow"
+            icon={icon}
+            label={t(label)}
+            pending={picker.busyWith === source}
+            disabled={picker.busyWith && picker.busyWith !== source}
+            onPress={() => add(source)}
+          />
+        ))}
+      </View>
+      {viewed !== undefined && (
+        <ImageViewer
+          images={getValues('images').map(({ id, altText }) => ({
+            url: imagePath(id),
+            keptId: id,
+            altText,
+          }))}
+          first={viewed}
+          onClose={() => setViewed(undefined)}
+        />
+      )}
+    </View>
+  );
+}
