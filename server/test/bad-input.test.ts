@@ -1,6 +1,7 @@
 import { routes } from '@hk-life-q/contract';
 import { beforeAll, expect, test } from 'vitest';
 
+import { operationsOf } from './support/openapi';
 import { aQuestion } from './support/samples';
 import { useServer } from './support/test-server';
 
@@ -130,18 +131,13 @@ test('text comes back as it was typed', async () => {
 });
 
 test('the OpenAPI document lists every route of the contract, and no other', async () => {
-  const { paths } = await server.guest.ok('GET /openapi.json');
-  const listed = Object.entries(paths).flatMap(([path, methods]) =>
-    Object.keys(methods).map(
-      method => `${method.toUpperCase()} ${path.replace(/{(\w+)}/g, ':$1')}`,
-    ),
-  );
-  expect(listed.sort()).toEqual(
+  const operations = await operationsOf(server);
+  expect(operations.map(({ name }) => name).sort()).toEqual(
     Object.keys(routes)
       .filter(name => !name.includes('/demo/'))
       .sort(),
   );
-  expect(paths['/media'].post.requestBody.content).toHaveProperty([
-    'multipart/form-data',
-  ]);
+  expect(
+    operations.find(({ name }) => name === 'POST /media').content,
+  ).toHaveProperty(['multipart/form-data']);
 });

@@ -4,6 +4,12 @@ import { Refusal } from '../refusal';
 
 // An encoder pads the sound to whole frames, which adds a little to its length.
 const PADDING_SEC = 0.5;
+const ADTS_HEADER_BYTES = 7;
+const SAMPLES_PER_BLOCK = 1024;
+const ADTS_SAMPLE_RATES = [
+  96000, 88200, 64000, 48000, 44100, 32000, 24000, 22050, 16000, 12000, 11025,
+  8000, 7350,
+];
 
 export type CheckedVoice = {
   bytes: Buffer;
@@ -11,18 +17,45 @@ export type CheckedVoice = {
   durationSec: number;
 };
 
+/* eslint-disable no-bitwise -- An ADTS header is made of bit fields. */
+/** Counted here because music-metadata skips a file's last frames, and finds no length in a short one. */
+function adtsSeconds(bytes: Buffer): number | undefined {
+  let seconds = 0;
+  for (let at = 0; at + ADTS_HEADER_BYTES <= bytes.length;) {
+    const isHeader = (bytes.readUInt16BE(at) & 0xfff6) === 0xfff0;
+    const sampleRate = ADTS_SAMPLE_RATES[(bytes.readUInt8(at + 2) >> 2) & 0xf];
+    const frameBytes = (bytes.readUIntBE(at + 3, 3) >> 5) & 0x1fff;
+    if (!isHeader || !sampleRate || frameBytes < ADTS_HEADER_BYTES) {
+      return undefined;
+    }
+    seconds +=
+      (((bytes.readUInt8(at + 6) & 3) + 1) * SAMPLES_PER_BLOCK) / sampleRate;
+    at += frameBytes;
+  }
+  return seconds || undefined;
+}
+/* eslint-enable no-bitwise */
+
+async function m4aSeconds(bytes: Buffer): Promise<number | undefined> {
+  const { parseBuffer } = await import('music-metadata');
+  // Naming the type keeps every other format's parser away from uploads.
+  const parsed = await parseBuffer(
+    bytes,
+    { mimeType: 'audio/mp4' },
+    { skipCovers: true },
+  ).catch(() => undefined);
+  const { codec, duration, hasVideo } = parsed?.format ?? {};
+  return codec?.includes('AAC') && !hasVideo ? duration : undefined;
+}
+
 /** Reads the real codec and length from the file. */
 export async function checkVoice(bytes: Buffer): Promise<CheckedVoice> {
-  const { parseBuffer } = await import('music-metadata');
-  const parsed = await parseBuffer(bytes, undefined, {
-    duration: true,
-    skipCovers: true,
-  }).catch(() => undefined);
-  const { codec, container, duration, hasVideo } = parsed?.format ?? {};
-  if (!codec?.includes('AAC') || hasVideo || duration === undefined) {
+  const asAdts = adtsSeconds(bytes);
+  const seconds = asAdts ?? (await m4aSeconds(bytes));
+  if (seconds === undefined) {
     throw new Refusal(400, 'not_aac');
   }
-  if (!(duration >= MIN_VOICE_SEC && duration < MAX_VOICE_SEC + PADDING_SEC)) {
+  if (!(seconds >= MIN_VOICE_SEC && seconds < MAX_VOICE_SEC + PADDING_SEC)) {
     throw new Refusal(400, 'voice_length', {
       min: MIN_VOICE_SEC,
       max: MAX_VOICE_SEC,
@@ -30,7 +63,7 @@ export async function checkVoice(bytes: Buffer): Promise<CheckedVoice> {
   }
   return {
     bytes,
-    contentType: container?.startsWith('ADTS') ? 'audio/aac' : 'audio/mp4',
-    durationSec: Math.round(duration),
+    contentType: asAdts ? 'audio/aac' : 'audio/mp4',
+    durationSec: Math.round(seconds),
   };
 }

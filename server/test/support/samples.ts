@@ -34,3 +34,50 @@ export const idsOf = page => page.items.map(item => item.id);
 export function aPicture(width = 64, height = 48) {
   return sharp({ create: { width, height, channels: 3, background: 'teal' } });
 }
+
+export const post = (author, changes = {}) =>
+  author.ok('POST /posts', {
+    id: randomUUID(),
+    body: '今日天氣好好',
+    ...changes,
+  });
+
+export const comment = (author, parent, body = '同意') =>
+  author.ok(`POST /posts/${parent.id}/comments`, { id: randomUUID(), body });
+
+export const followUp = (author, parent, body = '有冇打釐印？') =>
+  author.ok(`POST /answers/${parent.id}/follow-ups`, {
+    id: randomUUID(),
+    body,
+  });
+
+export function aReport(targetType, target, changes = {}) {
+  return {
+    id: randomUUID(),
+    targetType,
+    targetId: target.id,
+    reason: 'spam',
+    ...changes,
+  };
+}
+
+export const report = (reporter, ...about) =>
+  reporter.ok('POST /reports', aReport(...about));
+
+export const roomsOf = async member => idsOf(await member.ok('GET /rooms'));
+
+/** Gives the acknowledgement: the message, or a refusal. */
+export const say = (socket, roomId, text, changes = {}) =>
+  socket.emitWithAck('message:send', {
+    id: randomUUID(),
+    roomId,
+    kind: 'text',
+    text,
+    ...changes,
+  });
+
+export async function join(member, roomId) {
+  const socket = await member.connect();
+  await socket.emitWithAck('room:join', { roomId });
+  return socket;
+}

@@ -1,0 +1,183 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from 'vitest';
+
+import { operationsOf } from './support/openapi';
+import {
+  anAnswer,
+  answer,
+  aPicture,
+  aQuestion,
+  aReport,
+  ask,
+  post,
+  report,
+} from './support/samples';
+import { useServer } from './support/test-server';
+
+const server = useServer();
+
+// `owner` holds the draft and asked the question, which `writer` answered.
+const MEMBERS = ['stranger', 'writer', 'outsider', 'admin', 'owner'];
+const ACCOUNTS = ['newcomer', ...MEMBERS];
+const anArticle = () => ({
+  id: randomUUID(),
+  title: '標題',
+  body: '這是一篇足夠長的文章內文，用來測試管理員的權限。',
+  type: 'tip',
+  category: 'work',
+  language: 'zh-Hant',
+  sources: [],
+});
+
+/** For each route: who succeeds, and a good request with its path's ids. */
+const TABLE = {
+  'PATCH /me': [ACCOUNTS, () => [[], { bio: '你好' }]],
+  'PUT /drafts/:id': [
+    ['owner'],
+    ({ draft }) => [[draft.id], { title: '改', version: 1 }],
+  ],
+  'DELETE /drafts/:id': [['owner'], ({ draft }) => [[draft.id]]],
+  'POST /media': [MEMBERS],
+  'POST /questions': [
+    ['owner'],
+    ({ draft }) => [[], aQuestion({ id: draft.id })],
+  ],
+  'PATCH /questions/:id': [
+    ['owner'],
+    ({ question }) => [[question.id], { title: '改過的標題' }],
+  ],
+  'POST /questions/:id/withdrawal': [
+    ['owner'],
+    ({ question }) => [[question.id]],
+  ],
+  'PUT /questions/:id/best-answer': [
+    ['owner'],
+    ({ question, given }) => [[question.id], { answerId: given.id }],
+  ],
+  'POST /questions/:id/answers': [
+    ['writer'],
+    ({ question }) => [[question.id], anAnswer()],
+  ],
+  'PATCH /answers/:id': [
+    ['writer'],
+    ({ given }) => [[given.id], { body: `${given.body}更正。` }],
+  ],
+  'POST /answers/:id/follow-ups': [
+    ['writer', 'owner'],
+    ({ given }) => [[given.id], { id: randomUUID(), body: '追問' }],
+  ],
+  'PUT /follows/:writerId': [
+    MEMBERS.filter(name => name !== 'writer'),
+    ({ given }) => [[given.writerId]],
+  ],
+  'DELETE /follows/:writerId': [MEMBERS, ({ given }) => [[given.writerId]]],
+  'PUT /inbox/read': [ACCOUNTS, () => [[]]],
+  'PUT /inbox/:id/read': [ACCOUNTS, () => [[randomUUID()]]],
+  'POST /posts': [MEMBERS, () => [[], { id: randomUUID(), body: '早晨' }]],
+  'POST /posts/:id/comments': [
+    MEMBERS,
+    ({ posted }) => [[posted.id], { id: randomUUID(), body: '早晨' }],
+  ],
+  'POST /reports': [
+    MEMBERS.filter(name => name !== 'owner'),
+    ({ posted }) => [[], aReport('post', posted)],
+  ],
+  'PUT /blocks/:userId': [MEMBERS, ({ bystander }) => [[bystander.id]]],
+  'DELETE /blocks/:userId': [MEMBERS, ({ bystander }) => [[bystander.id]]],
+  'POST /admin/reports/:id/resolution': [
+    ['admin'],
+    ({ filed }) => [[filed.id], { action: 'dismiss' }],
+  ],
+  'PUT /admin/content/:targetType/:targetId/visibility': [
+    ['admin'],
+    ({ posted }) => [['post', posted.id], { visibility: 'hidden' }],
+  ],
+  'PATCH /admin/users/:id': [
+    ['admin'],
+    ({ bystander }) => [
+      [bystander.id],
+      { role: 'writer', expertise: ['work'] },
+    ],
+  ],
+  'PUT /admin/terms/:id': [
+    ['admin'],
+    () => [[randomUUID()], { term: '刷單', action: 'report' }],
+  ],
+  'DELETE /admin/terms/:id': [['admin'], () => [[randomUUID()]]],
+  'POST /admin/articles': [['admin'], () => [[], anArticle()]],
+  'PUT /admin/articles/:id': [
+    ['admin'],
+    ({ article }) => [[article.id], anArticle()],
+  ],
+  'DELETE /me': [ACCOUNTS.filter(name => name !== 'admin'), () => [[]]],
+};
+
+test("every writing route admits exactly the roles that it should, and no reply holds another's contact details", async () => {
+  const writing = (await operationsOf(server))
+    .map(({ name }) => name)
+    .filter(name => !/^GET | \/auth\//.test(name));
+  expect(writing.sort()).toEqual(Object.keys(TABLE).sort());
+
+  const people = {
+    guest: server.guest,
+    disabled: await server.writer(),
+    newcomer: await server.newcomer(),
+    stranger: await server.member(),
+    writer: await server.writer(['housing']),
+    outsider: await server.writer(['transport']),
+    admin: await server.admin(),
+    owner: await server.member(),
+  };
+  const { owner, writer, admin } = people;
+  const bystander = await server.member();
+  await admin.ok(`PATCH /admin/users/${people.disabled.id}`, {
+    status: 'disabled',
+  });
+  await bystander.ok('PATCH /me', { pushToken: 'token-of-bystander' });
+  const [jpeg, article] = [
+    await aPicture().jpeg().toBuffer(),
+    await admin.ok('POST /admin/articles', anArticle()),
+  ];
+
+  for (const [route, [admitted, request]] of Object.entries(TABLE)) {
+    const [question, posted] = [await ask(owner), await post(owner)];
+    const draft = await owner.ok(`PUT /drafts/${randomUUID()}`, {
+      title: '草稿',
+      version: 0,
+    });
+    const records = {
+      question,
+      posted,
+      draft,
+      article,
+      bystander,
+      given: await answer(writer, question),
+      filed: await report(bystander, 'post', posted),
+    };
+
+    const succeeded = [];
+    for (const [name, person] of Object.entries(people)) {
+      const [ids, body] = request?.(records) ?? [];
+      const reply = await (request
+        ? person.call(
+            route.replace(/:\w+/g, () => ids.shift()),
+            body,
+          )
+        : person.upload(jpeg));
+      const refusals = { guest: [401], disabled: [403] }[name] ?? [
+        200, 403, 404, 409,
+      ];
+      expect(refusals, `${route} as ${name}`).toContain(reply.status);
+      succeeded.push(...(reply.status === 200 ? [name] : []));
+      // The operator's address is public, as the contact for a disabled account.
+      const others = reply.bytes
+        .toString()
+        .replace(person.email, '')
+        .replace(admin.email, '');
+      expect(others).not.toMatch(/@example\.com|token-of-bystander/);
+    }
+    expect(succeeded, route).toEqual(admitted);
+    await owner.call(`DELETE /drafts/${draft.id}`);
+  }
+});
