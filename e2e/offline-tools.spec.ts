@@ -5,7 +5,7 @@ import { goOffline } from './support/network';
 test('acceptance check 11: the rent calculator', async ({ open }) => {
   const page = await open(null);
   await goOffline(page);
-  await button(page, 'Calculators').click();
+  await button(page, /^Calculators/).click();
   await field(page, /income/).fill('30000');
   await field(page, /^Monthly rent/).fill('12000');
   for (const shown of ['40.0%', '42,000', 'not professional advice']) {
@@ -25,7 +25,7 @@ test('acceptance check 12: emergency help opens from every tab, offline too', as
     const { x, y } = await button(page, /Emergency help/).boundingBox();
     expect([x > 300, y > 680]).toEqual([true, true]);
     await button(page, /Emergency help/).click();
-    for (const number of [/, 999$/, /18222$/, /18111$/]) {
+    for (const number of [/^Call 999,/, /18222$/, /18111$/]) {
       await expect(button(sheet(page), number)).toBeInViewport();
     }
     await page.keyboard.press('Escape');

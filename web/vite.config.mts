@@ -37,6 +37,8 @@ export default defineConfig({
       },
     }),
   ],
+  // The compiler adds this import after the scan, which would then start over.
+  optimizeDeps: { include: ['react/compiler-runtime'] },
   resolve: { alias: { '@': pathTo('../src') } },
   css: { postcss: { plugins: [tailwindcss(), autoprefixer()] } },
   build: {

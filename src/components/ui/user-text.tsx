@@ -19,7 +19,7 @@ export function UserText({ text, ...props }: UserTextProps) {
             role="link"
             // On a coloured bubble the link keeps the text's colour, for contrast.
             className={props.color ? 'underline' : 'text-primary underline'}
-            onPress={() => void openUserLink(part, host)}
+            onPress={() => openUserLink(part, host)}
             {...pressOnKey('Enter')}
           >
             {part}

@@ -15,7 +15,7 @@ const ACCENT_HUES: Record<Accent, Hue> = {
 };
 
 const TINT_HUES = {
-  red: { hue: 2, saturation: 74, strong: { light: 42, dark: 76 } },
+  red: { hue: 2, saturation: 74, strong: { light: 38, dark: 76 } },
   orange: { hue: 22, saturation: 82, strong: { light: 34, dark: 70 } },
   amber: { hue: 42, saturation: 84, strong: { light: 26, dark: 64 } },
   green: { hue: 145, saturation: 48, strong: { light: 27, dark: 62 } },
