@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
 import { copyText } from '@/device/clipboard';
 import { useAnswerForm } from '@/hooks/answers/use-answer-form';
+import { useDeskKeys } from '@/hooks/answers/use-desk-keys';
 import type { Obstacle } from '@/lib/answers/obstacle';
 import { showToast } from '@/lib/ui/toast';
 
@@ -20,6 +21,8 @@ type AnswerComposerProps = {
   questionId: string;
   /** Undefined once the writer may no longer see it. */
   question: Question | undefined;
+  correctedId: string | undefined;
+  /** Undefined for a new answer, and for one that cannot be read any more. */
   corrected: Answer | undefined;
   obstacle: Obstacle | undefined;
   submitLabel: string;
@@ -29,6 +32,7 @@ type AnswerComposerProps = {
 export function AnswerComposer({
   questionId,
   question,
+  correctedId,
   corrected,
   obstacle,
   submitLabel,
@@ -36,10 +40,10 @@ export function AnswerComposer({
 }: AnswerComposerProps) {
   const { t } = useTranslation();
   const { form, unsent, isSending, submit } = useAnswerForm(
-    questionId,
-    corrected,
+    { questionId, correctedId, corrected },
     onSent,
   );
+  const deskKeys = useDeskKeys(() => obstacle || isSending || submit());
   const hasText = unsent.state !== 'empty';
 
   async function copy(): Promise<void> {
@@ -66,7 +70,7 @@ export function AnswerComposer({
     <Screen
       header={
         question && (
-          <QuestionPane question={question} correctedId={corrected?.id} />
+          <QuestionPane question={question} correctedId={correctedId} />
         )
       }
       footer={footer}
@@ -87,6 +91,7 @@ export function AnswerComposer({
           minLines={6}
           limit={TEXT_LIMITS.answerBody}
           readOnly={isSending}
+          {...deskKeys}
         />
       )}
       {question && !obstacle && (

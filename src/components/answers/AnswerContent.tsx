@@ -70,7 +70,7 @@ export function AnswerContent({ answer, writer, onPick }: AnswerContentProps) {
         )}
       </View>
       <EditedNote kind="answers" record={answer} />
-      <Disclaimer className="rounded-xl bg-background p-2.5" />
+      <Disclaimer className="border-t border-border pt-3" />
       {can.pickBest && !answer.isBest && (
         <Button
           variant="secondary"

@@ -21,7 +21,7 @@ type BestRibbonProps = { isPending: boolean };
 function BestRibbon({ isPending }: BestRibbonProps) {
   const { t } = useTranslation();
   return (
-    <View className="min-h-10 flex-row flex-wrap items-center gap-x-1.5 bg-green-soft px-4 py-1">
+    <View className="flex-row flex-wrap items-center gap-x-1.5 bg-green-soft px-4 py-2.5">
       <Icon as={Award} size={18} color="green" />
       <Text variant="label" color="green" className="grow">
         {t('answers.best')}
@@ -109,6 +109,11 @@ export function ThreadRowView({
             icon={Reply}
             className="-mt-1 mx-4"
             label={t(`answers.followUp.${isMine ? writerLabel : 'ask'}`)}
+            aria-label={
+              isMine
+                ? undefined
+                : t('answers.followUp.askOf', { name: writer?.displayName })
+            }
             onPress={() => onFollowUp(answer)}
           />
         )}

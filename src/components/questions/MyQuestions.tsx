@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { MembersOnly } from '@/components/auth/MembersOnly';
-import { SegmentedTabs } from '@/components/ui/segmented-tabs';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { cn } from '@/lib/ui/cn';
 
 import { SubmittedQuestions } from './SubmittedQuestions';
 
@@ -14,15 +17,30 @@ export function MyQuestions({ list, onChange }: MyQuestionsProps) {
   const { t } = useTranslation();
   return (
     <MembersOnly title={t('questions.mine.signIn')}>
-      <SegmentedTabs
-        className="mx-4"
-        options={LISTS.map(value => ({
-          value,
-          label: t(`questions.mine.${value}`),
-        }))}
-        value={list}
-        onChange={onChange}
-      />
+      <View
+        role="tablist"
+        className="mx-4 -mt-1 flex-row border-b border-border"
+      >
+        {LISTS.map(value => (
+          <Touchable
+            key={value}
+            role="tab"
+            aria-selected={value === list}
+            className={cn(
+              '-mb-px flex-1 items-center justify-center border-b-2',
+              value === list ? 'border-primary' : 'border-transparent',
+            )}
+            onPress={() => onChange(value)}
+          >
+            <Text
+              variant="label"
+              color={value === list ? 'primary' : 'muted-foreground'}
+            >
+              {t(`questions.mine.${value}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
       {list === 'drafts' ? null : <SubmittedQuestions />}
     </MembersOnly>
   );

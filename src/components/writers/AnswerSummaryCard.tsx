@@ -40,7 +40,7 @@ export function AnswerSummaryCard({ answer }: AnswerSummaryCardProps) {
         {answer.questionTitle}
       </Text>
       <Text variant="muted" numberOfLines={3}>
-        {body}
+        {body.replace(/\s+/g, ' ')}
       </Text>
     </Card>
   ) : (

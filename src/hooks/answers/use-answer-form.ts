@@ -35,10 +35,11 @@ function dropFromQueue(questionId: string): void {
   void client.invalidateQueries({ queryKey: questionKeys.queueCounts });
 }
 
+type Subject = { questionId: string; correctedId?: string; corrected?: Answer };
+
 /** A new answer to the question or, given one, its correction. */
 export function useAnswerForm(
-  questionId: string,
-  corrected: Answer | undefined,
+  { questionId, correctedId, corrected }: Subject,
   onSent: (answer: Answer) => void,
 ): AnswerForm {
   const form = useForm<AnswerValues>({
@@ -49,8 +50,8 @@ export function useAnswerForm(
   });
   const { isSubmitting } = useFormState({ control: form.control });
   const unsent = useUnsentText(
-    corrected
-      ? `correction/${corrected.id}`
+    correctedId
+      ? `correction/${correctedId}`
       : UNSENT_ANSWER_PREFIX + questionId,
     form,
   );
@@ -58,9 +59,9 @@ export function useAnswerForm(
   function send({ body, articles }: AnswerValues): Promise<Answer> {
     const content = { body, linkedArticleIds: articles.map(({ id }) => id) };
     return unsent.send(id =>
-      corrected
+      correctedId
         ? api('PATCH /answers/:id', {
-            params: { id: corrected.id },
+            params: { id: correctedId },
             body: content,
           })
         : api('POST /questions/:id/answers', {

@@ -66,7 +66,8 @@ function Answering({ route, navigation }: ScreenProps<'Answer'>) {
     ),
   });
 
-  if (!query.data) {
+  // The composer stays for a question that has gone, since it may hold the writer's words.
+  if (!query.data && !isGone(query.error)) {
     return (
       <Screen>
         <QuestionPlaceholder questionId={questionId} query={query} compact />
@@ -74,12 +75,13 @@ function Answering({ route, navigation }: ScreenProps<'Answer'>) {
     );
   }
   const newLabel = next ? 'answers.postAndNext' : 'answers.post';
-  const corrected = query.data.answers.find(({ id }) => id === answerId);
+  const corrected = query.data?.answers.find(({ id }) => id === answerId);
   return (
     <AnswerComposer
-      key={corrected?.id ?? questionId}
+      key={`${questionId}/${corrected?.id}`}
       questionId={questionId}
       question={question}
+      correctedId={answerId}
       corrected={corrected}
       obstacle={findObstacle(question, answerId)}
       submitLabel={t(answerId ? 'answers.saveCorrection' : newLabel)}

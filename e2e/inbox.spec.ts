@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+
+import { answer, ask } from '../server/test/support/samples';
+import { button, card, field, heading, text } from './support/controls';
+import { expect, test } from './support/fixtures';
+
+test('a follower gets a writer_update, which opens the answer', async ({
+  open,
+  server,
+}) => {
+  const asker = await server.member();
+  const writer = await server.writer(['housing'], 'Lam');
+  const earlier = await ask(asker);
+  await answer(writer, earlier);
+  const page = await open(await server.member(), `questions/${earlier.id}`);
+  await button(page, /^Lam Writer/).click();
+  await button(page, 'Follow').click();
+  await expect(button(page, 'Unfollow')).toBeVisible();
+
+  await page.goto('./');
+  const later = await ask(asker, { title: '死約期內可唔可以加租' });
+  const { body } = await answer(writer, later);
+  await button(page, 'Inbox, 1').click();
+  await button(page, /^Unread, Lam, whom you follow, answered/).click();
+  await expect(page.getByRole('article')).toContainText(body);
+  await button(page, 'Back').click();
+  await expect(button(page, /^Lam, whom you follow/)).toBeVisible();
+  await expect(button(page, 'Mark all read')).toBeDisabled();
+});
+
+test('a notice opens its exact row among 200 answers, or says that it has gone', async ({
+  open,
+  server,
+}) => {
+  const asker = await server.member();
+  const writer = await server.writer();
+  const question = await ask(asker);
+  const answers = [];
+  for (let number = 1; number <= 200; number++) {
+    const body = `第 ${number} 個回答。${'請保留所有單據和對話紀錄。'.repeat(2 + (number % 9))}`;
+    answers.push(await answer(writer, question, { body }));
+  }
+  await writer.ok(`POST /answers/${answers[119].id}/follow-ups`, {
+    id: randomUUID(),
+    body: '你有冇留低收據？',
+  });
+  await server.setVisibility('answer', answers[198].id, 'hidden');
+
+  const page = await open(asker, 'inbox');
+  await card(page, 'followed up').click();
+  await expect(text(page, '你有冇留低收據？')).toBeInViewport();
+  expect(await page.getByRole('article').count()).toBeLessThan(20);
+  await button(page, 'Back').click();
+  await card(page, 'answered your question').first().click();
+  await expect(text(page, '第 200 個回答')).toBeInViewport();
+  await button(page, 'Back').click();
+
+  await card(page, 'no longer available').click();
+  await expect(text(page, 'so it cannot be opened')).toBeVisible();
+  await button(page, 'Mark all read').click();
+  await expect(button(page, /^Unread/)).toHaveCount(0);
+  expect((await asker.ok('GET /inbox')).unreadCount).toBe(0);
+});
+
+test('a writer edits their name and bio, and is asked before losing them', async ({
+  open,
+  server,
+}) => {
+  const page = await open(await server.writer(), 'profile');
+  await field(page, 'Display name').fill('何姑娘');
+  await field(page, 'Bio').fill('做咗十年租務。');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Profile saved')).toBeVisible();
+  await expect(button(page, 'Save')).toBeDisabled();
+  await button(page, 'My public profile').click();
+  await expect(heading(page, '何姑娘')).toBeVisible();
+  await expect(text(page, '做咗十年租務。')).toBeVisible();
+  await expect(button(page, 'Follow')).toBeHidden();
+});

@@ -1,0 +1,170 @@
+import { answer, ask, pick } from '../server/test/support/samples';
+import {
+  button,
+  card,
+  field,
+  heading,
+  radio,
+  tab,
+  text,
+} from './support/controls';
+import { expect, test } from './support/fixtures';
+import { goOffline, goOnline } from './support/network';
+
+async function twiceAnswered(server) {
+  const asker = await server.member();
+  const question = await ask(asker);
+  const chan = await server.writer(['housing'], 'Chan');
+  const wong = await server.writer(['housing'], 'Wong');
+  const byChan = await answer(chan, question);
+  const byWong = await answer(wong, question);
+  return { asker, question, chan, wong, byChan, byWong };
+}
+
+const answerBy = (page, name) =>
+  page.getByRole('article').filter({ hasText: name });
+
+/** By position on the screen, since a recycling list keeps no order in the page. */
+async function expectPinned(page, best, other) {
+  await expect(answerBy(page, best)).toContainText('Best answer');
+  await expect(answerBy(page, other)).not.toContainText('Best answer');
+  const top = async name => (await answerBy(page, name).boundingBox()).y;
+  await expect
+    .poll(async () => (await top(other)) - (await top(best)))
+    .toBeGreaterThan(0);
+}
+
+test('acceptance check 4: best answer', async ({ open, server }) => {
+  const { asker, question, wong } = await twiceAnswered(server);
+  const writerPage = await open(wong, 'inbox');
+  await expect(heading(writerPage, 'No notices yet')).toBeVisible();
+
+  const page = await open(asker, `questions/${question.id}`);
+  await button(answerBy(page, 'Wong'), 'Pick as best').click();
+  await expect(text(page, /^Resolved$/)).toBeVisible();
+  await expectPinned(page, 'Wong', 'Chan');
+  await expect(
+    button(writerPage, /^Unread, Your answer .* was picked as the best/),
+  ).toBeVisible();
+});
+
+test('a changed pick moves the pin, the count and the notice', async ({
+  open,
+  server,
+}) => {
+  const { asker, question, chan, byWong } = await twiceAnswered(server);
+  await pick(asker, question, byWong);
+  const page = await open(asker, `questions/${question.id}`);
+  await button(page, 'Pick as best').click();
+  await expectPinned(page, 'Chan', 'Wong');
+  await expect(answerBy(page, 'Chan')).toContainText('1 picked as best');
+  await expect(answerBy(page, 'Wong')).toContainText('0 picked as best');
+  expect((await chan.ok('GET /inbox')).items).toMatchObject([
+    { type: 'best_answer' },
+  ]);
+});
+
+test('a pick shows at once, and rolls back when it is refused', async ({
+  open,
+  server,
+}) => {
+  const { asker, question, byChan, byWong } = await twiceAnswered(server);
+  await pick(asker, question, byChan);
+  const page = await open(asker, `questions/${question.id}`);
+  const held = new Promise(hold => page.route('**/best-answer', hold));
+  await button(page, 'Pick as best').click();
+  await expectPinned(page, 'Wong', 'Chan');
+
+  await server.setVisibility('answer', byWong.id, 'hidden');
+  await (await held).continue();
+  await expect(text(page, 'This is no longer available.')).toBeVisible();
+  await expect(answerBy(page, 'Chan')).toContainText('Best answer');
+  await expect(answerBy(page, 'Wong')).toBeHidden();
+});
+
+test('the asker and the writer exchange follow-ups, live and across a lost connection', async ({
+  open,
+  server,
+}) => {
+  const { asker, question, chan } = await twiceAnswered(server);
+  const askerPage = await open(asker, `questions/${question.id}`);
+  const writerPage = await open(chan, `questions/${question.id}`);
+  await button(writerPage, 'Ask for details').click();
+  await field(writerPage, 'Follow-up').fill('份租約有冇打釐印？');
+  await button(writerPage, 'Send').click();
+  await expect(text(askerPage, '份租約有冇打釐印？')).toBeVisible();
+
+  await goOffline(writerPage);
+  await askerPage.getByRole('button', { name: 'Follow up with Chan' }).click();
+  await field(askerPage, 'Follow-up').fill('有，簽約嗰個月打咗。');
+  await button(askerPage, 'Send').click();
+  await expect(field(askerPage, 'Follow-up')).toBeHidden();
+  await goOnline(writerPage);
+  await expect(text(writerPage, '有，簽約嗰個月打咗。')).toBeVisible();
+  await expect(text(writerPage, 'Replied')).toBeVisible();
+
+  const guestPage = await open(null, `questions/${question.id}`);
+  await expect(text(guestPage, '有，簽約嗰個月打咗。')).toBeVisible();
+  await expect(button(guestPage, /Follow up|Reply|Pick as best/)).toHaveCount(
+    0,
+  );
+});
+
+test('a guest browses by category and status, and a tap shows the title at once', async ({
+  open,
+  server,
+}) => {
+  const asker = await server.member();
+  const inCategory = title => ask(asker, { category: 'relationships', title });
+  const waiting = await inCategory('飲宴人情應該做幾多');
+  const settled = await inCategory('第一次見家長帶咩好');
+  await pick(
+    asker,
+    settled,
+    await answer(await server.writer(['relationships']), settled),
+  );
+  const elsewhere = await ask(asker, { title: '天花滲水搵邊個負責' });
+
+  const page = await open(null);
+  await button(page, 'See all resolved questions').click();
+  await expect(card(page, settled.title)).toBeVisible();
+  await expect(card(page, waiting.title)).toBeHidden();
+  await radio(page, 'Awaiting').click();
+  await expect(card(page, elsewhere.title)).toBeVisible();
+  await radio(page, /^Relationships/).click();
+  await expect(card(page, waiting.title)).toBeVisible();
+  await expect(card(page, elsewhere.title)).toBeHidden();
+
+  await page.route(`**/questions/${waiting.id}`, () => {});
+  await card(page, waiting.title).click();
+  await expect(heading(page, waiting.title)).toBeVisible();
+});
+
+test('a question is shared, then withdrawn from all but its asker', async ({
+  open,
+  server,
+}) => {
+  const asker = await server.member();
+  const question = await ask(asker);
+  const page = await open(asker, 'questions', {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await tab(page, 'My questions').click();
+  await card(page, question.title).click();
+  await button(page, 'Share').click();
+  await expect(text(page, 'Link copied')).toBeVisible();
+  const readerPage = await open(await server.member());
+  await readerPage.goto(
+    await page.evaluate(() => navigator.clipboard.readText()),
+  );
+  await expect(heading(readerPage, question.title)).toBeVisible();
+
+  await button(page, 'Withdraw').click();
+  await button(page, 'Withdraw for good').click();
+  await expect(
+    heading(readerPage, 'This question is no longer available'),
+  ).toBeVisible();
+  await expect(button(page, 'Edit question')).toBeHidden();
+  await button(page, 'Back').click();
+  await expect(card(page, question.title)).toContainText('Withdrawn');
+});

@@ -1,0 +1,36 @@
+import {
+  Platform,
+  useWindowDimensions,
+  type TextInputProps,
+} from 'react-native';
+
+const DESK_MIN_WIDTH_PT = 768;
+
+/** What a browser adds to a key press. */
+type KeyPress = {
+  key: string;
+  ctrlKey?: boolean;
+  metaKey?: boolean;
+  isComposing?: boolean;
+};
+
+/**
+ * Lets a writer at a desk work through the queue without the mouse: the field has the
+ * focus, and Ctrl or ⌘ with Enter posts. On a phone, focus would raise the keyboard over the question.
+ */
+export function useDeskKeys(
+  post: () => unknown,
+): Pick<TextInputProps, 'autoFocus' | 'onKeyPress'> {
+  const { width } = useWindowDimensions();
+  return {
+    autoFocus: Platform.OS === 'web' && width >= DESK_MIN_WIDTH_PT,
+    onKeyPress: event => {
+      const { key, ctrlKey, metaKey, isComposing }: KeyPress =
+        event.nativeEvent;
+      if (key === 'Enter' && (ctrlKey || metaKey) && !isComposing) {
+        event.preventDefault();
+        post();
+      }
+    },
+  };
+}
