@@ -189,4 +189,13 @@ google|谷歌
 活動|節目|event|activity
 鬼|靈異|撞鬼|鬧鬼|ghost|haunted
 污染|空氣質素|pollution|air quality
+微軟|microsoft|windows
+蟹|大閘蟹|蝦|crab|prawn|shrimp > 魚
+罐|罐頭|樽|瓶|bottle|canned
+零件|配件|spare part|accessory
+說明書|教學|教程|懶人包|指南|manual|guide|tutorial
+營業時間|開放時間|辦公時間|opening hours
+熟客|會員價|vip|regular customer
+抽獎|得獎|獎品|prize|giveaway
+比賽|競賽|contest|match|tournament
 `;

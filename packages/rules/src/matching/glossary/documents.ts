@@ -23,7 +23,7 @@ bno|英國國民海外|英國國民海外護照|bno簽證|british national overs
 新移民|新來港|港漂|new immigrant|new arrival
 入境|入到境|進入|enter|entry|arrival
 出境|離境|離港|departure|exit|leave hong kong
-過關|通關|口岸|關口|邊境|封關|e道|羅湖|落馬洲|深圳灣|border|border crossing|checkpoint|e channel
+過關|通關|口岸|關口|邊境|封關|e道|羅湖|落馬洲|深圳灣|皇崗|福田|蓮塘|香園圍|文錦渡|border|border crossing|checkpoint|e channel
 入境處|入境事務處|移民局|人民入境|immigration department|immd|immigration office
 海關|報關|清關|申報|走私|customs|declare|smuggle
 逾期居留|逗留|停留|overstay|length of stay
@@ -120,4 +120,13 @@ bno|英國國民海外|英國國民海外護照|bno簽證|british national overs
 屋宇署|buildings department
 申訴專員|平機會|私隱專員|ombudsman|equal opportunities commission|privacy commissioner
 政治|政見|示威|politics|political|protest
+認可|認受性|承認|recognise|recognize|recognised|accredited
+海牙認證|海牙|hague apostille > 公證
+截停|截|攔查|抽查|stopped by|spot check
+違禁品|受管制物品|禁帶|prohibited item|contraband
+同意書|家長信|家長同意|consent|consent letter
+申請進度|審批時間|處理時間|processing time|application status > 申請
+面談|面見|面簽|visa interview
+籌|攞籌|派籌|名額|配額|quota|slot
+塗鴉|畫花|塗污|破壞|刑毀|graffiti|vandalise|vandalism|deface
 `;

@@ -1,5 +1,5 @@
 export const FRAUD = `
-詐騙|騙|呃|呃人|呃錢|騙錢|騙案|騙局|欺詐|行騙|欺騙|騙人|被騙|俾人呃|比人呃|被呃|受騙|上當|呃咗|呃左|騙咗|騙左|騙走|呃走|搵笨|scam|fraud|cheat|con|swindle|deceive|defraud|fraudulent|trick
+詐騙|騙|呃|呃人|呃錢|騙錢|騙案|騙局|欺詐|行騙|欺騙|騙人|被騙|俾人呃|比人呃|被呃|受騙|上當|呃咗|呃左|騙咗|騙左|騙走|呃走|搵笨|忽悠|氹錢|scam|fraud|cheat|con|swindle|deceive|defraud|fraudulent|trick
 騙徒|騙子|老千|詐騙集團|scammer|fraudster|con man|swindler > 詐騙
 中伏|伏|有伏|陷阱|坑|踩雷|踩坑|黑店|伏味|trap|rip off|ripoff|pitfall
 防騙|反詐|防騙易|防騙視伏器|anti scam|scameter|scam prevention|adcc > 詐騙
@@ -71,4 +71,10 @@ export const FRAUD = `
 重設|重置|還原|reset|restore
 解鎖|解封|解凍|unlock|unblock|unfreeze
 調查|查案|涉案|investigate|investigation
+彈窗|彈出|pop up|popup
+欠費|未繳|欠交|outstanding fee|unpaid > 拖欠
+不明|來歷不明|unidentified|unexplained
+高回報|穩賺|保證回報|包賺|guaranteed return|high return > 回報
+提唔到款|無法提現|出唔到金|攞唔到錢|cannot withdraw > 提款
+內幕|內幕消息|股票貼士|insider|stock tip
 `;

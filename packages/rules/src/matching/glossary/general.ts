@@ -94,28 +94,6 @@ export const GENERAL = `
 錯|錯誤|出錯|犯錯|搞錯|做錯|失誤|wrong|mistake|error
 成功|順利|succeed|success|successful
 失敗|唔成功|不成功|fail|failure|unsuccessful
-後悔|遺憾|regret
-擔心|驚|怕|害怕|擔憂|恐懼|唔敢|不敢|好驚|worry|afraid|scared|fear|dare
-開心|快樂|高興|幸福|happy|happiness|glad
-唔開心|不開心|傷心|難過|難受|心痛|痛苦|失落|sad|unhappy|upset|miserable|heartache
-喊|哭|流淚|cry|tears
-嬲|生氣|憤怒|發脾氣|火滾|激氣|發火|angry|anger|mad|furious|lose temper
-煩|煩惱|厭煩|心煩|好煩|annoy|annoying|bother|fed up
-討厭|憎|唔鍾意|不喜歡|唔中意|反感|厭惡|恨|hate|dislike
-忍|忍受|頂唔順|受不了|忍唔到|容忍|tolerate|put up with|cant stand|bear
-悶|無聊|沉悶|枯燥|bored|boring|dull
-迷惘|迷茫|冇方向|無方向|困惑|唔知點算|confused|directionless|feel lost
-絕望|冇希望|無助|灰心|崩潰|hopeless|helpless|desperate|despair
-自卑|自信|信心|冇自信|confidence|confident|self esteem|inferior
-內疚|愧疚|自責|guilt|guilty
-動力|幹勁|積極|motivation|motivated
-懶|懶惰|拖延|拖延症|lazy|procrastinate
-努力|勤力|勤奮|拼搏|hardworking|work hard|effort
-專心|專注|集中|focus|concentrate
-放鬆|休息|減壓|唞|relax|rest|unwind
-感覺|感受|心情|心態|feel|feeling|mindset
-廢|廢青|廢柴|冇用|無用|沒用|loser|useless
-辛苦|捱苦|吃力|艱辛|tough|hardship|gruelling|tiring
 忙|忙碌|冇時間|沒時間|busy
 得閒|有空|空閒|清閒|free time|spare time
 難|困難|好難|艱難|難度|hard|difficult|difficulty
@@ -193,13 +171,6 @@ export const GENERAL = `
 承認|認|否認|admit
 確認|確定|肯定|confirm|confirmation|sure
 假設|假如|萬一|what if|suppose
-希望|期望|期待|hope|wish|expect|expectation
-滿意|滿足|不滿|satisfied|unsatisfied|dissatisfied
-失望|disappointed|disappointment
-猶豫|糾結|兩難|掙扎|十五十六|hesitate|dilemma|torn
-衝動|impulse|impulsive
-耐性|耐心|patience|impatient
-勇氣|夠膽|courage|brave
 成熟|幼稚|mature|immature|childish
 獨立|自立|independent|independence
 自由|freedom
@@ -246,4 +217,36 @@ export const GENERAL = `
 故事|story
 距離|公里|distance|km
 人數|幾多人|population|number of people
+入|入去|進|入咗|入左|go in
+失去|冇咗|無咗|冇左|沒了|喪失|lose|forfeit
+跳過|唔去|不去|缺席|skip
+當眾|當住|公然|in public|in front of
+實際|現實|實況|真相|reality|truth|realistic
+相符|吻合|對唔上|不符|match|mismatch
+字|字母|文字|word|letter|character
+缺|缺少|缺乏|欠缺|lack|shortage
+剩|剩低|剩下|餘下|remaining|leftover
+達到|達成|實現|做到|achieve|reach
+建立|設立|成立|創建|set up|establish|create|build
+打理|manage
+評估|衡量|分析|evaluate|assess|analyse|analysis
+預測|估|估計|預計|predict|forecast|estimate|guess
+討論|商量|discuss|discussion
+說服|勸|游說|persuade|convince
+鼓勵|打氣|加油|encourage|cheer up
+傷害|害|損害|harm
+打擾|打攪|煩住|disturb|interrupt
+克服|戰勝|捱過|度過|overcome|get through
+吸引|吸引力|魅力|attract|attraction|charm
+印象|形象|名聲|impression|image|reputation
+天份|天賦|才能|talent|gifted
+優先|先後|首先|priority|prioritise
+複雜|繁複|complicated|complex
+清楚|清晰|模糊|唔清楚|clear|unclear|blurry
+準確|準|唔準|accurate|inaccurate
+耐用|襟用|durable
+強|厲害|勁|strong|powerful
+嚴格|嚴|寬鬆|strict|lenient
+友善|好人|善良|nice|friendly
+好笑|搞笑|幽默|funny|humour
 `;

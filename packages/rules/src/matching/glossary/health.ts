@@ -68,7 +68,8 @@ export const HEALTH = `
 胃|腸胃|肚|肚子|腸|消化|stomach|belly|gut|bowel|digestion|tummy
 胃酸倒流|胃酸|胃氣|胃脹|胃炎|acid reflux|heartburn|bloating > 胃
 肚屙|肚痾|腹瀉|拉肚子|肚瀉|腸胃炎|食物中毒|diarrhoea|diarrhea|food poisoning|gastroenteritis > 胃
-便秘|大便|屙屎|痾屎|排便|constipation|stool|poo|poop
+大便|屙屎|痾屎|排便|去廁所|stool|poo|poop
+便秘|屙唔出|痾唔出|constipation|constipated > 大便
 痔瘡|肛門|piles|haemorrhoid|hemorrhoid
 小便|尿|屙尿|痾尿|尿頻|尿道炎|urine|pee|urinate
 腎|腎石|腎結石|洗腎|kidney
@@ -85,7 +86,7 @@ export const HEALTH = `
 甲狀腺|甲亢|thyroid
 癌症|癌|腫瘤|生cancer|末期|肺癌|乳癌|大腸癌|肝癌|鼻咽癌|白血病|cancer|tumour|tumor > 病
 化療|電療|放療|標靶|chemo|chemotherapy|radiotherapy > 癌症
-硬塊|腫塊|息肉|水囊|囊腫|粉瘤|淋巴|lump|cyst|polyp|lymph
+硬塊|腫塊|息肉|水囊|囊腫|粉瘤|淋巴|粒嘢|粒野|生粒嘢|lump|cyst|polyp|lymph
 腫|水腫|紅腫|swollen|swelling|swell
 皮膚|皮膚科|皮膚病|skin|dermatologist|dermatology
 濕疹|皮炎|主婦手|eczema|dermatitis > 皮膚
@@ -134,7 +135,7 @@ export const HEALTH = `
 瞓覺|睡覺|瞓|訓覺|睡|睡眠|sleep
 失眠|瞓唔着|瞓唔到|訓唔著|訓唔到|睡不着|睡不好|扎醒|驚醒|瞓得唔好|瞓唔好|難入睡|insomnia|sleepless|cant sleep|cannot sleep|trouble sleeping > 瞓覺
 安眠藥|褪黑素|sleeping pill|melatonin > 藥
-鼻鼾|打鼾|打呼|睡眠窒息|snore|sleep apnoea|sleep apnea
+鼻鼾|打鼾|打呼|睡眠窒息|打呼嚕|snore|sleep apnoea|sleep apnea
 捱夜|熬夜|通宵|夜瞓|晚睡|stay up|all nighter
 起身|起床|醒|wake|wake up|get up
 發夢|做夢|噩夢|惡夢|夢見|dream|nightmare
@@ -236,4 +237,28 @@ export const HEALTH = `
 尿片|紙尿褲|diaper|nappy
 糖|甜|戒糖|汽水|sugar|sweet|soft drink
 辣|spicy
+抗抑鬱藥|血清素|精神科藥|鎮靜劑|antidepressant|ssri|sedative > 藥|抑鬱
+呆|呆滯|反應慢|腦霧|brain fog|sluggish
+超標|偏高|過高|elevated|too high > 高
+偏低|過低|too low > 低
+面紅|臉紅|blush|red face > 面
+抓|抓損|抓傷|擦傷|割傷|𠝹親|graze|scratch > 受傷
+吞|吞嚥|哽|鯁|swallow|choke
+打嗝|打思噎|噯氣|hiccup|burp
+乞嗤|打噴嚏|噴嚏|sneeze > 鼻
+口乾|口渴|thirsty|dry mouth
+手腳冰冷|怕凍|怕冷|cold hands
+虛弱|冇力|無力|乏力|weak|weakness
+體能|體力|耐力|體格|stamina|physical fitness
+停藥|斷藥|戒斷|stop medication|withdrawal symptom > 藥
+劑量|過量|dose|dosage|overdose
+偏方|秘方|食療|home remedy
+兒科|小兒|paediatrician|pediatrician > 醫生|小朋友
+耳鼻喉|耳鼻喉科|ent > 專科
+母嬰健康院|健康院|maternal and child health centre
+探病|陪診|visit patient
+深切治療|重症|危殆|icu|intensive care
+創傷|陰影|心理陰影|trauma|ptsd > 精神健康
+諗太多|胡思亂想|想太多|內耗|overthink
+冥想|靜觀|正念|meditation|mindfulness
 `;

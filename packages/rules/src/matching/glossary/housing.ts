@@ -1,5 +1,5 @@
 export const HOUSING = `
-樓|屋|房|房子|房屋|單位|住宅|物業|樓房|房產|樓盤|盤|間屋|層樓|磚頭|flat|apartment|house|housing|property|home|real estate
+樓|屋|房|房子|房屋|單位|住宅|物業|樓房|房產|樓盤|間屋|層樓|磚頭|flat|apartment|house|housing|property|home|real estate
 租|租用|租賃|承租|rent|rental|lease|hire
 租樓|租屋|租房|租房子|租單位|租地方|租盤|搵租盤|rent flat|rent apartment|rent house|rent place|renting > 租|樓
 租金|屋租|房租|月租|交租|租錢|rent|pay rent|monthly rent > 租
@@ -106,7 +106,7 @@ export const HOUSING = `
 油漆|髹油|刷漆|paint
 窗|窗戶|鋁窗|窗台|window
 門|大門|鐵閘|door|gate
-鎖|門鎖|鎖匙|鑰匙|開鎖|lock|key|locksmith
+鎖|門鎖|鎖匙|鑰匙|開鎖|匙|配匙|lock|key|locksmith
 廁所|洗手間|衛生間|浴室|馬桶|座廁|toilet|bathroom|washroom|restroom
 廚房|kitchen
 睡房|臥室|房間|房|bedroom|room
@@ -184,4 +184,21 @@ export const HOUSING = `
 枕頭|被鋪|棉被|床單|pillow|duvet|bedding
 宜家家居|ikea > 傢俬
 雀|雀仔|鳥|白鴿|鴿|bird|pigeon
+入屋|入室|進屋|上門|enter flat|home visit
+執漏|瑕疵|缺陷|手工差|爛尾|defect|snag|workmanship
+剝落|甩灰|裂|裂縫|裂痕|石屎|crack|spalling|peeling|concrete
+防水|waterproof|waterproofing
+大型垃圾|大件垃圾|bulky waste > 垃圾
+祖屋|祖業|ancestral home > 樓
+過夜|留宿|借住|寄住|stay over|sleepover|stay overnight > 住
+租金管制|租管|租務管制|rent control > 租金
+包差餉|全包|包水電|all inclusive
+電錶|水錶|分錶|meter
+海水|沖廁|沖水|flush
+花灑|浴缸|企缸|shower head|bathtub
+花園|草地|後園|garden|backyard
+配套|設施|社區|facilities|amenities|community
+升值|保值|增值潛力|appreciate|appreciation|hold value
+撤辣|減辣|辣招|cooling measures > 印花稅
+call loan|催還貸款|追差價|補倉|margin call > 貸款
 `;

@@ -1,5 +1,6 @@
 import { DAILY_LIFE } from './daily-life';
 import { DOCUMENTS } from './documents';
+import { FEELINGS } from './feelings';
 import { FRAUD } from './fraud';
 import { GENERAL } from './general';
 import { HEALTH } from './health';
@@ -35,5 +36,6 @@ export const GLOSSARY = [
   DAILY_LIFE,
   PLACES,
   TIMES,
+  FEELINGS,
   GENERAL,
 ].join('');

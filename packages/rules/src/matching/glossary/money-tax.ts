@@ -77,10 +77,10 @@ paypal|貝寶 > 電子支付
 信用卡|credit card|visa卡|visa card|mastercard|master card|amex|ae卡|運通 > 卡
 提款卡|扣帳卡|借記卡|銀行卡|儲蓄卡|銀聯|debit card|atm card|bank card|unionpay > 卡
 附屬卡|副卡|supplementary card > 信用卡
-碌卡|刷卡|簽帳|拍卡|過數|扣數|扣款|扣錢|swipe|card payment|card spending|charged|transaction > 信用卡
+碌卡|刷卡|簽帳|拍卡|過數|扣數|扣款|扣錢|碌|swipe|card payment|card spending|charged|transaction > 信用卡
 卡數|卡債|信用卡債|信用卡欠款|card debt|credit card debt|credit card bill > 債|信用卡
 最低還款|min pay|minpay|minimum payment > 還錢
-信用額|額度|限額|碌爆|credit limit|limit
+信用額|額度|限額|碌爆|刷爆|credit limit|limit
 cut卡|剪卡|銷卡|取消信用卡|cancel card|cancel credit card > 信用卡|取消
 分期|分期付款|免息分期|instalment|installment|pay later
 迎新|迎新禮品|迎新優惠|開卡禮|新戶禮|welcome offer|welcome gift|welcome bonus|sign up bonus > 優惠
@@ -120,7 +120,7 @@ cut卡|剪卡|銷卡|取消信用卡|cancel card|cancel credit card > 信用卡|
 強積金|mpf|強制性公積金|公積金|積金|積金易|empf|orso|provident fund|mandatory provident fund
 供款|供|繳款|自願供款|tvc|contribution|contribute
 對沖|offset|offsetting|hedge
-退休|退休生活|養老|提早退休|retire|retirement|early retirement
+退休|退休生活|養老|提早退休|收山|retire|retirement|early retirement
 退休金|長俸|養老金|年金|pension|annuity > 退休
 綜援|低保|社會保障|cssa|social security|welfare
 生果金|高齡津貼|長生津|長者生活津貼|old age allowance|old age living allowance > 津貼
@@ -220,4 +220,24 @@ a股|滬深|內地股票|a share > 股票
 硬幣|散銀|零錢|coin|loose change
 富豪|首富|李嘉誠|tycoon|billionaire|millionaire > 有錢
 貧富懸殊|貧富差距|wealth gap|inequality
+溝貨|加倉|加注|攤平|average down|add position
+止賺|食糊|獲利了結|套利|take profit
+高位|高追|摸頂|接火棒|頂位|buy at top|all time high
+低位|見底|底位|bottom
+波動|上落|大上大落|volatile|volatility
+分散|分散投資|diversify|diversification
+整合|合併|consolidate|merge|combine
+食卡|吞卡|食咗張卡|card swallowed|card retained > 櫃員機
+行規|行情|公價|市價|市場價|market rate|going rate|market price
+結算|截數|截數日|到期日|還款日|statement date|billing date
+稅率|稅階|tax rate|tax band > 稅
+稅務居民|海外收入|雙重徵稅|tax residency|double taxation > 稅
+清稅|離港清稅|tax clearance > 稅
+永久離港|永久離開香港|permanent departure > 移民
+免息|零息|interest free > 利息
+還款期|年期|供款期|loan term|tenor
+提早還款|提前還款|early repayment|prepay > 還錢
+共同戶口|聯名戶口|公家錢|joint account > 戶口|聯名
+私己錢|私房錢|secret savings > 積蓄
+橫財|飛來橫財|windfall
 `;

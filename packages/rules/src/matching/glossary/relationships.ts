@@ -4,7 +4,7 @@ export const RELATIONSHIPS = `
 男朋友|男友|條仔|男票|bf|boyfriend > 伴侶
 女朋友|女友|條女|囡囡|女票|女神|gf|girlfriend > 伴侶
 伴侶|另一半|對象|情侶|配偶|夫妻|夫婦|兩公婆|partner|couple|spouse|other half|significant other
-前度|前任|ex|舊情人|舊愛|former partner
+前度|前任|舊男友|舊女友|ex女友|ex男友|ex|舊情人|舊愛|former partner
 前男友|前男朋友|前夫|ex bf|ex boyfriend|ex husband > 前度|男朋友
 前女友|前女朋友|前妻|ex gf|ex girlfriend|ex wife > 前度|女朋友
 初戀|first love
@@ -42,7 +42,7 @@ export const RELATIONSHIPS = `
 原諒|寬恕|forgive|forgiveness
 信任|相信|信|trust|believe
 講大話|說謊|撒謊|大話|謊言|隱瞞|瞞住|lie|liar|hide truth
-溝通|傾偈|傾計|聊天|談話|傾|吹水|話題|communicate|communication|chat|talk|conversation
+溝通|傾偈|傾計|聊天|談話|傾|吹水|話題|講嘢|講野|說話|唔講嘢|communicate|communication|chat|talk|conversation
 相處|夾唔夾|合不來|唔夾|get along|compatible|compatibility
 性格|個性|脾氣|personality|character|temper|mbti
 價值觀|三觀|金錢觀|values
@@ -69,7 +69,7 @@ aa制|買單|埋單|俾晒錢|aa|夾錢|各付各|分帳|split bill|go dutch|who
 未婚夫|未婚妻|fiance|fiancee > 伴侶
 屋企人|家人|家庭|屋企|家裡人|家屬|家裡|family|family member|household
 屋企|家|家中|家裡|家居|home|at home
-父母|爸媽|雙親|家長|老豆老母|阿爸阿媽|兩老|爹哋媽咪|parent > 屋企人
+父母|爸媽|雙親|家長|老豆老母|阿爸阿媽|兩老|爹哋媽咪|屋企兩老|parent > 屋企人
 老豆|爸爸|阿爸|父親|老竇|爸|爹哋|老爸|father|dad|daddy > 父母
 阿媽|媽媽|老母|母親|媽|媽咪|老媽|娘親|mother|mum|mummy > 父母
 奶奶|婆婆|家婆|外母|岳母|丈母娘|婆媳|mother in law > 姻親
@@ -77,9 +77,9 @@ aa制|買單|埋單|俾晒錢|aa|夾錢|各付各|分帳|split bill|go dutch|who
 姻親|親家|外家|夫家|娘家|婆家|in laws
 見家長|見父母|meet parents > 父母
 新抱|兒媳|女婿|daughter in law|son in law > 姻親
-阿爺|爺爺|公公|外公|祖父|grandfather|grandpa > 祖父母
-阿嫲|嫲嫲|婆婆|阿婆|外婆|奶奶|祖母|姥姥|grandmother|grandma|granny > 祖父母
-祖父母|grandparent > 屋企人
+阿爺|爺爺|公公|外公|祖父|爺|grandfather|grandpa > 長者
+阿嫲|嫲嫲|婆婆|阿婆|外婆|奶奶|祖母|姥姥|grandmother|grandma|granny > 長者
+祖父母|阿爺阿嫲|爺爺嫲嫲|公公婆婆|grandparent > 屋企人
 兄弟姊妹|兄弟|姊妹|sibling > 屋企人
 阿哥|哥哥|大佬|細佬|弟弟|哥|弟|brother > 兄弟姊妹
 家姐|姐姐|細妹|妹妹|阿妹|妹|sister > 兄弟姊妹
@@ -106,12 +106,12 @@ aa制|買單|埋單|俾晒錢|aa|夾錢|各付各|分帳|split bill|go dutch|who
 欺凌|霸凌|欺負|蝦|杯葛|排擠|針對|孤立|bully|bullying|ostracise|pick on
 騷擾|性騷擾|滋擾|非禮|跟蹤|harass|harassment|sexual harassment|molest|stalk|nuisance
 歧視|偏見|睇唔起|看不起|discriminate|discrimination|look down|racism|racist
-朋友|友人|friend|fd|frd|好友|老友|死黨|閨蜜|友誼|friendship|best friend|buddy
+朋友|友人|豬朋狗友|班friend|friend|fd|frd|好友|老友|死黨|閨蜜|友誼|friendship|best friend|buddy
 同學|classmate|schoolmate
 異性|異性朋友|opposite sex
 男仔|男人|男生|男性|男士|男|男孩|boy|man|guy|male
 女仔|女人|女生|女性|女士|女|女孩|girl|woman|lady|female
-同性戀|同志|基佬|出櫃|跨性別|gay|lesbian|lgbt|homosexual|come out|same sex|transgender
+同性戀|同志|基佬|出櫃|跨性別|攣|基|同性|gay|lesbian|lgbt|homosexual|come out|same sex|transgender
 性|性生活|性行為|做愛|上床|扑嘢|房事|性愛|sex|sexual|intimacy|sleep with
 一夜情|炮友|sp|ons|fwb|one night stand|hookup|friends with benefits
 處男|處女|virgin
@@ -187,4 +187,18 @@ aa制|買單|埋單|俾晒錢|aa|夾錢|各付各|分帳|split bill|go dutch|who
 鹹片|av|色情|自慰|打飛機|porn|masturbate
 無性|性冷感|冇性生活|sexless > 性
 緣份|命運|運氣|好彩|黑仔|倒霉|fate|luck|lucky|unlucky
+孫|孫仔|孫女|孫子|grandchild|grandson|granddaughter > 屋企人
+姪|侄|姪仔|外甥|nephew|niece > 親戚
+分房|分床|separate bedrooms
+少見面|聚少離多|rarely meet > 見面
+放手|抽身|斬纜|walk away > 分手
+沉船|暈船|放唔開|hung up on > 鍾意
+真愛|靈魂伴侶|真命天子|true love|soulmate
+新鮮感|厭倦|七年之癢|熱戀|honeymoon phase|spark
+門當戶對|家境|家底|出身|背景|family background|background
+上進|上進心|冇大志|ambitious|unambitious
+讚|稱讚|讚美|點讚|俾like|praise|compliment
+嘲笑|取笑|恥笑|串|寸|諷刺|mock|tease|laugh at
+感謝|答謝|道謝|感恩|grateful|gratitude
+告別|道別|歡送|farewell|goodbye
 `;

@@ -64,4 +64,13 @@ export const TIMES = `
 下個月|下月|next month > 月
 上個月|上月|last month > 月
 下星期|下週|下個禮拜|next week > 星期
+每次|次次|每一次|every time|each time
+從來|從未|從不|一直都冇|never
+準時|按時|on time|punctual
+月尾|月底|月頭|月初|月中|end of month
+季|季度|季節|quarter|season
+幾年|數年|幾年前|few years|several years > 年
+幾個月|數月|few months|several months > 月
+幾日|幾天|數日|few days|several days > 日
+全日|全天|all day
 `;

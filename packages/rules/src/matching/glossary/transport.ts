@@ -1,7 +1,7 @@
 export const TRANSPORT = `
 交通|交通工具|公共交通|運輸|出行|transport|transportation|public transport|transit
 搭|搭車|坐車|乘搭|乘坐|乘車|坐|ride|take ride
-通勤|返工時間|車程|路程|commute|travel time|journey time
+通勤|返工時間|車程|路程|上下班|commute|travel time|journey time
 車費|車錢|交通費|票價|車資|fare|transport cost|travel expense > 費用
 車費補貼|交通津貼|交津|兩蚊車|二元優惠|樂悠卡|fare subsidy|transport subsidy|joyyou > 津貼|車費
 八達通|octopus|octopus card|交通卡
@@ -43,7 +43,7 @@ export const TRANSPORT = `
 貨車|客貨車|貨van|輕型貨車|卡車|van|truck|lorry|gogovan|lalamove > 車
 揸車|開車|駕駛|駕車|揸|渣車|drive|driving > 車
 司機|駕駛者|車主|driver|motorist
-車牌|駕駛執照|駕照|駕駛證|driving licence|driver licence|drivers license > 牌照
+車牌|駕駛執照|駕照|駕駛證|考到牌|有牌|driving licence|driver licence|drivers license > 牌照
 車牌號碼|車牌|number plate|licence plate
 國際車牌|國際駕照|國際駕駛許可證|international driving permit|idp > 車牌
 學車|考車|考車牌|考駕照|路試|駕駛學院|駕校|教車師傅|學神|learn to drive|driving test|driving lesson|road test|driving school|driving instructor > 揸車
@@ -123,4 +123,15 @@ p牌|暫准駕駛執照|新牌仔|新手司機|p plate|probationary licence|new 
 旅遊警示|外遊警示|travel alert|travel warning > 旅行
 溫泉|滑雪|潛水|賞櫻|hot spring|onsen|ski|diving
 訂房網|agoda|booking com|trip com|klook|expedia > 酒店
+入閘|出閘|閘機|拍卡|tap in|tap out|fare gate|turnstile
+落機|抵達|到埗|到達|降落|arrive|landing
+起飛|出發|啟程|depart|take off
+直航|直飛|direct flight|nonstop > 飛機
+超重行李|行李超重|excess baggage > 行李
+軚盤|方向盤|軚|steering wheel
+車輪|轆|輪|wheel
+無牌駕駛|無牌|unlicensed > 揸車
+不顧而去|肇事逃逸|hit and run > 撞車
+搭錯車|坐過站|搭過站|迷路|蕩失路|miss stop|get lost|wrong train
+鐵路周遊券|jr pass|rail pass|西瓜卡|suica > 火車
 `;

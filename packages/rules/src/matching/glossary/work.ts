@@ -73,7 +73,7 @@ export const WORK = `
 警告信|警告|warning letter|warning
 加班|ot|開ot|超時工作|超時|補水|加班費|overtime|work late
 工時|工作時間|返工時間|上班時間|working hours|work hours|office hours
-輪班|返shift|輪更|倒班|更表|排班|shift|shift work|roster
+輪班|返shift|輪更|倒班|更表|排班|返更|返早|返中|shift|shift work|roster
 夜更|夜班|通宵更|返夜|night shift|overnight shift > 輪班
 長短週|五天工作|五天半|雙休|返六日|five day week|alternate saturday
 在家工作|居家辦公|遙距工作|遠程辦公|wfh|work from home|home office|remote work|remote job
@@ -122,7 +122,7 @@ export const WORK = `
 公務員|政府工|鐵飯碗|考公|政府職位|civil servant|civil service|government job|cre|jre > 政府|工作
 紀律部隊|懲教|消防員|救護員|disciplined services|firefighter|fireman|paramedic
 文員|文職|文書|行政|助理|秘書|白領|clerk|clerical|admin|assistant|secretary|office job|white collar
-會計|會計師|核數|審計|四大|big4|big 4|accountant|accounting|audit|auditor|cpa
+會計|會計師|核數|審計|四大|big4|big 4|accountant|accounting|audit|auditor|cpa|big four
 金融|投行|金融業|ibank|finance|investment bank|banker
 銷售|推銷員|售貨員|營業員|做sales|sales|salesman|salesperson|shop assistant
 零售|retail
@@ -205,4 +205,20 @@ export const WORK = `
 成本|毛利|回本|cost price|margin|break even
 競爭|內捲|對手|competition|competitor|rat race
 取代|淘汰|被取代|replaced by|obsolete
+試工|試做|trial shift
+轉長工|轉正職|轉perm|convert to permanent > 長工
+唔續約|不續約|完約|約滿|contract ends|not renewed > 合約
+壓價|壓人工|lowball > 人工
+報大數|作大|誇大|造假履歷|exaggerate|inflate
+冇嘢做|無嘢做|冇野做|沒事做|太閒|nothing to do|idle
+微管理|監視|監察|micromanage|monitor
+搶功|邀功|領功|steal credit|take credit
+被針對|穿小鞋|雪藏|架空|sidelined > 欺凌
+面試問題|自我介紹|self introduction|interview question > 見工
+打雜|雜務|跑腿|odd jobs|errand
+老臣子|老油條|老屎忽|old timer
+家族生意|家族企業|皇親國戚|family business|nepotism
+上市公司|listed company > 公司
+重組|改組|併購|restructure|restructuring|merger
+包食宿|包住|包食|room and board
 `;
