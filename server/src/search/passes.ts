@@ -72,6 +72,10 @@ function clausesOf(
     .sort((one, other) => one.share - other.share);
 }
 
+function rowsHoldingAll(clauses: Clause[], { counts }: Scope): number {
+  return clauses.reduce((rows, { share }) => rows * share, counts.size);
+}
+
 function passOf(
   { group, category }: Scope,
   condition: string,
@@ -91,12 +95,7 @@ function passOf(
 }
 
 /** Entries that hold every part. */
-function strictPass(
-  query: SearchQuery,
-  scope: Scope,
-  titleOnly: boolean,
-): Pass {
-  const clauses = clausesOf(query.parts, scope, titleOnly);
+function strictPass(clauses: Clause[], scope: Scope, titleOnly: boolean): Pass {
   const mostRows = (clauses[0]?.share ?? 0) * scope.counts.size;
   const condition = allOf(clauses.map(clause => clause.condition));
   return passOf(
@@ -174,8 +173,7 @@ function loosePasses(
     weightToAsk(combined, size, expectedRows),
   ).slice(0, affordable.length);
   // When even all of the common parts together are common, they would crowd out the rare ones.
-  const isCrowded =
-    combined.reduce((rows, { share }) => rows * share, size) > expectedRows;
+  const isCrowded = rowsHoldingAll(combined, scope) > expectedRows;
   return (isCrowded ? [rare, together] : [[...rare, ...together]])
     .filter(ways => ways.length > 0)
     .map(ways => passOf(scope, anyOf(ways), titleOnly, rowLimit));
@@ -208,25 +206,26 @@ export function* planPasses(
   if (isFew && !(yield [widePass(clauses, scope, false)]).isFull) {
     return;
   }
-  const strict = [
-    strictPass(query, scope, true),
-    strictPass(query, scope, false),
-  ];
-  // Few entries hold the whole of a sentence, so its steps go together.
-  if (query.parts.length <= 2) {
-    for (const pass of strict.splice(0)) {
-      if ((yield [pass]).resultCount >= wanted) {
+  let step: Pass[] = [];
+  for (const titleOnly of [true, false]) {
+    const own = titleOnly ? clausesOf(query.parts, scope, true) : clauses;
+    step.push(strictPass(own, scope, titleOnly));
+    // A pass that is unlikely to fill the page shares its round trip with the next.
+    if (rowsHoldingAll(own, scope) >= wanted) {
+      if ((yield step).resultCount >= wanted) {
         return;
       }
+      step = [];
     }
   }
-  if (query.parts.length > 1) {
-    const loose = [
+  const isSentence = query.parts.length > 1;
+  if (isSentence) {
+    step.push(
       ...loosePasses(query, scope, true),
       ...loosePasses(query, scope, false),
-    ];
-    if ((yield [...strict, ...loose]).resultCount === 0) {
-      yield [widePass(clauses, scope, mostRows > INDEX_ROW_LIMIT)];
-    }
+    );
+  }
+  if ((yield step).resultCount === 0 && isSentence) {
+    yield [widePass(clauses, scope, mostRows > INDEX_ROW_LIMIT)];
   }
 }
