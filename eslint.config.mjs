@@ -30,7 +30,7 @@ export default [
   { files: ['jest/**'], languageOptions: { globals: globals.jest } },
   {
     // A name that starts with `use` is a hook only in the app.
-    files: ['server/**', 'e2e/**'],
+    files: ['server/**', 'e2e/**', 'bench/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off' },
   },
   {
