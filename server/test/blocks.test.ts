@@ -135,3 +135,11 @@ test("when the blocked person speaks last, the blocker's preview and socket show
     .poll(() => heardBy(socketA))
     .toEqual(['account:changed', 'from A', 'from C']);
 });
+
+test("a block ends the blocker's follow for good", async () => {
+  const [a, b] = [await server.member(), await server.writer()];
+  await a.ok(`PUT /follows/${b.id}`);
+  await a.ok(`PUT /blocks/${b.id}`);
+  await a.ok(`DELETE /blocks/${b.id}`);
+  expect((await a.ok(`GET /writers/${b.id}`)).following).toBe(false);
+});

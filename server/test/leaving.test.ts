@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 
 import { tablesInLoadOrder } from '../src/backup/tables';
 import {
+  anAnswer,
   answer,
   aPicture,
   ask,
@@ -138,4 +139,25 @@ test("an export holds all of one's own words and nobody else's identity; deletio
   await expect(
     server.services.files.get(rows[0].storage_key),
   ).rejects.toThrow();
+});
+
+test("leaving while others answer fails nobody, and leaves the writers' totals right", async () => {
+  const writers = [await server.writer(), await server.writer()];
+  for (let round = 0; round < 8; round++) {
+    const asker = await server.member();
+    const question = await ask(asker);
+    const [left, ...answered] = await Promise.all([
+      asker.outcome('DELETE /me'),
+      ...[...writers, ...writers].map(writer =>
+        writer.outcome(`POST /questions/${question.id}/answers`, anAnswer()),
+      ),
+    ]);
+    expect(left).toBe('200');
+    for (const outcome of answered) {
+      expect(['200', '404 not_found']).toContain(outcome);
+    }
+  }
+  for (const { id } of writers) {
+    expect((await server.guest.ok(`GET /writers/${id}`)).answerCount).toBe(0);
+  }
 });

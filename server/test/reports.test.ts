@@ -235,6 +235,46 @@ test('a watched term refuses the text or files a report, across scripts and widt
   expect(await author.outcome('PATCH /me', { bio: '無抵押貸款' })).toBe('200');
 });
 
+test('a watched term is found in every kind of content, which stays public', async () => {
+  const [author, other] = [await server.writer(), await server.member()];
+  await admin.ok(`PUT /admin/terms/${randomUUID()}`, {
+    term: '保證回報',
+    action: 'report',
+  });
+  const body = '保证回报，详情就是这样，希望大家可以给些意见，多谢各位。';
+  const given = await answer(author, await ask(other), { body });
+  const written = [
+    given,
+    await followUp(author, given, body),
+    await ask(author, { body }),
+    await post(author, { body }),
+    await comment(author, await post(other), body),
+    await say(await author.connect(), (await roomsOf(author))[0], body),
+  ];
+  const { items } = await admin.ok('GET /admin/reports?limit=6');
+  expect(items.toReversed()).toMatchObject(
+    written.map(({ id }) => ({ targetId: id, watchedTerms: ['保證回報'] })),
+  );
+  expect(written.map(item => item.visibility)).toEqual(Array(6).fill('public'));
+});
+
+test('an author never learns who reported them', async () => {
+  const [author, reporter] = [
+    await server.member(),
+    await server.member('舉報人'),
+  ];
+  await resolve(
+    admin,
+    await report(reporter, 'question', await ask(author)),
+    'hide',
+  );
+  for (const path of ['inbox', 'me/reports', 'me/export', 'me/questions']) {
+    expect(JSON.stringify(await author.ok(`GET /${path}`))).not.toMatch(
+      new RegExp(`${reporter.id}|舉報人`),
+    );
+  }
+});
+
 test('the log says who did what, when and why, and cannot be changed', async () => {
   const writer = await server.writer(['work'], '李答主');
   await admin.ok(`PATCH /admin/users/${writer.id}`, {

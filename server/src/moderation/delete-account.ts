@@ -48,7 +48,9 @@ async function removeUser(
   tx: Write,
   { id, email, phone }: typeof users.$inferSelect,
 ): Promise<void> {
-  // Whatever this account is still writing has to finish first, or fail.
+  // Questions before the account, as in every other write: the reverse order deadlocks with an answer's notice.
+  await lockTouchedQuestions(tx, id);
+  // Whatever this account is still writing has to finish first, or fail, and may have touched one more.
   await tx.db
     .select({ id: users.id })
     .from(users)
