@@ -1,4 +1,5 @@
 import { isRefusal } from '@/lib/api';
+import { startDraftSync } from '@/lib/drafts/account-drafts';
 import {
   currentQueryClient,
   renewCache,
@@ -28,6 +29,7 @@ function reconnected(): void {
 export function startServices(): () => void {
   const stops = [
     startRefetchTriggers(),
+    startDraftSync(),
     restoreSession(),
     startRealtime(openSocketLink),
     onLiveEvent('account:changed', accountChanged),

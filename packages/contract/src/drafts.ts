@@ -1,12 +1,19 @@
 import { maximumOnly, TEXT_LIMITS } from '@hk-life-q/rules';
 import { z } from 'zod';
 
-import { CategoryChoice, IdParams, PageQuery, typedText } from './inputs';
+import { CategoryChoice, Id, IdParams, PageQuery, typedText } from './inputs';
 import { ImageList } from './media';
 import { Done, pageOf, RecordId, Time } from './records';
 import { defineRoutes } from './route';
 
 export const DraftVersion = z.int().min(0).max(1_000_000_000);
+
+/**
+ * Which device's copy of a draft a request comes from, and how often that copy has changed.
+ * With it the server tells a device's own lost reply from another device's save.
+ */
+export const DraftStamp = z.object({ copyId: Id, revision: DraftVersion });
+export type DraftStamp = z.output<typeof DraftStamp>;
 
 export const Draft = z.object({
   id: RecordId,
@@ -38,7 +45,7 @@ export const draftRoutes = defineRoutes({
   },
   'PUT /drafts/:id': {
     summary:
-      'Save a draft, giving the version last seen, or 0 for a new one (409: draft_conflict, draft_gone, draft_cap)',
+      'Save a draft, giving the version last seen, or 0 for a new one (409: draft_conflict, draft_gone, draft_superseded, draft_cap)',
     access: 'member',
     params: IdParams,
     body: z.object({
@@ -47,6 +54,7 @@ export const draftRoutes = defineRoutes({
       body: typedText(maximumOnly(TEXT_LIMITS.questionBody)).default(''),
       images: ImageList.default([]),
       version: DraftVersion,
+      stamp: DraftStamp.optional(),
     }),
     reply: Draft,
   },
@@ -57,6 +65,8 @@ export const draftRoutes = defineRoutes({
     params: IdParams,
     query: z.object({
       version: z.coerce.number().pipe(DraftVersion).optional(),
+      copyId: Id.optional(),
+      revision: z.coerce.number().pipe(DraftVersion).default(0),
     }),
     reply: Done,
   },

@@ -2,7 +2,7 @@ import { SUBMITTED_STATUSES, TEXT_LIMITS } from '@hk-life-q/rules';
 import { z } from 'zod';
 
 import { Answer, EarlierVersion } from './answers';
-import { DraftVersion } from './drafts';
+import { DraftStamp, DraftVersion } from './drafts';
 import {
   CategoryChoice,
   Flag,
@@ -73,6 +73,7 @@ export const questionRoutes = defineRoutes({
       images: ImageList.default([]),
       /** If given, a later save from another device makes this a 409 `draft_conflict`. */
       draftVersion: DraftVersion.optional(),
+      draftStamp: DraftStamp.optional(),
     }),
     reply: Question,
   },

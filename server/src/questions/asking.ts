@@ -60,6 +60,7 @@ export function askQuestion(
         id,
         ownerId: viewer.id,
         lastSeenVersion: draftVersion,
+        stamp: sent.draftStamp,
       });
       await insertQuestion(tx.db, {
         ...identity,

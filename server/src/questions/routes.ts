@@ -8,7 +8,7 @@ import { followUp } from './answers/follow-up';
 import { pickBestAnswer } from './answers/pick-best';
 import { listAnswers, listFollowUps } from './answers/read-answers';
 import { askQuestion, editQuestion, withdrawQuestion } from './asking';
-import { closeDraft, listDrafts, saveDraft } from './drafts/drafts';
+import { deleteDraft, listDrafts, saveDraft } from './drafts/drafts';
 import { listEarlierVersions } from './earlier-versions';
 import { listOwnQuestions, listQuestions } from './lists';
 import { countQueue, listQueue } from './queue';
@@ -29,11 +29,7 @@ export function draftRoutes(route: Route, services: Services): void {
     saveDraft(services, viewer, params.id, body),
   );
   route('DELETE /drafts/:id', async ({ viewer, params, query }) => {
-    await closeDraft(services.db, {
-      id: params.id,
-      ownerId: viewer.id,
-      lastSeenVersion: query.version,
-    });
+    await deleteDraft(services, viewer, params.id, query);
     return DONE;
   });
 }

@@ -1,15 +1,15 @@
-import { notBuilt } from '../not-built';
 import type { StackRoutes } from '../route-types';
 
 export const askRoutes: StackRoutes = {
   Ask: {
     title: 'common.screens.ask',
     path: 'ask',
-    load: notBuilt,
+    load: async () => (await import('@/screens/ask/AskScreen')).AskScreen,
   },
   EditQuestion: {
     title: 'common.screens.editQuestion',
     path: 'questions/:questionId/edit',
-    load: notBuilt,
+    load: async () =>
+      (await import('@/screens/ask/EditQuestionScreen')).EditQuestionScreen,
   },
 };

@@ -1,7 +1,259 @@
 import { defineMessages } from '../define-messages';
 
 export const ask = defineMessages({
-  en: {},
-  'zh-Hant': {},
-  'zh-Hans': {},
+  en: {
+    signIn: {
+      title: 'Sign in to ask',
+      hint: 'Writers who know the subject will answer, and you will be told when they do.',
+    },
+    category: {
+      label: 'Category',
+      change: 'Change',
+      required: 'Choose a category, so that the right writers see it.',
+      fixed: 'The category stays as it is once there is an answer.',
+      writers_one: '{{count}} writer answers in this category.',
+      writers_other: '{{count}} writers answer in this category.',
+      noWriters:
+        'No writer covers this category yet. You can still ask, but an answer may take a long time.',
+    },
+    examples: {
+      housing: 'Leases, deposits, leaks',
+      money_tax: 'Tax returns, MPF, banks',
+      health: 'Clinics, hospitals, medicine',
+      work: 'Contracts, pay, leave',
+      transport: 'Fares, driving, tickets',
+      relationships: 'Family, neighbours, gifts',
+      documents: 'ID cards, passports, visas',
+      fraud: 'Odd calls, texts and links',
+    },
+    title: {
+      label: 'Title',
+      placeholder: 'Your question in one sentence',
+    },
+    body: {
+      label: 'Details',
+      placeholder:
+        'What happened, and when? What have you tried? Write in Chinese, English or both.',
+    },
+    submit: 'Submit',
+    published: 'Your question is published.',
+    alreadyAsked:
+      'An earlier version of this question was already published; see My questions. What you see here is not published.',
+    lastLook: {
+      title: 'A last look',
+      public:
+        'Anyone can read this question and see its photos, even without an account. It appears under the name {{name}}.',
+      undescribed_one:
+        '{{count}} photo has no description for people who cannot see it.',
+      undescribed_other:
+        '{{count}} photos have no description for people who cannot see them.',
+      publish: 'Publish',
+      back: 'Keep editing',
+    },
+    private: {
+      title: 'This looks private',
+      message: 'Writers do not need these to answer. Photos are not checked.',
+      hkid: 'HKID number',
+      card: 'Card number',
+      phone: 'Phone number',
+      mask: 'Mask these details',
+      masked: 'The numbers are now stars.',
+      publishAnyway: 'Publish without masking',
+    },
+    urgent: {
+      self_harm: {
+        title: 'You do not have to face this alone',
+        message:
+          'An answer here can take time. Someone will listen right now, day or night. Your words stay here while you call.',
+      },
+      abuse: {
+        title: 'Your safety comes first',
+        message:
+          'If anyone is in danger now, call 999. These lines can help at any hour. Remember that questions here are public.',
+      },
+      scam: {
+        title: 'If this may be a scam, call now',
+        message:
+          'Send no more money or codes, and do not wait for an answer here. If you have paid, tell your bank at once.',
+      },
+    },
+    edit: {
+      save: 'Save changes',
+      saved: 'Your question is updated.',
+      note: 'Readers will see that it was edited, but not the earlier words.',
+      unpublished:
+        'Your changes are kept on this device, and not yet published.',
+      discardTitle: 'Discard your changes?',
+      discard: 'Discard',
+      notAllowed: 'This question cannot be edited',
+    },
+  },
+  'zh-Hant': {
+    signIn: {
+      title: '登入後即可發問',
+      hint: '熟悉該範疇的答主會回答，有回覆時我們會通知你。',
+    },
+    category: {
+      label: '分類',
+      change: '更改',
+      required: '請選擇分類，讓合適的答主看到你的問題。',
+      fixed: '問題已有回答，不能更改分類。',
+      writers_one: '這個分類有 {{count}} 位答主。',
+      writers_other: '這個分類有 {{count}} 位答主。',
+      noWriters: '這個分類暫時未有答主。你仍可發問，但可能要等較長時間。',
+    },
+    examples: {
+      housing: '租約、按金、漏水',
+      money_tax: '報稅、強積金、銀行',
+      health: '門診、醫院、藥物',
+      work: '合約、欠薪、假期',
+      transport: '車費、考牌、告票',
+      relationships: '家人、鄰居、人情',
+      documents: '身份證、護照、簽證',
+      fraud: '可疑來電、短訊',
+    },
+    title: {
+      label: '標題',
+      placeholder: '用一句話說出你的問題',
+    },
+    body: {
+      label: '詳情',
+      placeholder:
+        '發生了甚麼事？何時發生？你試過甚麼方法？用廣東話、書面語或英文都可以。',
+    },
+    submit: '提交',
+    published: '問題已發布。',
+    alreadyAsked:
+      '這條問題較早的版本已經發布，請到「我的問題」查看。這裏的內容尚未發布。',
+    lastLook: {
+      title: '發布前再看一次',
+      public:
+        '任何人（包括未登入的訪客）都可以看到這條問題及其相片，發問者會顯示為「{{name}}」。',
+      undescribed_one: '有 {{count}} 張相片未有描述，視障人士將無法得知內容。',
+      undescribed_other:
+        '有 {{count}} 張相片未有描述，視障人士將無法得知內容。',
+      publish: '發布',
+      back: '繼續修改',
+    },
+    private: {
+      title: '似乎包含個人資料',
+      message: '答主毋須這些資料也能回答。相片內容不在檢查之列。',
+      hkid: '身份證號碼',
+      card: '銀行卡號碼',
+      phone: '電話號碼',
+      mask: '遮蓋這些資料',
+      masked: '號碼已改為星號。',
+      publishAnyway: '不遮蓋，照樣發布',
+    },
+    urgent: {
+      self_harm: {
+        title: '你不用獨自面對',
+        message:
+          '這裏的回答可能要等一陣，但現在就有人願意聽你說，日夜都可以。致電期間，你寫的內容會保留。',
+      },
+      abuse: {
+        title: '你的安全最重要',
+        message:
+          '如有即時危險，請致電 999。以下熱線全日有人接聽。請留意，這裏的問題是公開的。',
+      },
+      scam: {
+        title: '懷疑受騙？請立即致電',
+        message:
+          '不要再轉帳或交出驗證碼，也不要等這裏的回答。如已付款，請立即通知銀行。',
+      },
+    },
+    edit: {
+      save: '儲存修改',
+      saved: '問題已更新。',
+      note: '讀者會看到問題曾經修改，但看不到舊內容。',
+      unpublished: '修改已保留在這部裝置，尚未發布。',
+      discardTitle: '放棄修改？',
+      discard: '放棄',
+      notAllowed: '不能修改這條問題',
+    },
+  },
+  'zh-Hans': {
+    signIn: {
+      title: '登录后即可提问',
+      hint: '熟悉该领域的答主会回答，有回复时我们会通知你。',
+    },
+    category: {
+      label: '分类',
+      change: '更改',
+      required: '请选择分类，让合适的答主看到你的问题。',
+      fixed: '问题已有回答，不能更改分类。',
+      writers_one: '这个分类有 {{count}} 位答主。',
+      writers_other: '这个分类有 {{count}} 位答主。',
+      noWriters: '这个分类暂时没有答主。你仍可提问，但可能要等较长时间。',
+    },
+    examples: {
+      housing: '租约、押金、漏水',
+      money_tax: '报税、强积金、银行',
+      health: '门诊、医院、药物',
+      work: '合同、欠薪、假期',
+      transport: '车费、考驾照、罚单',
+      relationships: '家人、邻居、礼金',
+      documents: '身份证、护照、签证',
+      fraud: '可疑来电、短信',
+    },
+    title: {
+      label: '标题',
+      placeholder: '用一句话说出你的问题',
+    },
+    body: {
+      label: '详情',
+      placeholder:
+        '发生了什么事？什么时候发生的？你试过哪些方法？用中文或英文都可以。',
+    },
+    submit: '提交',
+    published: '问题已发布。',
+    alreadyAsked:
+      '这个问题较早的版本已经发布，请到“我的问题”查看。这里的内容尚未发布。',
+    lastLook: {
+      title: '发布前再看一遍',
+      public:
+        '任何人（包括未登录的访客）都能看到这个问题及其照片，提问者会显示为“{{name}}”。',
+      undescribed_one: '有 {{count}} 张照片没有描述，视障人士将无法得知内容。',
+      undescribed_other:
+        '有 {{count}} 张照片没有描述，视障人士将无法得知内容。',
+      publish: '发布',
+      back: '继续修改',
+    },
+    private: {
+      title: '似乎包含个人信息',
+      message: '答主不需要这些信息也能回答。照片内容不在检查范围内。',
+      hkid: '身份证号码',
+      card: '银行卡号',
+      phone: '电话号码',
+      mask: '遮盖这些信息',
+      masked: '号码已改为星号。',
+      publishAnyway: '不遮盖，照样发布',
+    },
+    urgent: {
+      self_harm: {
+        title: '你不必独自面对',
+        message:
+          '这里的回答可能要等一阵，但现在就有人愿意听你说，日夜都可以。通话期间，你写的内容会保留。',
+      },
+      abuse: {
+        title: '你的安全最重要',
+        message:
+          '如有即时危险，请拨打 999。以下热线全天有人接听。请注意，这里的问题是公开的。',
+      },
+      scam: {
+        title: '怀疑受骗？请立即致电',
+        message:
+          '不要再转账或提供验证码，也不要等这里的回答。如已付款，请立即通知银行。',
+      },
+    },
+    edit: {
+      save: '保存修改',
+      saved: '问题已更新。',
+      note: '读者会看到问题曾被修改，但看不到旧内容。',
+      unpublished: '修改已保留在这台设备上，尚未发布。',
+      discardTitle: '放弃修改？',
+      discard: '放弃',
+      notAllowed: '无法修改这个问题',
+    },
+  },
 });

@@ -1,3 +1,4 @@
+import type { DraftStamp } from '@hk-life-q/contract';
 import type { Category, SubmittedStatus } from '@hk-life-q/rules';
 import { sql } from 'drizzle-orm';
 import {
@@ -31,6 +32,8 @@ export const drafts = pgTable(
     body: text().notNull().default(''),
     images: jsonb().$type<DraftImage[]>().notNull().default([]),
     version: integer().notNull().default(1),
+    /** The last revision that came from each device's copy, latest first. */
+    stamps: jsonb().$type<DraftStamp[]>().notNull().default([]),
     /** Submitted or deleted. The emptied row stays, so that a late save cannot bring it back. */
     gone: boolean().notNull().default(false),
     createdAt: nowColumn(),

@@ -1,6 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { Checked, Draft, Page, PageQuery } from '@hk-life-q/contract';
+import type {
+  Checked,
+  Draft,
+  DraftStamp,
+  Page,
+  PageQuery,
+} from '@hk-life-q/contract';
 import { MAX_DRAFTS } from '@hk-life-q/rules';
 import { and, desc, eq, gte, or, sql, type SQL } from 'drizzle-orm';
 
@@ -12,6 +18,7 @@ import { drafts, NEXT_IN_ORDER, NOW } from '../../db/schema';
 import { Refusal } from '../../refusal';
 import type { Services, Viewer } from '../../services';
 import { write } from '../../writing/write';
+import { buildsOnLatest, hasSeen, withStamp } from './stamps';
 
 type DraftRow = typeof drafts.$inferSelect;
 
@@ -60,6 +67,7 @@ export async function listDrafts(
   return toPage(rows, query, presentDraft);
 }
 
+type Save = Checked<'PUT /drafts/:id', 'body'>;
 type Content = Pick<DraftRow, 'category' | 'title' | 'body' | 'images'>;
 
 /** Gives nothing if the id is already there. */
@@ -68,10 +76,11 @@ async function createDraft(
   id: string,
   ownerId: string,
   content: Content,
+  { stamp }: Save,
 ): Promise<DraftRow | undefined> {
   const [created] = await db
     .insert(drafts)
-    .values({ id, ownerId, ...content })
+    .values({ id, ownerId, ...content, stamps: withStamp([], stamp) })
     .onConflictDoNothing()
     .returning();
   if (created) {
@@ -88,7 +97,7 @@ async function updateDraft(
   id: string,
   ownerId: string,
   content: Content,
-  version: number,
+  { version, stamp }: Save,
 ): Promise<DraftRow> {
   const [stored] = await db
     .select()
@@ -98,23 +107,35 @@ async function updateDraft(
   if (stored?.ownerId !== ownerId) {
     throw new Refusal(409, 'id_taken');
   }
+  // The same words again: a retry after a lost reply, whatever version it names.
+  const isRepeat =
+    !stored.gone && isDeepStrictEqual({ ...stored, ...content }, stored);
+  if (hasSeen(stored.stamps, stamp)) {
+    if (isRepeat) {
+      return stored;
+    }
+    throw new Refusal(409, 'draft_superseded');
+  }
   if (stored.gone) {
     throw new Refusal(409, 'draft_gone');
   }
-  // The same words again: a retry after a lost reply, whatever version it names.
-  if (isDeepStrictEqual({ ...stored, ...content }, stored)) {
-    return stored;
-  }
-  if (version !== stored.version) {
+  if (
+    !isRepeat &&
+    version !== stored.version &&
+    !buildsOnLatest(stored.stamps, stamp)
+  ) {
     throw new Refusal(409, 'draft_conflict');
   }
   const [updated = stored] = await db
     .update(drafts)
     .set({
-      ...content,
-      version: version + 1,
-      seq: NEXT_IN_ORDER,
-      updatedAt: NOW,
+      stamps: withStamp(stored.stamps, stamp),
+      ...(!isRepeat && {
+        ...content,
+        version: stored.version + 1,
+        seq: NEXT_IN_ORDER,
+        updatedAt: NOW,
+      }),
     })
     .where(eq(drafts.id, id))
     .returning();
@@ -125,7 +146,7 @@ export function saveDraft(
   services: Services,
   viewer: Viewer,
   id: string,
-  sent: Checked<'PUT /drafts/:id', 'body'>,
+  sent: Save,
 ): Promise<Draft> {
   const images = sent.images.map(image => ({
     id: image.id,
@@ -139,8 +160,8 @@ export function saveDraft(
   };
   return write(services, async ({ db }) =>
     presentDraft(
-      (await createDraft(db, id, viewer.id, content)) ??
-        (await updateDraft(db, id, viewer.id, content, sent.version)),
+      (await createDraft(db, id, viewer.id, content, sent)) ??
+        (await updateDraft(db, id, viewer.id, content, sent)),
     ),
   );
 }
@@ -170,8 +191,7 @@ const upsertGone = prepared(
       .returning({ id: drafts.id }),
 );
 
-/** Marks the id as gone even if no save has arrived yet, for one may still be on its way. */
-export async function closeDraft(db: Db, closing: Closing): Promise<void> {
+async function markGone(db: Db, closing: Closing): Promise<void> {
   if ((await upsertGone(db, closing)).length === 0) {
     const mine = await db.$count(
       drafts,
@@ -179,4 +199,46 @@ export async function closeDraft(db: Db, closing: Closing): Promise<void> {
     );
     throw new Refusal(409, mine ? 'draft_conflict' : 'id_taken');
   }
+}
+
+/** Marks the id as gone even if no save has arrived yet, for one may still be on its way. */
+export async function closeDraft(
+  db: Db,
+  { stamp, ...closing }: Closing & { stamp?: DraftStamp },
+): Promise<void> {
+  if (!stamp) {
+    return markGone(db, closing);
+  }
+  const isThisDraft = eq(drafts.id, closing.id);
+  const [{ stamps } = { stamps: [] }] = await db
+    .select({ stamps: drafts.stamps })
+    .from(drafts)
+    .where(isThisDraft)
+    .for('update');
+  await markGone(db, {
+    ...closing,
+    lastSeenVersion: buildsOnLatest(stamps, stamp)
+      ? undefined
+      : closing.lastSeenVersion,
+  });
+  await db
+    .update(drafts)
+    .set({ stamps: withStamp(stamps, stamp) })
+    .where(isThisDraft);
+}
+
+export function deleteDraft(
+  services: Services,
+  viewer: Viewer,
+  id: string,
+  { version, copyId, revision }: Checked<'DELETE /drafts/:id', 'query'>,
+): Promise<void> {
+  return write(services, ({ db }) =>
+    closeDraft(db, {
+      id,
+      ownerId: viewer.id,
+      lastSeenVersion: version,
+      stamp: copyId ? { copyId, revision } : undefined,
+    }),
+  );
 }

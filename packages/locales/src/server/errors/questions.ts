@@ -3,6 +3,8 @@ import { defineMessages } from '../../define-messages';
 export const questions = defineMessages({
   en: {
     draft_cap: 'You already have {{limit}} drafts. Submit or delete one first.',
+    draft_superseded:
+      'This save arrived earlier, and the draft has changed since.',
     draft_gone: 'This draft was already submitted or deleted.',
     draft_conflict: 'This draft was changed on another device.',
     category_fixed:
@@ -24,6 +26,7 @@ export const questions = defineMessages({
   },
   'zh-Hant': {
     draft_cap: '你已有 {{limit}} 份草稿，請先提交或刪除其中一份。',
+    draft_superseded: '這次儲存早前已經收到，草稿其後已有更改。',
     draft_gone: '這份草稿已提交或已刪除。',
     draft_conflict: '這份草稿已在另一部裝置上修改。',
     category_fixed: '問題已有回答，不能更改分類。',
@@ -40,6 +43,7 @@ export const questions = defineMessages({
   },
   'zh-Hans': {
     draft_cap: '你已有 {{limit}} 份草稿，请先提交或删除其中一份。',
+    draft_superseded: '这次保存之前已经收到，草稿此后已有更改。',
     draft_gone: '这份草稿已提交或已删除。',
     draft_conflict: '这份草稿已在另一台设备上修改。',
     category_fixed: '问题已有回答，不能更改分类。',

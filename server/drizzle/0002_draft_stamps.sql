@@ -1,0 +1,1 @@
+ALTER TABLE "drafts" ADD COLUMN "stamps" jsonb DEFAULT '[]'::jsonb NOT NULL;

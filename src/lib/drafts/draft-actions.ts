@@ -1,0 +1,110 @@
+import type { Question } from '@hk-life-q/contract';
+
+import { isRefusal } from '@/lib/api/api-error';
+
+import {
+  asDeleted,
+  type DraftContent,
+  isSameContent,
+  type LocalDraft,
+  newDraft,
+  splitOff,
+  type SplitReason,
+  withContent,
+} from './draft';
+import type { DraftPorts } from './draft-sync';
+
+function holds(
+  stored: LocalDraft | null,
+  content: DraftContent,
+): stored is LocalDraft {
+  return (
+    stored !== null &&
+    !stored.isDeleted &&
+    isSameContent(stored.content, content)
+  );
+}
+
+function create(
+  { shelf, newId }: DraftPorts,
+  content: DraftContent,
+  splitBy?: SplitReason,
+): Promise<LocalDraft> {
+  const draft = { ...newDraft(newId(), content), splitBy };
+  return shelf.change(draft.copyId, () => draft);
+}
+
+/**
+ * Stores what a composer holds. `opened` is the draft as that composer last saw it: if another
+ * tab or device has changed or removed it since, the words go into a new draft.
+ */
+export async function saveDraft(
+  ports: DraftPorts,
+  opened: LocalDraft | null,
+  content: DraftContent,
+): Promise<LocalDraft> {
+  if (!opened) {
+    return create(ports, content);
+  }
+  const isCurrent = (stored: LocalDraft | null): stored is LocalDraft =>
+    holds(stored, opened.content) || holds(stored, content);
+  const saved = await ports.shelf.change(opened.copyId, stored =>
+    isCurrent(stored) ? withContent(stored, content) : stored,
+  );
+  const wasGone = !saved || saved.isDeleted;
+  if (isCurrent(saved)) {
+    return saved;
+  }
+  return isSameContent(opened.content, content)
+    ? opened
+    : create(ports, content, wasGone ? 'gone' : 'conflict');
+}
+
+/** Deletes the words that the person saw, and never later ones. */
+export async function deleteDraft(
+  { shelf }: DraftPorts,
+  seen: LocalDraft,
+): Promise<void> {
+  await shelf.change(seen.copyId, stored =>
+    holds(stored, seen.content) ? asDeleted(stored) : stored,
+  );
+}
+
+/** Gives these words an id of their own, if the device still holds them. */
+async function setApart(
+  { shelf, newId }: DraftPorts,
+  draft: LocalDraft,
+  reason: SplitReason,
+): Promise<LocalDraft | null> {
+  const apart = await shelf.change(draft.copyId, stored =>
+    holds(stored, draft.content) && stored.id === draft.id
+      ? splitOff(stored, newId(), reason)
+      : stored,
+  );
+  return holds(apart, draft.content) ? apart : null;
+}
+
+/** Asks the question. Safe to repeat after a lost reply. */
+export async function submitDraft(
+  ports: DraftPorts,
+  draft: LocalDraft,
+): Promise<Question> {
+  try {
+    const question = await ports.server.submit(draft);
+    await deleteDraft(ports, draft);
+    return question;
+  } catch (error) {
+    if (isRefusal(error, 'id_taken')) {
+      // It was already asked, in other words. These stay, for the person to decide.
+      await setApart(ports, draft, 'gone');
+    }
+    if (isRefusal(error, 'draft_conflict')) {
+      // The other device's later words stay as a draft.
+      const apart = await setApart(ports, draft, 'conflict');
+      if (apart) {
+        return submitDraft(ports, apart);
+      }
+    }
+    throw error;
+  }
+}

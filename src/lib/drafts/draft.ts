@@ -1,0 +1,156 @@
+import type { DraftStamp } from '@hk-life-q/contract';
+import {
+  type Category,
+  excerptOf,
+  findTextProblem,
+  maximumOnly,
+  TEXT_LIMITS,
+  type TextLimit,
+  tidyText,
+} from '@hk-life-q/rules';
+
+import type { Attachment } from '@/lib/images/kept-images';
+
+export const DRAFT_FORMAT = 1;
+const NAME_CHARACTERS = 30;
+
+export type DraftContent = {
+  category: Category | null;
+  title: string;
+  body: string;
+  images: Attachment[];
+};
+
+/** Why these words became a draft of their own. */
+export type SplitReason = 'conflict' | 'gone';
+
+/** This device's copy of a draft. */
+export type LocalDraft = {
+  format: typeof DRAFT_FORMAT;
+  /** Names the copy for good, on this device alone. */
+  copyId: string;
+  /** The server's name for the draft, and later the question's. It changes at a split. */
+  id: string;
+  content: DraftContent;
+  editedAt: number;
+  /** Counts the changes made here. */
+  revision: number;
+  /** The last revision that the server is known to have had. */
+  syncedRevision: number;
+  /** The server's version that the words build on, or 0. */
+  version: number;
+  splitBy?: SplitReason;
+  isOverCap?: boolean;
+  /** Emptied, and kept only until the server has been told. */
+  isDeleted?: boolean;
+};
+
+export type SyncState = 'synced' | 'waiting' | 'over_cap' | 'too_long';
+
+export const NO_CONTENT: DraftContent = {
+  category: null,
+  title: '',
+  body: '',
+  images: [],
+};
+
+export function contentOf(written: {
+  category: Category | null;
+  title: string;
+  body: string;
+  images: { id: string; altText: string | null }[];
+}): DraftContent {
+  const { category, title, body, images } = written;
+  return {
+    category,
+    title,
+    body,
+    images: images.map(({ id, altText }) => ({ id, altText: altText ?? '' })),
+  };
+}
+
+function asStored({ category, title, body, images }: DraftContent): string {
+  return JSON.stringify([
+    category,
+    tidyText(title),
+    tidyText(body),
+    images.map(({ id, altText }) => [id, tidyText(altText)]),
+  ]);
+}
+
+/** The server trims text, so space at either end is no change. */
+export function isSameContent(one: DraftContent, other: DraftContent): boolean {
+  return asStored(one) === asStored(other);
+}
+
+/** A category alone is not worth a draft. */
+export function isBlank(content: DraftContent): boolean {
+  return isSameContent({ ...content, category: null }, NO_CONTENT);
+}
+
+/** A few words to know a draft by; empty if it has only photos. */
+export function nameOf({ title, body }: DraftContent): string {
+  return excerptOf(tidyText(title) || body, NAME_CHARACTERS);
+}
+
+function exceeds(text: string, limit: TextLimit): boolean {
+  return findTextProblem(text, maximumOnly(limit)) !== undefined;
+}
+
+export function isSynced(draft: LocalDraft): boolean {
+  return draft.syncedRevision >= draft.revision && !draft.isDeleted;
+}
+
+export function syncStateOf(draft: LocalDraft): SyncState {
+  const { title, body, images } = draft.content;
+  if (isSynced(draft)) {
+    return 'synced';
+  }
+  if (
+    exceeds(title, TEXT_LIMITS.questionTitle) ||
+    exceeds(body, TEXT_LIMITS.questionBody) ||
+    images.some(({ altText }) => exceeds(altText, TEXT_LIMITS.altText))
+  ) {
+    return 'too_long';
+  }
+  return draft.isOverCap ? 'over_cap' : 'waiting';
+}
+
+export function stampOf({ copyId, revision }: LocalDraft): DraftStamp {
+  return { copyId, revision };
+}
+
+export function newDraft(id: string, content: DraftContent): LocalDraft {
+  return {
+    format: DRAFT_FORMAT,
+    copyId: id,
+    id,
+    content,
+    editedAt: Date.now(),
+    revision: 1,
+    syncedRevision: 0,
+    version: 0,
+  };
+}
+
+export function withContent(
+  draft: LocalDraft,
+  content: DraftContent,
+): LocalDraft {
+  return isSameContent(draft.content, content)
+    ? { ...draft, content }
+    : { ...draft, content, revision: draft.revision + 1, editedAt: Date.now() };
+}
+
+/** The same words under a new id, which leaves the old one to the other device. */
+export function splitOff(
+  draft: LocalDraft,
+  id: string,
+  splitBy: SplitReason,
+): LocalDraft {
+  return { ...draft, id, splitBy, version: 0, syncedRevision: 0 };
+}
+
+export function asDeleted(draft: LocalDraft): LocalDraft {
+  return { ...draft, content: NO_CONTENT, isDeleted: true };
+}

@@ -1,0 +1,42 @@
+import PencilOff from 'lucide-react-native/icons/pencil-off';
+import { useTranslation } from 'react-i18next';
+
+import { QuestionEditor } from '@/components/ask/QuestionEditor';
+import { MembersOnly } from '@/components/auth/MembersOnly';
+import { ScreenStates } from '@/components/states/ScreenStates';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { useQuestion } from '@/hooks/questions/use-question';
+import type { ScreenProps } from '@/lib/navigation/routes';
+
+export function EditQuestionScreen({
+  route,
+  navigation,
+}: ScreenProps<'EditQuestion'>) {
+  const { t } = useTranslation();
+  const { questionId } = route.params;
+  const query = useQuestion(questionId);
+  return (
+    <MembersOnly>
+      {query.data?.can.edit ? (
+        <QuestionEditor
+          key={questionId}
+          question={query.data}
+          onDone={() => navigation.popTo('Question', { questionId })}
+        />
+      ) : (
+        <Screen>
+          <ScreenStates query={query}>
+            {() => (
+              <EmptyState
+                icon={PencilOff}
+                tone="neutral"
+                title={t('ask.edit.notAllowed')}
+              />
+            )}
+          </ScreenStates>
+        </Screen>
+      )}
+    </MembersOnly>
+  );
+}
