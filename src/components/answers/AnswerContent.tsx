@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { EditedNote } from '@/components/questions/EditedNote';
 import { READING_TEXT } from '@/components/questions/QuestionBody';
+import { SafetyButton } from '@/components/safety/SafetyButton';
 import { Button } from '@/components/ui/button';
 import { Disclaimer } from '@/components/ui/disclaimer';
 import { LinkRow, RowGroup } from '@/components/ui/rows';
@@ -68,6 +69,7 @@ export function AnswerContent({ answer, writer, onPick }: AnswerContentProps) {
             }
           />
         )}
+        <SafetyButton targetType="answer" record={answer} author={writer} />
       </View>
       <EditedNote kind="answers" record={answer} />
       <Disclaimer className="border-t border-border pt-3" />

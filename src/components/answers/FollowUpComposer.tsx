@@ -1,13 +1,12 @@
 import { TEXT_LIMITS } from '@hk-life-q/rules';
-import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FormError } from '@/components/states/FormError';
 import { IconButton } from '@/components/ui/icon-button';
+import { SendRow } from '@/components/ui/send-row';
 import { Text } from '@/components/ui/text';
-import { TextField } from '@/components/ui/text-field';
 import { useFollowUpForm } from '@/hooks/answers/use-follow-up-form';
 
 type FollowUpComposerProps = {
@@ -28,7 +27,7 @@ export function FollowUpComposer({
   onClose,
 }: FollowUpComposerProps) {
   const { t } = useTranslation();
-  const { control, isSending, submit } = useFollowUpForm(
+  const { form, isSending, submit } = useFollowUpForm(
     questionId,
     answerId,
     onSent,
@@ -44,30 +43,16 @@ export function FollowUpComposer({
         </View>
         <IconButton icon={X} label={t('common.close')} onPress={onClose} />
       </View>
-      <FormError control={control} />
-      <View className="flex-row items-start gap-2">
-        <TextField
-          control={control}
-          name="body"
-          label={t('answers.followUp.label')}
-          hideLabel
-          autoFocus
-          multiline
-          minLines={1}
-          maxLines={5}
-          limit={TEXT_LIMITS.followUpBody}
-          counter="near-limit"
-          className="flex-1"
-        />
-        <IconButton
-          icon={SendHorizontal}
-          variant="primary"
-          label={t('common.send')}
-          pending={isSending}
-          className="mt-0.5"
-          onPress={submit}
-        />
-      </View>
+      <FormError control={form.control} />
+      <SendRow
+        control={form.control}
+        name="body"
+        label={t('answers.followUp.label')}
+        autoFocus
+        limit={TEXT_LIMITS.followUpBody}
+        isSending={isSending}
+        onSend={submit}
+      />
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { FollowUp } from '@hk-life-q/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SafetyButton } from '@/components/safety/SafetyButton';
 import { Avatar } from '@/components/ui/avatar';
 import { StatusChip } from '@/components/ui/status-chip';
 import { Text } from '@/components/ui/text';
@@ -47,6 +48,12 @@ export function FollowUpContent({
             </Text>
             {followUp.visibility === 'hidden' && <StatusChip status="hidden" />}
           </View>
+          <SafetyButton
+            targetType="follow_up"
+            record={followUp}
+            author={followUp.author}
+            className="-my-2.5 -mr-2"
+          />
         </View>
         <UserText text={followUp.body} />
       </View>

@@ -6,6 +6,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SafetyButton } from '@/components/safety/SafetyButton';
 import { IconButton } from '@/components/ui/icon-button';
 import { SERVER_URL } from '@/device/build-settings';
 import { shareLink } from '@/device/share';
@@ -32,6 +33,11 @@ export function ReaderActions({ question }: QuestionActionsProps) {
       {visibility === 'public' && (
         <IconButton icon={Share} label={t('questions.share')} onPress={share} />
       )}
+      <SafetyButton
+        targetType="question"
+        record={question}
+        author={question.asker}
+      />
     </View>
   );
 }

@@ -60,10 +60,17 @@ export type StackParams = {
   MyReports: undefined;
 
   Admin: undefined;
+  AdminReports: undefined;
+  AdminReport: { reportId: string };
+  AdminUsers: undefined;
+  AdminHidden: undefined;
+  AdminTerms: undefined;
+  AdminLog: undefined;
 
   Profile: undefined;
   Settings: undefined;
   About: undefined;
+  DeleteAccount: undefined;
   Calculators: undefined;
 };
 

@@ -1,10 +1,44 @@
-import { notBuilt } from '../not-built';
 import type { StackRoutes } from '../route-types';
 
 export const adminRoutes: StackRoutes = {
   Admin: {
     title: 'common.screens.admin',
     path: 'admin',
-    load: notBuilt,
+    load: async () => (await import('@/screens/admin/AdminScreen')).AdminScreen,
+  },
+  AdminReports: {
+    title: 'admin.parts.AdminReports',
+    path: 'admin/reports',
+    load: async () =>
+      (await import('@/screens/admin/ReportQueueScreen')).ReportQueueScreen,
+  },
+  AdminReport: {
+    title: 'admin.report',
+    path: 'admin/reports/:reportId',
+    load: async () =>
+      (await import('@/screens/admin/ReportScreen')).ReportScreen,
+  },
+  AdminUsers: {
+    title: 'admin.parts.AdminUsers',
+    path: 'admin/users',
+    load: async () => (await import('@/screens/admin/UsersScreen')).UsersScreen,
+  },
+  AdminHidden: {
+    title: 'admin.parts.AdminHidden',
+    path: 'admin/hidden',
+    load: async () =>
+      (await import('@/screens/admin/HiddenContentScreen')).HiddenContentScreen,
+  },
+  AdminTerms: {
+    title: 'admin.parts.AdminTerms',
+    path: 'admin/terms',
+    load: async () =>
+      (await import('@/screens/admin/WatchedTermsScreen')).WatchedTermsScreen,
+  },
+  AdminLog: {
+    title: 'admin.parts.AdminLog',
+    path: 'admin/log',
+    load: async () =>
+      (await import('@/screens/admin/AdminLogScreen')).AdminLogScreen,
   },
 };

@@ -1,10 +1,9 @@
-import { notBuilt } from '../not-built';
 import type { StackRoutes } from '../route-types';
 
 export const chatRoutes: StackRoutes = {
   Room: {
     title: 'common.screens.room',
     path: 'rooms/:roomId',
-    load: notBuilt,
+    load: async () => (await import('@/screens/chat/RoomScreen')).RoomScreen,
   },
 };

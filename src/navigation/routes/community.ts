@@ -1,24 +1,26 @@
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 
-import { notBuilt } from '../not-built';
 import type { StackRoutes, TabRoute } from '../route-types';
 
 export const communityTab: TabRoute<'Community'> = {
   title: 'common.tabs.community',
   path: 'community',
   icon: UsersThreeIcon,
-  load: notBuilt,
+  load: async () =>
+    (await import('@/screens/community/CommunityScreen')).CommunityScreen,
 };
 
 export const communityRoutes: StackRoutes = {
   Post: {
     title: 'common.screens.post',
     path: 'posts/:postId',
-    load: notBuilt,
+    load: async () =>
+      (await import('@/screens/community/PostScreen')).PostScreen,
   },
   NewPost: {
     title: 'common.screens.newPost',
     path: 'new-post',
-    load: notBuilt,
+    load: async () =>
+      (await import('@/screens/community/NewPostScreen')).NewPostScreen,
   },
 };

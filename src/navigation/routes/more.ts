@@ -1,6 +1,5 @@
 import { DotsThreeCircleIcon } from 'phosphor-react-native/src/icons/DotsThreeCircle';
 
-import { notBuilt } from '../not-built';
 import type { StackRoutes, TabRoute } from '../route-types';
 
 export const moreTab: TabRoute<'More'> = {
@@ -26,7 +25,14 @@ export const moreRoutes: StackRoutes = {
   About: {
     title: 'common.screens.about',
     path: 'about',
-    load: notBuilt,
+    load: async () => (await import('@/screens/more/AboutScreen')).AboutScreen,
+  },
+  DeleteAccount: {
+    title: 'account.ownData',
+    path: 'delete-account',
+    load: async () =>
+      (await import('@/screens/account/DeleteAccountScreen'))
+        .DeleteAccountScreen,
   },
   Calculators: {
     title: 'common.screens.calculators',

@@ -1,15 +1,16 @@
-import { notBuilt } from '../not-built';
 import type { StackRoutes } from '../route-types';
 
 export const safetyRoutes: StackRoutes = {
   BlockedUsers: {
     title: 'common.screens.blockedUsers',
     path: 'blocked',
-    load: notBuilt,
+    load: async () =>
+      (await import('@/screens/safety/BlockedUsersScreen')).BlockedUsersScreen,
   },
   MyReports: {
     title: 'common.screens.myReports',
     path: 'reports',
-    load: notBuilt,
+    load: async () =>
+      (await import('@/screens/safety/MyReportsScreen')).MyReportsScreen,
   },
 };

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
+import { adminsOnly } from '@/components/admin/admins-only';
 import { ArticleCard } from '@/components/articles/ArticleCard';
-import { MembersOnly } from '@/components/auth/MembersOnly';
 import { PagedList } from '@/components/states/PagedList';
 import { Button } from '@/components/ui/button';
 import { FixedScreen } from '@/components/ui/screen';
@@ -32,10 +32,4 @@ function AllArticles() {
   );
 }
 
-export function AdminArticlesScreen() {
-  return (
-    <MembersOnly adminsOnly>
-      <AllArticles />
-    </MembersOnly>
-  );
-}
+export const AdminArticlesScreen = adminsOnly(AllArticles);

@@ -1,17 +1,17 @@
 import type { Article } from '@hk-life-q/contract';
 import { LANGUAGES } from '@hk-life-q/rules';
 
+import { adminsOnly } from '@/components/admin/admins-only';
 import {
   valuesOf,
   type ArticleValues,
 } from '@/components/articles/article-form';
 import { ArticleEditor } from '@/components/articles/ArticleEditor';
-import { MembersOnly } from '@/components/auth/MembersOnly';
 import { NoDataState } from '@/components/states/NoDataState';
 import { Screen } from '@/components/ui/screen';
 import { useArticle } from '@/hooks/articles/use-articles';
 import { useLanguage } from '@/lib/i18n/i18n';
-import type { ScreenProps, StackParams } from '@/lib/navigation/routes';
+import type { ScreenProps } from '@/lib/navigation/routes';
 
 const BLANK: Omit<ArticleValues, 'language'> = {
   title: '',
@@ -35,10 +35,8 @@ function startOfTranslation(original: Article): ArticleValues {
   };
 }
 
-function LoadedEditor({
-  articleId,
-  translationOf,
-}: NonNullable<StackParams['ArticleEditor']>) {
+function LoadedEditor({ route }: ScreenProps<'ArticleEditor'>) {
+  const { articleId, translationOf } = route.params ?? {};
   const language = useLanguage();
   const sourceId = articleId ?? translationOf;
   const query = useArticle(sourceId);
@@ -59,10 +57,4 @@ function LoadedEditor({
   );
 }
 
-export function ArticleEditorScreen({ route }: ScreenProps<'ArticleEditor'>) {
-  return (
-    <MembersOnly adminsOnly>
-      <LoadedEditor {...route.params} />
-    </MembersOnly>
-  );
-}
+export const ArticleEditorScreen = adminsOnly(LoadedEditor);

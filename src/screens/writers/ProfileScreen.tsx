@@ -1,4 +1,5 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Download from 'lucide-react-native/icons/download';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
@@ -53,6 +54,14 @@ function Profile({ navigation }: ScreenProps<'Profile'>) {
             onPress={() => navigation.navigate('Writer', { writerId: me.id })}
           />
         )}
+      </RowGroup>
+      <RowGroup>
+        <LinkRow
+          icon={Download}
+          tone="neutral"
+          label={t('account.ownData')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </RowGroup>
     </>
   );

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { ArticleCard } from '@/components/articles/ArticleCard';
+import { SafetyButton } from '@/components/safety/SafetyButton';
 import { ScreenStates } from '@/components/states/ScreenStates';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { AnswerSummaryCard } from '@/components/writers/AnswerSummaryCard';
 import { WriterHero } from '@/components/writers/WriterHero';
+import { useHeader } from '@/hooks/ui/use-header';
 import { useWriter } from '@/hooks/writers/use-writer';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
@@ -14,6 +16,11 @@ export function WriterScreen({ route, navigation }: ScreenProps<'Writer'>) {
   const { writerId } = route.params;
   const { t } = useTranslation();
   const query = useWriter(writerId);
+  useHeader({
+    right: query.data && (
+      <SafetyButton targetType="user" record={query.data} author={query.data} />
+    ),
+  });
   const seeAll = {
     label: t('common.seeAll'),
     onPress: () => navigation.navigate('WriterAnswers', { writerId }),

@@ -1,0 +1,82 @@
+import type { ContentCopy, ReportDetail } from '@hk-life-q/contract';
+import { useTranslation } from 'react-i18next';
+
+import { VoicePlayer } from '@/components/chat/VoicePlayer';
+import { ImageGallery } from '@/components/images/ImageGallery';
+import { ReportBadges } from '@/components/safety/ReportBadges';
+import { Banner } from '@/components/ui/banner';
+import { Card } from '@/components/ui/card';
+import { Row, RowGroup } from '@/components/ui/rows';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+
+import { UserSummary } from './UserSummary';
+
+type CopyViewProps = { copy: ContentCopy };
+
+function CopyView({ copy: { title, body, media } }: CopyViewProps) {
+  return (
+    <Card>
+      {title ? <Text variant="strong">{title}</Text> : null}
+      {body ? <Text>{body}</Text> : null}
+      <ImageGallery images={media.filter(item => item.kind === 'image')} />
+      {media.map(
+        item =>
+          item.kind === 'voice' && <VoicePlayer key={item.id} voice={item} />,
+      )}
+    </Card>
+  );
+}
+
+type ReportViewProps = { report: ReportDetail };
+
+export function ReportView({ report }: ReportViewProps) {
+  const { t } = useTranslation();
+  const { copy, context, author, reports, visibility } = report;
+  return (
+    <>
+      <ReportBadges report={report} />
+      {visibility === 'hidden' && <Banner message={t('admin.nowHidden')} />}
+      {context.length > 0 && (
+        <RowGroup title={t('admin.context')}>
+          {context.map(({ id, authorName, text }) => (
+            <Row key={id} label={authorName} hint={text} />
+          ))}
+        </RowGroup>
+      )}
+      <Section title={t('admin.asReported')}>
+        {copy ? (
+          <CopyView copy={copy} />
+        ) : (
+          <Text variant="muted">{t('admin.copyGone')}</Text>
+        )}
+      </Section>
+      <RowGroup title={t('admin.complaints')}>
+        {reports.map(({ id, reason, note, reporterName, watchedTerms }) => (
+          <Row
+            key={id}
+            label={
+              watchedTerms.length > 0
+                ? t('admin.byTerms', { terms: watchedTerms.join(', ') })
+                : `${reporterName ?? t('admin.deletedAccount')} · ${t(`safety.reasons.${reason}`)}`
+            }
+            hint={note || undefined}
+          />
+        ))}
+      </RowGroup>
+      {author && (
+        <Section title={t('admin.author')}>
+          <Card>
+            <UserSummary user={author} />
+            <Text variant="muted">
+              {t('admin.record', {
+                reported: author.timesReported,
+                actioned: author.timesActioned,
+              })}
+            </Text>
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ManagedUser } from '@hk-life-q/contract';
+import { CATEGORIES, ROLES, type Category } from '@hk-life-q/rules';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { RowGroup, SwitchRow } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
+import { useUserChange } from '@/hooks/admin/use-console';
+import { CATEGORY_LOOK } from '@/lib/theme/category-look';
+
+import { ReasonField } from './ReasonField';
+
+type UserFormProps = { user: ManagedUser; onDone: () => void };
+
+export function UserForm({ user, onDone }: UserFormProps) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({ defaultValues: { reason: '' } });
+  const [role, setRole] = useState(user.role);
+  const [expertise, setExpertise] = useState(user.expertise);
+  const [status, setStatus] = useState(user.status);
+  const change = useUserChange(user.id);
+
+  function toggle(toggled: Category): void {
+    setExpertise(
+      CATEGORIES.filter(
+        category => expertise.includes(category) !== (category === toggled),
+      ),
+    );
+  }
+
+  return (
+    <View className="gap-3">
+      <ChipRow
+        wrap
+        label={t('admin.role')}
+        options={ROLES.map(value => ({
+          value,
+          label: t(`admin.roles.${value}`),
+        }))}
+        value={role}
+        onChange={setRole}
+      />
+      {role === 'writer' && (
+        <View>
+          <Text variant="label">{t('admin.expertise')}</Text>
+          <View className="flex-row flex-wrap gap-x-2">
+            {CATEGORIES.map(category => (
+              <Chip
+                key={category}
+                label={t(`categories.short.${category}`)}
+                {...CATEGORY_LOOK[category]}
+                selected={expertise.includes(category)}
+                onPress={() => toggle(category)}
+              />
+            ))}
+          </View>
+        </View>
+      )}
+      <RowGroup>
+        <SwitchRow
+          label={t('admin.disabled')}
+          hint={t('admin.disabledHint')}
+          value={status === 'disabled'}
+          onChange={isOn => setStatus(isOn ? 'disabled' : 'active')}
+        />
+      </RowGroup>
+      <ReasonField control={control} />
+      <Button
+        label={t('common.save')}
+        disabled={role === 'writer' && expertise.length === 0}
+        pending={change.isPending}
+        onPress={handleSubmit(({ reason }) =>
+          change.mutate(
+            { role, expertise, status, reason },
+            { onSuccess: onDone },
+          ),
+        )}
+      />
+    </View>
+  );
+}

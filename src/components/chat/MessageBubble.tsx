@@ -1,0 +1,59 @@
+import type { Message } from '@hk-life-q/contract';
+import { View } from 'react-native';
+
+import { ImageGallery } from '@/components/images/ImageGallery';
+import { SafetyButton } from '@/components/safety/SafetyButton';
+import { Avatar } from '@/components/ui/avatar';
+import { StatusChip } from '@/components/ui/status-chip';
+import { Text } from '@/components/ui/text';
+import { UserText } from '@/components/ui/user-text';
+import { useDates } from '@/lib/i18n/dates';
+import { cn } from '@/lib/ui/cn';
+
+import { VoicePlayer } from './VoicePlayer';
+
+type MessageBubbleProps = { message: Message; isOwn: boolean };
+
+export function MessageBubble({ message, isOwn }: MessageBubbleProps) {
+  const dates = useDates();
+  const { sender, text, media } = message;
+  return (
+    <View
+      className={cn(
+        'gap-2 px-4 py-1.5',
+        isOwn ? 'flex-row-reverse pl-12' : 'flex-row pr-1',
+      )}
+    >
+      {!isOwn && <Avatar name={sender.displayName} size={32} />}
+      <View
+        className={cn('shrink gap-0.5', isOwn ? 'items-end' : 'items-start')}
+      >
+        <Text variant="caption">{`${isOwn ? '' : `${sender.displayName} · `}${dates.relative(message.createdAt)}`}</Text>
+        <View
+          className={cn(
+            'max-w-full gap-1 rounded-card px-3 py-2',
+            isOwn
+              ? 'rounded-tr bg-accent-soft'
+              : 'rounded-tl border border-border bg-card',
+            media?.kind === 'image' && 'w-56',
+          )}
+        >
+          {media?.kind === 'image' && (
+            <ImageGallery key={media.id} images={[media]} />
+          )}
+          {media?.kind === 'voice' && (
+            <VoicePlayer key={media.id} voice={media} />
+          )}
+          {text && <UserText text={text} />}
+        </View>
+        {message.visibility === 'hidden' && <StatusChip status="hidden" />}
+      </View>
+      <SafetyButton
+        targetType="message"
+        record={message}
+        author={sender}
+        className="-ml-2 mt-5"
+      />
+    </View>
+  );
+}

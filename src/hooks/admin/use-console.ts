@@ -1,0 +1,134 @@
+import type {
+  FiledReport,
+  HiddenContent,
+  LogEntry,
+  ManagedUser,
+  Page,
+  ReportDetail,
+  Sent,
+  WatchedTerm,
+} from '@hk-life-q/contract';
+import type { ContentType, Visibility } from '@hk-life-q/rules';
+import {
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useAction } from '@/hooks/queries/use-action';
+import {
+  usePagedQuery,
+  type PagedQuery,
+} from '@/hooks/queries/use-paged-query';
+import { api } from '@/lib/api';
+
+type Action<Input> = UseMutationResult<unknown, Error, Input>;
+
+// Another administrator may have acted a moment ago.
+const staleTime = 0;
+
+export function useReportQueue(
+  query: Sent<'GET /admin/reports', 'query'>,
+): PagedQuery<Page<FiledReport>> {
+  return usePagedQuery('GET /admin/reports', {
+    queryKey: ['admin', 'reports', query],
+    query: { ...query, grouped: 'true' },
+    staleTime,
+  });
+}
+
+export function useReport(id: string): UseQueryResult<ReportDetail> {
+  return useQuery({
+    queryKey: ['admin', 'report', id],
+    queryFn: ({ signal }) =>
+      api('GET /admin/reports/:id', { params: { id }, signal }),
+    staleTime,
+  });
+}
+
+export function useHiddenContent(): PagedQuery<Page<HiddenContent>> {
+  return usePagedQuery('GET /admin/hidden', {
+    queryKey: ['admin', 'hidden'],
+    staleTime,
+  });
+}
+
+export function useUsers(q: string): PagedQuery<Page<ManagedUser>> {
+  return usePagedQuery('GET /admin/users', {
+    queryKey: ['admin', 'users', q],
+    query: { q },
+    keepPrevious: true,
+    staleTime,
+  });
+}
+
+export function useWatchedTerms(): PagedQuery<Page<WatchedTerm>> {
+  return usePagedQuery('GET /admin/terms', {
+    queryKey: ['admin', 'terms'],
+    staleTime,
+  });
+}
+
+export function useAdminLog(): PagedQuery<Page<LogEntry>> {
+  return usePagedQuery('GET /admin/log', {
+    queryKey: ['admin', 'log'],
+    staleTime,
+  });
+}
+
+type Resolution = Sent<'POST /admin/reports/:id/resolution', 'body'>;
+
+export function useResolution(id: string): Action<Resolution> {
+  const { t } = useTranslation();
+  return useAction(
+    (body: Resolution) =>
+      api('POST /admin/reports/:id/resolution', {
+        params: { id },
+        body: { ...body, wholeTarget: true },
+      }),
+    t('admin.handled'),
+  );
+}
+
+type VisibilityChange = {
+  targetType: ContentType;
+  targetId: string;
+  visibility: Visibility;
+  reason?: string;
+};
+
+export function useVisibilityChange(): Action<VisibilityChange> {
+  const { t } = useTranslation();
+  return useAction(
+    ({ visibility, reason, ...params }: VisibilityChange) =>
+      api('PUT /admin/content/:targetType/:targetId/visibility', {
+        params,
+        body: { visibility, reason },
+      }),
+    t('admin.saved'),
+  );
+}
+
+type UserChange = Sent<'PATCH /admin/users/:id', 'body'>;
+
+export function useUserChange(id: string): Action<UserChange> {
+  const { t } = useTranslation();
+  return useAction(
+    (body: UserChange) =>
+      api('PATCH /admin/users/:id', { params: { id }, body }),
+    t('admin.saved'),
+  );
+}
+
+export function useWatchTerm(): Action<WatchedTerm> {
+  return useAction(({ id, ...body }: WatchedTerm) =>
+    api('PUT /admin/terms/:id', { params: { id }, body }),
+  );
+}
+
+export function useUnwatchTerm(): Action<string> {
+  return useAction((id: string) =>
+    api('DELETE /admin/terms/:id', { params: { id } }),
+  );
+}

@@ -1,0 +1,89 @@
+import type { ChatRoom, Message, Page } from '@hk-life-q/contract';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import {
+  usePagedQuery,
+  type PagedQuery,
+} from '@/hooks/queries/use-paged-query';
+import { useCatchUp } from '@/hooks/realtime/use-catch-up';
+import { useLiveEvent } from '@/hooks/realtime/use-live-event';
+import { api } from '@/lib/api';
+import { heardSince, mergeTimeline, type Heard } from '@/lib/chat/timeline';
+import { itemsOf, refetchChanged } from '@/lib/queries';
+import { emit } from '@/lib/realtime';
+
+const PAGE_SIZE = 50;
+
+export function useRooms(): PagedQuery<Page<ChatRoom>> {
+  return usePagedQuery('GET /rooms', {
+    queryKey: ['rooms', 'list'],
+    staleTime: 0,
+  });
+}
+
+type Room = {
+  history: PagedQuery<Page<Message>>;
+  messages: Message[];
+  hear: (message: Message) => void;
+};
+
+export function useRoom(roomId: string): Room {
+  // Kept apart from the history, so that a reply under way cannot overwrite a newer message.
+  const [heard, setHeard] = useState<Heard>({});
+  const queryKey = ['rooms', 'messages', roomId];
+  const history = useInfiniteQuery({
+    queryKey,
+    initialPageParam: undefined as string | undefined,
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const askedAt = Date.now();
+      return {
+        ...(await api('GET /rooms/:id/messages', {
+          params: { id: roomId },
+          query: { cursor, limit: PAGE_SIZE },
+          signal,
+        })),
+        askedAt,
+      };
+    },
+    getNextPageParam: page => page.nextCursor,
+    gcTime: 0,
+  });
+  const messages = mergeTimeline(
+    itemsOf(history.data),
+    heardSince(heard, history.data?.pages[0]?.askedAt ?? 0),
+  );
+
+  const fetchAgain = (): Promise<void> => refetchChanged(queryKey);
+  useCatchUp(() => emit('room:join', { roomId }).then(fetchAgain), roomId);
+  useEffect(
+    () => () => {
+      emit('room:leave', { roomId }).catch(() => {});
+    },
+    [roomId],
+  );
+
+  function note(id: string, message: Message | null): void {
+    setHeard(known => ({ ...known, [id]: { message, at: Date.now() } }));
+  }
+
+  function hear(message: Message): void {
+    if (message.roomId === roomId) {
+      note(message.id, message);
+      if (
+        message.position >
+        (messages[messages.length - 1]?.position ?? 0) + 1
+      ) {
+        void fetchAgain();
+      }
+    }
+  }
+
+  useLiveEvent('message:new', hear);
+  useLiveEvent('message:hidden', ({ id }) => {
+    note(id, null);
+    // Its author and administrators still see it, marked as hidden.
+    void fetchAgain();
+  });
+  return { history: history as Room['history'], messages, hear };
+}

@@ -1,0 +1,57 @@
+import type { LogEntry } from '@hk-life-q/contract';
+import type { Category, ReportTargetType, Role } from '@hk-life-q/rules';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { adminsOnly } from '@/components/admin/admins-only';
+import { PagedList } from '@/components/states/PagedList';
+import { Card } from '@/components/ui/card';
+import { FixedScreen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useAdminLog } from '@/hooks/admin/use-console';
+import { useDates } from '@/lib/i18n/dates';
+
+function describeTarget(
+  t: TFunction,
+  { act, targetType, subjectName, detail }: LogEntry,
+): string[] {
+  if (targetType === 'term') {
+    return detail;
+  }
+  if (targetType === 'article') {
+    return [t('common.screens.article')];
+  }
+  const name = subjectName ?? t('admin.deletedAccount');
+  if (act !== 'set_role') {
+    return [t(`safety.targets.${targetType as ReportTargetType}`), name];
+  }
+  const [role, ...categories] = detail as [Role, ...Category[]];
+  return [
+    name,
+    t(`admin.roles.${role}`),
+    ...categories.map(category => t(`categories.short.${category}`)),
+  ];
+}
+
+function AdminLog() {
+  const { t } = useTranslation();
+  const dates = useDates();
+  return (
+    <FixedScreen>
+      <PagedList
+        query={useAdminLog()}
+        empty={{ title: t('admin.noLog') }}
+        renderItem={entry => (
+          <Card className="gap-0.5">
+            <Text variant="strong">{t(`admin.acts.${entry.act}`)}</Text>
+            <Text>{describeTarget(t, entry).join(' · ')}</Text>
+            {entry.reason ? <Text variant="muted">{entry.reason}</Text> : null}
+            <Text variant="caption">{`${entry.adminName ?? t('admin.deletedAccount')} · ${dates.dateTime(entry.createdAt)}`}</Text>
+          </Card>
+        )}
+      />
+    </FixedScreen>
+  );
+}
+
+export const AdminLogScreen = adminsOnly(AdminLog);

@@ -1,0 +1,71 @@
+import type { HiddenContent } from '@hk-life-q/contract';
+import Eye from 'lucide-react-native/icons/eye';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { adminsOnly } from '@/components/admin/admins-only';
+import { VisibilityForm } from '@/components/admin/VisibilityForm';
+import { PagedList } from '@/components/states/PagedList';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { FixedScreen } from '@/components/ui/screen';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useHiddenContent } from '@/hooks/admin/use-console';
+import { useDates } from '@/lib/i18n/dates';
+
+function HiddenList() {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const query = useHiddenContent();
+  const [chosen, setChosen] = useState<HiddenContent>();
+  const close = (): void => setChosen(undefined);
+  return (
+    <FixedScreen>
+      <PagedList
+        query={query}
+        empty={{ icon: Eye, title: t('admin.nothingHidden') }}
+        renderItem={item => (
+          <Card>
+            <Text variant="caption">
+              {[
+                t(`safety.targets.${item.targetType}`),
+                item.authorName,
+                dates.relative(item.createdAt),
+              ].join(' · ')}
+            </Text>
+            <Text>{item.text || t('admin.mediaOnly')}</Text>
+            {item.can.restore ? (
+              <Button
+                variant="secondary"
+                size="sm"
+                icon={Eye}
+                className="self-end"
+                label={t('admin.acts.restore')}
+                onPress={() => setChosen(item)}
+              />
+            ) : (
+              <Text variant="muted">{t('admin.withdrawn')}</Text>
+            )}
+          </Card>
+        )}
+      />
+      <Sheet
+        open={chosen !== undefined}
+        onClose={close}
+        title={t('admin.acts.restore')}
+      >
+        {chosen && (
+          <VisibilityForm
+            targetType={chosen.targetType}
+            targetId={chosen.id}
+            visibility="public"
+            onDone={close}
+          />
+        )}
+      </Sheet>
+    </FixedScreen>
+  );
+}
+
+export const HiddenContentScreen = adminsOnly(HiddenList);

@@ -1,0 +1,74 @@
+import { REPORT_ACTIONS, type ReportAction } from '@hk-life-q/rules';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { adminsOnly } from '@/components/admin/admins-only';
+import { ReasonField } from '@/components/admin/ReasonField';
+import { ReportView } from '@/components/admin/ReportView';
+import { ScreenStates } from '@/components/states/ScreenStates';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { useReport, useResolution } from '@/hooks/admin/use-console';
+import type { ScreenProps } from '@/lib/navigation/routes';
+import { confirm } from '@/lib/ui/confirm';
+
+const LOOKS = {
+  hide: 'primary',
+  dismiss: 'secondary',
+  disable: 'danger',
+} as const;
+
+function Report({ route, navigation }: ScreenProps<'AdminReport'>) {
+  const { t } = useTranslation();
+  const query = useReport(route.params.reportId);
+  const resolution = useResolution(route.params.reportId);
+  const { control, handleSubmit } = useForm({ defaultValues: { reason: '' } });
+  const actions = REPORT_ACTIONS.filter(action => query.data?.can[action]);
+
+  async function act(action: ReportAction, reason: string): Promise<void> {
+    const label = t('admin.acts.disable');
+    if (
+      action !== 'disable' ||
+      (await confirm({
+        title: label,
+        message: t('admin.disabledHint'),
+        confirmLabel: label,
+        destructive: true,
+      }))
+    ) {
+      resolution.mutate(
+        { action, reason },
+        { onSuccess: () => navigation.goBack() },
+      );
+    }
+  }
+
+  const footer = actions.length > 0 && (
+    <View className="flex-row flex-wrap gap-2">
+      {actions.map(action => (
+        <Button
+          key={action}
+          size="sm"
+          className="grow"
+          variant={LOOKS[action]}
+          label={t(`admin.acts.${action}`)}
+          pending={
+            resolution.isPending && resolution.variables.action === action
+          }
+          onPress={handleSubmit(({ reason }) => act(action, reason))}
+        />
+      ))}
+    </View>
+  );
+  return (
+    <Screen footer={footer}>
+      <ScreenStates query={query}>
+        {report => <ReportView report={report} />}
+      </ScreenStates>
+      {footer && <ReasonField control={control} />}
+    </Screen>
+  );
+}
+
+export const ReportScreen = adminsOnly(Report);

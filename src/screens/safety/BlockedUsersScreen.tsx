@@ -1,0 +1,50 @@
+import Ban from 'lucide-react-native/icons/ban';
+import { useTranslation } from 'react-i18next';
+
+import { MembersOnly } from '@/components/auth/MembersOnly';
+import { PagedList } from '@/components/states/PagedList';
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { Row, RowGroup } from '@/components/ui/rows';
+import { FixedScreen } from '@/components/ui/screen';
+import { useBlockedUsers, useUnblock } from '@/hooks/safety/use-safety';
+
+function BlockedUsers() {
+  const { t } = useTranslation();
+  const query = useBlockedUsers();
+  const unblock = useUnblock();
+  return (
+    <PagedList
+      query={query}
+      empty={{
+        icon: Ban,
+        tone: 'orange',
+        title: t('safety.noBlocks'),
+        hint: t('safety.howTo'),
+      }}
+      renderItem={({ id, displayName }) => (
+        <RowGroup>
+          <Row label={displayName} leading={<Avatar name={displayName} />}>
+            <Button
+              variant="secondary"
+              size="sm"
+              label={t('safety.unblock')}
+              aria-label={`${t('safety.unblock')} ${displayName}`}
+              onPress={() => unblock.mutate(id)}
+            />
+          </Row>
+        </RowGroup>
+      )}
+    />
+  );
+}
+
+export function BlockedUsersScreen() {
+  return (
+    <FixedScreen>
+      <MembersOnly>
+        <BlockedUsers />
+      </MembersOnly>
+    </FixedScreen>
+  );
+}

@@ -1,0 +1,15 @@
+import type { Person } from '@hk-life-q/contract';
+import type { ReportTargetType, Visibility } from '@hk-life-q/rules';
+import { create } from 'zustand';
+
+export type SafetyTarget = {
+  targetType: ReportTargetType;
+  record: { id: string; visibility?: Visibility; can: { report: boolean } };
+  author: Person;
+};
+
+/** The sheet stands above the screens, since blocking or hiding removes the row that opened it. */
+export const useSafetyStore = create<{
+  target?: SafetyTarget;
+  isOpen: boolean;
+}>(() => ({ isOpen: false }));
