@@ -45,6 +45,8 @@ export async function openPostgresDatabase(
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    // On large tables it spends 100 ms compiling queries that run in a few.
+    options: '-c jit=off',
   });
   // Without listeners, a lost connection would end the process. Its query fails by itself.
   pool.on('connect', client => client.on('error', () => {}));
