@@ -109,3 +109,62 @@ test('under --demo one tap switches between the sample accounts', async ({
     await demo.remove();
   }
 });
+
+async function expireOver(open, server) {
+  const person = await server.member();
+  const page = await open(person, 'calculators');
+  await field(page, 'Monthly income').fill('30000');
+  await person.ok('POST /auth/sign-out', { refreshToken: person.refreshToken });
+  await expect(text(page, 'Your sign-in has expired')).toBeVisible();
+  return { person, page };
+}
+
+test('an expired sign-in covers the open screen, and gives it back with its text', async ({
+  open,
+  server,
+}) => {
+  const { person, page } = await expireOver(open, server);
+  await expect(field(page, 'Email address')).toHaveValue(person.email);
+  await button(page, 'Back').click();
+  await button(page.getByRole('dialog'), 'Cancel').click();
+
+  await signInByEmail(page, server, person.email);
+  await expect(field(page, 'Monthly income')).toHaveValue('30000');
+});
+
+test('someone else who signs in after an expiry finds none of that text', async ({
+  open,
+  server,
+}) => {
+  const { page } = await expireOver(open, server);
+  await signInByEmail(page, server, anEmail());
+  await acceptTerms(page, '另一人');
+  await button(page, 'Calculators').click();
+  await expect(field(page, 'Monthly income')).toHaveValue('');
+});
+
+test('two tabs share one refresh and one sign-out', async ({
+  open,
+  server,
+}) => {
+  const person = await server.member('雙頁用戶');
+  const first = await open({ ...person, token: 'expired' }, 'icon.svg');
+  const second = await first.context().newPage();
+  const refreshes = [];
+  await first.context().route('**/auth/refresh', route => {
+    refreshes.push(route.request());
+    return route.continue();
+  });
+  await Promise.all(
+    [first, second].flatMap(page => [
+      page.waitForResponse(reply => reply.url().endsWith('/me') && reply.ok()),
+      page.goto('./more'),
+    ]),
+  );
+  expect(refreshes).toHaveLength(1);
+
+  await expect(button(second, /^雙頁用戶/)).toBeVisible();
+  await button(first, 'Sign out').click();
+  await button(first.getByRole('dialog'), 'Sign out').click();
+  await expect(button(second, /^雙頁用戶/)).toBeHidden();
+});

@@ -15,7 +15,7 @@ import {
   type Contact,
   type Proof,
 } from '@/hooks/auth/use-sign-in';
-import { showErrorOnForm } from '@/lib/api';
+import { isRefusal, showErrorOnForm } from '@/lib/api';
 import { showToast } from '@/lib/ui/toast';
 
 import { AuthHeading } from './AuthHeading';
@@ -31,7 +31,10 @@ export function CodeForm({ contact, signIn, onChangeContact }: CodeFormProps) {
   const codesAreLocal = useAbout().data?.localCodes;
   const form = useForm({ defaultValues: { code: '' } });
   const { isSubmitting } = useFormState({ control: form.control });
-  const showError = (error: unknown): void => showErrorOnForm(error, form);
+  const showError = (error: unknown): void =>
+    isRefusal(error, 'wrong_code')
+      ? form.setError('code', { message: error.message }, { shouldFocus: true })
+      : showErrorOnForm(error, form);
   const submit = form.handleSubmit(({ code }) =>
     signIn({ ...contact, code }).catch(showError),
   );

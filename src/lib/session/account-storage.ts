@@ -36,8 +36,12 @@ export function accountStorage(accountId: string): AccountStorage {
   };
 }
 
-export async function wipeAccountStorage(accountId: string): Promise<void> {
+export function closeAccountStorage(accountId: string): void {
   signedOut.add(accountId);
+}
+
+export async function wipeAccountStorage(accountId: string): Promise<void> {
+  closeAccountStorage(accountId);
   const names = await accountStorage(accountId).names();
   await keyValue.removeMany(names.map(name => accountKey(accountId, name)));
 }

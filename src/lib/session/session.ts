@@ -4,6 +4,7 @@ import { onSecretChanged } from '@/device/secrets';
 import { api } from '@/lib/api';
 import { activeAccountId, useSessionStore } from '@/stores/session-store';
 
+import { currentAccountId } from './credentials';
 import { wipeAccount } from './private-data';
 import { changeSignIn, type SignIn } from './stored-sign-in';
 
@@ -58,14 +59,16 @@ export function abandonLapsedSession(): Promise<void> {
 
 /** Wipes all that is private, with no warning, online or not. */
 export async function signOut(): Promise<void> {
-  let lapsedId: string | undefined;
+  const accountId = currentAccountId();
+  if (!accountId) {
+    return;
+  }
   await changeSignIn(current => {
-    lapsedId = current?.lapse && current.user.id;
+    if (current?.user.id !== accountId) {
+      return current;
+    }
     revoke(current);
     return null;
   });
-  // Leaving a lapsed sign-in keeps the drafts, unless the person asked to sign out.
-  if (lapsedId) {
-    await wipeAccount(lapsedId);
-  }
+  await wipeAccount(accountId);
 }

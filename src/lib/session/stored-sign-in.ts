@@ -10,8 +10,8 @@ import {
 } from '@/device/secrets';
 import { type Lapse, useSessionStore } from '@/stores/session-store';
 
-import { reopenAccountStorage } from './account-storage';
-import { clearTraces, wipeAccount } from './private-data';
+import { closeAccountStorage, reopenAccountStorage } from './account-storage';
+import { clearTraces } from './private-data';
 
 export type SignIn =
   | (SignedIn & { lapse?: undefined })
@@ -37,6 +37,9 @@ async function hold(next: SignIn | null): Promise<void> {
   held = next;
   if (next) {
     reopenAccountStorage(next.user.id);
+  } else if (previous && !previous.lapse) {
+    // A sign-out, here or in another tab. Only the tab that was asked to wipes.
+    closeAccountStorage(previous.user.id);
   }
   useSessionStore.setState(({ me, departures }) => ({
     me: replaceEqualDeep(me, next?.user ?? null),
@@ -44,12 +47,7 @@ async function hold(next: SignIn | null): Promise<void> {
     departures: departures + Number(hasLeft),
   }));
   if (hasLeft) {
-    // Only signing out leads from a good sign-in to none. Every other way keeps the drafts.
-    const hasSignedOut = !next && !previous.lapse;
-    await Promise.all([
-      clearTraces(),
-      hasSignedOut && wipeAccount(previous.user.id),
-    ]);
+    await clearTraces();
   }
 }
 

@@ -19,13 +19,22 @@ import { abandonLapsedSession } from '@/lib/session';
 import { confirm } from '@/lib/ui/confirm';
 import { activeAccountId, useSessionStore } from '@/stores/session-store';
 
+/** Saves retyping the address of the account whose sign-in expired. */
+function expiredContact(): Contact | undefined {
+  const { me, lapse } = useSessionStore.getState();
+  if (!me || lapse !== 'expired') {
+    return undefined;
+  }
+  return me.email ? { email: me.email } : { phone: me.phone ?? '' };
+}
+
 export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const token = route.params?.token;
   const lapse = useSessionStore(state => state.lapse);
   const isSignedIn = useSessionStore(state => activeAccountId(state) !== null);
   const signIn = useSignIn();
-  const [contact, setContact] = useState<Contact>();
+  const [contact, setContact] = useState(expiredContact);
   const [isCodeSent, setCodeSent] = useState(false);
 
   // Without a link to confirm, a sign-in in another tab counts too.
@@ -36,7 +45,10 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
       message: t('auth.expired.leaveHint'),
       confirmLabel: t('auth.expired.leaveConfirm'),
     };
-    if (await confirm(warning)) {
+    // With only the tabs underneath, no composer is open.
+    const mayLoseText =
+      lapse === 'expired' && navigation.getState().routes.length > 2;
+    if (!mayLoseText || (await confirm(warning))) {
       await abandonLapsedSession();
     }
   });
