@@ -2,7 +2,7 @@ import { stat } from 'node:fs/promises';
 
 import { sql } from 'drizzle-orm';
 
-import type { Db } from '../db/database';
+import { insertRows } from '../db/insert-rows';
 import { refuseIfNewer, schemaVersion } from '../db/migrations';
 import { users } from '../db/schema';
 import { StartupError } from '../startup-error';
@@ -51,18 +51,6 @@ export async function checkBackup(
           `${file} is damaged or is not a backup (${(error as Error).message}). Nothing was changed.`,
         );
   }
-}
-
-async function insertRows(db: Db, table: string, json: string): Promise<void> {
-  // Only the columns that the backup has, so that any added since take their defaults.
-  const columns = sql.join(
-    Object.keys(JSON.parse(json)[0]).map(name => sql.identifier(name)),
-    sql`, `,
-  );
-  const name = sql.identifier(table);
-  await db.execute(
-    sql`insert into ${name} (${columns}) select ${columns} from json_populate_recordset(null::${name}, ${json}::text::json)`,
-  );
 }
 
 /** One transaction: the database gets all of the backup or none of it. */
