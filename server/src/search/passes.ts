@@ -30,8 +30,11 @@ export type Scope = {
 export const INDEX_ROW_LIMIT = 1000;
 const ROW_LIMIT = 60;
 const WIDE_ROW_LIMIT = 150;
-const TITLE_SCAN_LIMIT = 3000;
-const BODY_SCAN_LIMIT = 200;
+const TITLE_SCAN_LIMIT = 1500;
+const BODY_SCAN_LIMIT = 100;
+const BRIEF_SCAN_LIMIT = 30;
+const LEAST_PARTS_ASKED = 3;
+const NEXT_TO_NO_ROWS = 0.5;
 const MAX_PARTS_TOGETHER = 3;
 // Words of one subject stand together more often than chance, so a loose pass expects
 // fewer rows than it takes. The index pays for each term of a condition at each entry,
@@ -39,7 +42,7 @@ const MAX_PARTS_TOGETHER = 3;
 const LOOSE_IN_TITLE = { parts: 8, expectedRows: 60, rowLimit: 150 };
 const LOOSE_ANYWHERE = { parts: 4, expectedRows: 25, rowLimit: ROW_LIMIT };
 /** The index walks every entry of the rarest part in each combination. */
-const MAX_ENTRIES_WALKED = 30_000;
+const MAX_ENTRIES_WALKED = 6000;
 
 type Clause = { condition: string; share: number };
 
@@ -81,7 +84,7 @@ function passOf(
   condition: string,
   titleOnly: boolean,
   rowLimit: number,
-  isCommon = false,
+  scanLimit = 0,
 ): Pass {
   return {
     group,
@@ -89,21 +92,35 @@ function passOf(
       ? `${condition}&'${lexemeOf(group, termOfCategory(category), true)}'`
       : condition,
     titleOnly,
-    scanLimit: !isCommon ? 0 : titleOnly ? TITLE_SCAN_LIMIT : BODY_SCAN_LIMIT,
+    scanLimit,
     rowLimit,
   };
 }
 
-/** Entries that hold every part. */
+/** Entries that hold every part, and perhaps a few more. */
 function strictPass(clauses: Clause[], scope: Scope, titleOnly: boolean): Pass {
   const mostRows = (clauses[0]?.share ?? 0) * scope.counts.size;
-  const condition = allOf(clauses.map(clause => clause.condition));
+  // Once the rarest parts leave next to nothing, the commoner ones only add work.
+  const needed = clauses.filter(
+    (_, at) =>
+      at < LEAST_PARTS_ASKED ||
+      rowsHoldingAll(clauses.slice(0, at), scope) > NEXT_TO_NO_ROWS,
+  );
+  const condition = allOf(needed.map(clause => clause.condition));
+  // The index may cut off the newest matches of a common word, so a scan finds those.
+  const mayOverflow = mostRows > INDEX_ROW_LIMIT / 2;
+  const scanLimit =
+    rowsHoldingAll(clauses, scope) < ROW_LIMIT
+      ? BRIEF_SCAN_LIMIT
+      : titleOnly
+        ? TITLE_SCAN_LIMIT
+        : BODY_SCAN_LIMIT;
   return passOf(
     scope,
     condition,
     titleOnly,
     ROW_LIMIT,
-    mostRows > INDEX_ROW_LIMIT / 2,
+    mayOverflow ? scanLimit : 0,
   );
 }
 
@@ -165,7 +182,8 @@ function loosePasses(
   const combined = clauses.slice(lone.length, lone.length + parts);
   let walked = 0;
   const affordable = combined.filter(
-    ({ share }) => (walked += share * size) <= MAX_ENTRIES_WALKED,
+    ({ share }, at) =>
+      (walked += share * size) <= MAX_ENTRIES_WALKED || (titleOnly && at === 0),
   );
   const rare = lone.map(clause => clause.condition);
   const together = waysToReach(
@@ -186,7 +204,7 @@ function widePass(clauses: Clause[], scope: Scope, isCommon: boolean): Pass {
     anyOf(clauses.map(clause => clause.condition)),
     false,
     WIDE_ROW_LIMIT,
-    isCommon,
+    isCommon ? BODY_SCAN_LIMIT : 0,
   );
 }
 
