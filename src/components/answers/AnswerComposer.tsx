@@ -45,6 +45,10 @@ export function AnswerComposer({
   );
   const deskKeys = useDeskKeys(() => obstacle || isSending || submit());
   const hasText = unsent.state !== 'empty';
+  const newHint = deskKeys.autoFocus
+    ? 'answers.deskHint'
+    : 'answers.saving.empty';
+  const firstHint = correctedId ? 'answers.correctionHint' : newHint;
 
   async function copy(): Promise<void> {
     await copyText(form.getValues('body'));
@@ -82,11 +86,7 @@ export function AnswerComposer({
           label={t('common.screens.answer')}
           hideLabel
           placeholder={t('answers.placeholder')}
-          hint={t(
-            unsent.state === 'empty' && corrected
-              ? 'answers.correctionHint'
-              : `answers.saving.${unsent.state}`,
-          )}
+          hint={t(hasText ? `answers.saving.${unsent.state}` : firstHint)}
           multiline
           minLines={6}
           limit={TEXT_LIMITS.answerBody}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MembersOnly } from '@/components/auth/MembersOnly';
+import { DraftList } from '@/components/drafts/DraftList';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { cn } from '@/lib/ui/cn';
@@ -41,7 +42,7 @@ export function MyQuestions({ list, onChange }: MyQuestionsProps) {
           </Touchable>
         ))}
       </View>
-      {list === 'drafts' ? null : <SubmittedQuestions />}
+      {list === 'drafts' ? <DraftList /> : <SubmittedQuestions />}
     </MembersOnly>
   );
 }

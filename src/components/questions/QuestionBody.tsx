@@ -1,6 +1,7 @@
 import type { Question, QuestionSummary } from '@hk-life-q/contract';
 import { View } from 'react-native';
 
+import { ImageGallery } from '@/components/images/ImageGallery';
 import { Avatar } from '@/components/ui/avatar';
 import { CategoryChip } from '@/components/ui/category-chip';
 import { Skeleton } from '@/components/ui/skeleton';
@@ -48,6 +49,9 @@ export function QuestionBody({ question, compact = false }: QuestionBodyProps) {
           <Skeleton />
           <Skeleton className="w-3/5" />
         </View>
+      )}
+      {'images' in question && question.images.length > 0 && (
+        <ImageGallery images={question.images} />
       )}
     </View>
   );

@@ -20,6 +20,7 @@ import {
   withBestAnswer,
   type ThreadRow,
 } from '@/lib/questions/thread';
+import { scrollToRow } from '@/lib/ui/scroll-to-row';
 
 import { QuestionHead } from './QuestionHead';
 
@@ -55,7 +56,7 @@ export function QuestionThread({
     const index = rows.findIndex(row => row.id === id);
     if (index >= 0) {
       const place = rows[index]?.followUp ? FOLLOW_UP_PLACE : ANSWER_PLACE;
-      void list.current?.scrollToIndex({ index, ...place });
+      void scrollToRow(list, { index, ...place });
     }
   });
   const isFound = isLaidOut && rows.some(row => row.id === soughtId);
@@ -90,7 +91,6 @@ export function QuestionThread({
       }
       onLoad={() => setIsLaidOut(true)}
       refreshControl={<RefreshControl {...pull} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottomRoom }}
     />

@@ -57,6 +57,7 @@ export const answers = defineMessages({
       public: 'Anyone can read it',
       askOf: 'Follow up with {{name}}',
     },
+    deskHint: 'Anyone can read your answer. Ctrl or ⌘ + Enter posts it.',
   },
   'zh-Hant': {
     earlierTryArrived:
@@ -112,6 +113,7 @@ export const answers = defineMessages({
       public: '內容會公開',
       askOf: '追問 {{name}}',
     },
+    deskHint: '任何人都可以看到你的回答。按 Ctrl 或 ⌘ + Enter 即可發表。',
   },
   'zh-Hans': {
     earlierTryArrived:
@@ -167,5 +169,6 @@ export const answers = defineMessages({
       public: '内容会公开',
       askOf: '追问 {{name}}',
     },
+    deskHint: '任何人都可以看到你的回答。按 Ctrl 或 ⌘ + Enter 即可发表。',
   },
 });
