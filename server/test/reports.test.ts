@@ -139,6 +139,10 @@ test('disabling closes the report and hides nothing, and a dismissal says so', a
   ]).toEqual(['403 account_disabled', '200']);
   expect((await resultsFor(first))[0].text).toContain('acted on');
   expect((await resultsFor(second))[0].text).toContain('no breach');
+  expect((await admin.ok('GET /admin/log?limit=2')).items).toMatchObject([
+    { act: 'disable', detail: ['spam'], reason: '' },
+    { act: 'dismiss', detail: ['spam'], reason: '' },
+  ]);
 });
 
 test('two administrators acting at once give one outcome and one notice', async () => {

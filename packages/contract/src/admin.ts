@@ -100,7 +100,7 @@ export const LogEntry = z.object({
   targetType: z.string(),
   targetId: RecordId,
   subjectName: z.string().nullable(),
-  /** The role and categories that were given, or the watched term. */
+  /** The role and categories that were given, the watched term, or the handled report's reason. */
   detail: z.array(z.string()),
   reason: z.string(),
   createdAt: Time,

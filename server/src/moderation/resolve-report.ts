@@ -34,7 +34,7 @@ export async function resolveReport(
     throw new Refusal(409, 'already_handled');
   }
 
-  const mandate = { adminId, reason: reason || `report: ${complaint}` };
+  const mandate = { adminId, reason, complaint };
   if (action === 'hide' && targetType === 'user') {
     throw new Refusal(400, 'cannot_hide_person');
   }

@@ -1,8 +1,15 @@
+import type { ReportReason } from '@hk-life-q/rules';
+
 import { adminLog } from '../db/schema';
 import type { Write } from './write';
 
 /** Who acts, and why. */
-export type Mandate = { adminId: string; reason?: string };
+export type Mandate = {
+  adminId: string;
+  reason?: string;
+  /** The reason of the report that is being handled. */
+  complaint?: ReportReason;
+};
 
 type Act = Pick<
   typeof adminLog.$inferInsert,
@@ -11,8 +18,10 @@ type Act = Pick<
 
 export async function logAct(
   tx: Write,
-  { adminId, reason }: Mandate,
+  { adminId, reason, complaint }: Mandate,
   act: Act,
 ): Promise<void> {
-  await tx.db.insert(adminLog).values({ ...act, adminId, reason });
+  await tx.db
+    .insert(adminLog)
+    .values({ detail: complaint && [complaint], ...act, adminId, reason });
 }

@@ -1,5 +1,10 @@
 import type { LogEntry } from '@hk-life-q/contract';
-import type { Category, ReportTargetType, Role } from '@hk-life-q/rules';
+import type {
+  Category,
+  ReportReason,
+  ReportTargetType,
+  Role,
+} from '@hk-life-q/rules';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
@@ -23,7 +28,11 @@ function describeTarget(
   }
   const name = subjectName ?? t('admin.deletedAccount');
   if (act !== 'set_role') {
-    return [t(`safety.targets.${targetType as ReportTargetType}`), name];
+    return [
+      t(`safety.targets.${targetType as ReportTargetType}`),
+      name,
+      ...detail.map(reason => t(`safety.reasons.${reason as ReportReason}`)),
+    ];
   }
   const [role, ...categories] = detail as [Role, ...Category[]];
   return [
