@@ -1,4 +1,9 @@
-import type { ContentCopy, ReportDetail } from '@hk-life-q/contract';
+import type {
+  ContentCopy,
+  ManagedUser,
+  ReportDetail,
+} from '@hk-life-q/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { VoicePlayer } from '@/components/chat/VoicePlayer';
@@ -10,6 +15,7 @@ import { Row, RowGroup } from '@/components/ui/rows';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 
+import { UserSheet } from './UserSheet';
 import { UserSummary } from './UserSummary';
 
 type CopyViewProps = { copy: ContentCopy };
@@ -33,6 +39,7 @@ type ReportViewProps = { report: ReportDetail };
 export function ReportView({ report }: ReportViewProps) {
   const { t } = useTranslation();
   const { copy, context, author, reports, visibility } = report;
+  const [managed, setManaged] = useState<ManagedUser>();
   return (
     <>
       <ReportBadges report={report} />
@@ -66,7 +73,7 @@ export function ReportView({ report }: ReportViewProps) {
       </RowGroup>
       {author && (
         <Section title={t('admin.author')}>
-          <Card>
+          <Card onPress={() => setManaged(author)}>
             <UserSummary user={author} />
             <Text variant="muted">
               {t('admin.record', {
@@ -77,6 +84,7 @@ export function ReportView({ report }: ReportViewProps) {
           </Card>
         </Section>
       )}
+      <UserSheet user={managed} onClose={() => setManaged(undefined)} />
     </>
   );
 }

@@ -32,6 +32,20 @@ export function UserForm({ user, onDone }: UserFormProps) {
     );
   }
 
+  function save({ reason }: { reason: string }): void {
+    // Only what was changed here, so that a colleague's act of a moment ago stands.
+    const isSameRole =
+      role === user.role && expertise.join() === user.expertise.join();
+    change.mutate(
+      {
+        ...(!isSameRole && { role, expertise }),
+        ...(status !== user.status && { status }),
+        reason,
+      },
+      { onSuccess: onDone },
+    );
+  }
+
   return (
     <View className="gap-3">
       <ChipRow
@@ -73,12 +87,7 @@ export function UserForm({ user, onDone }: UserFormProps) {
         label={t('common.save')}
         disabled={role === 'writer' && expertise.length === 0}
         pending={change.isPending}
-        onPress={handleSubmit(({ reason }) =>
-          change.mutate(
-            { role, expertise, status, reason },
-            { onSuccess: onDone },
-          ),
-        )}
+        onPress={handleSubmit(save)}
       />
     </View>
   );

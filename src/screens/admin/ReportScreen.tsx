@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { adminsOnly } from '@/components/admin/admins-only';
 import { ReasonField } from '@/components/admin/ReasonField';
 import { ReportView } from '@/components/admin/ReportView';
+import { VisibilityForm } from '@/components/admin/VisibilityForm';
 import { ScreenStates } from '@/components/states/ScreenStates';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
@@ -37,9 +38,12 @@ function Report({ route, navigation }: ScreenProps<'AdminReport'>) {
         destructive: true,
       }))
     ) {
+      // Disabling hides nothing, so the screen stays and offers that next.
+      const mayHideNext =
+        action === 'disable' && query.data?.visibility === 'public';
       resolution.mutate(
         { action, reason },
-        { onSuccess: () => navigation.goBack() },
+        { onSuccess: () => mayHideNext || navigation.goBack() },
       );
     }
   }
@@ -64,7 +68,21 @@ function Report({ route, navigation }: ScreenProps<'AdminReport'>) {
   return (
     <Screen footer={footer}>
       <ScreenStates query={query}>
-        {report => <ReportView report={report} />}
+        {report => (
+          <>
+            <ReportView report={report} />
+            {report.status !== 'open' &&
+              report.visibility === 'public' &&
+              report.targetType !== 'user' && (
+                <VisibilityForm
+                  targetType={report.targetType}
+                  targetId={report.targetId}
+                  visibility="hidden"
+                  onDone={() => navigation.goBack()}
+                />
+              )}
+          </>
+        )}
       </ScreenStates>
       {footer && <ReasonField control={control} />}
     </Screen>

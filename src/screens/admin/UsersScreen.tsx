@@ -4,13 +4,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { adminsOnly } from '@/components/admin/admins-only';
-import { UserForm } from '@/components/admin/UserForm';
+import { UserSheet } from '@/components/admin/UserSheet';
 import { UserSummary } from '@/components/admin/UserSummary';
 import { SearchField } from '@/components/search/SearchField';
 import { PagedList } from '@/components/states/PagedList';
 import { Card } from '@/components/ui/card';
 import { FixedScreen } from '@/components/ui/screen';
-import { Sheet } from '@/components/ui/sheet';
 import { useUsers } from '@/hooks/admin/use-console';
 import { useSearchWords } from '@/hooks/search/use-search';
 
@@ -19,7 +18,6 @@ function Users() {
   const { control } = useForm({ defaultValues: { q: '' } });
   const query = useUsers(useSearchWords(control, 'q'));
   const [chosen, setChosen] = useState<ManagedUser>();
-  const close = (): void => setChosen(undefined);
   return (
     <FixedScreen
       header={
@@ -39,13 +37,7 @@ function Users() {
           </Card>
         )}
       />
-      <Sheet
-        open={chosen !== undefined}
-        onClose={close}
-        title={chosen?.displayName || t('admin.role')}
-      >
-        {chosen && <UserForm user={chosen} onDone={close} />}
-      </Sheet>
+      <UserSheet user={chosen} onClose={() => setChosen(undefined)} />
     </FixedScreen>
   );
 }
