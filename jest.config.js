@@ -12,6 +12,7 @@ const TRANSPILED = [
   'markdown-it-cjk-friendly',
   'get-east-asian-width',
   'nativewind',
+  'stemmer',
   'uuid',
 ];
 
