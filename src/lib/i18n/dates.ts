@@ -22,7 +22,8 @@ const HOURS_PER_DAY = 24;
 const DAYS_PER_WEEK = 7;
 
 function inHongKong(moment: Moment): TZDate {
-  return new TZDate(new Date(moment), 'Asia/Hong_Kong');
+  // Hong Kong has no summer time, and a named zone needs more of Intl than Hermes promises.
+  return new TZDate(new Date(moment), '+08:00');
 }
 
 /** Words moments in Hong Kong time, wherever the phone is. */

@@ -16,6 +16,7 @@ export function EncyclopediaScreen({ navigation }: TabProps<'Encyclopedia'>) {
   const search = (
     <IconButton
       icon={Search}
+      variant="outline"
       label={t('common.screens.search')}
       onPress={() => navigation.navigate('Search')}
     />

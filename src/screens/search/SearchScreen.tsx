@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { categoryOptions } from '@/components/questions/category-options';
 import { OfflineResults } from '@/components/search/OfflineResults';
 import { SearchField } from '@/components/search/SearchField';
 import {
@@ -20,7 +21,6 @@ import { useMe } from '@/hooks/auth/use-me';
 import { useIsOnline } from '@/hooks/queries/use-is-online';
 import { useSearchWords } from '@/hooks/search/use-search';
 import type { ScreenProps } from '@/lib/navigation/routes';
-import { CATEGORY_LOOK } from '@/lib/theme/category-look';
 
 export function SearchScreen({ route }: ScreenProps<'Search'>) {
   const { t } = useTranslation();
@@ -84,14 +84,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
         label={t('search.category')}
         value={category}
         onChange={setCategory}
-        options={[
-          { value: undefined, label: t('search.anyCategory') },
-          ...CATEGORIES.map(value => ({
-            value,
-            label: t(`categories.short.${value}`),
-            ...CATEGORY_LOOK[value],
-          })),
-        ]}
+        options={categoryOptions(t, CATEGORIES)}
       />
     </View>
   );

@@ -89,7 +89,7 @@ export const common = defineMessages({
     },
   },
   'zh-Hant': {
-    appName: '香港生活 Q',
+    appName: '香港生活問',
     back: '返回',
     close: '關閉',
     cancel: '取消',
@@ -176,7 +176,7 @@ export const common = defineMessages({
     },
   },
   'zh-Hans': {
-    appName: '香港生活 Q',
+    appName: '香港生活问',
     back: '返回',
     close: '关闭',
     cancel: '取消',

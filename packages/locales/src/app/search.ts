@@ -6,7 +6,6 @@ export const search = defineMessages({
     type: 'Kind of result',
     anyType: 'Everything',
     category: 'Category',
-    anyCategory: 'All categories',
     groups: {
       questions: 'Questions',
       articles: 'Articles',
@@ -29,7 +28,6 @@ export const search = defineMessages({
     type: '結果類型',
     anyType: '所有內容',
     category: '分類',
-    anyCategory: '所有分類',
     groups: {
       questions: '問題',
       articles: '文章',
@@ -50,7 +48,6 @@ export const search = defineMessages({
     type: '结果类型',
     anyType: '所有内容',
     category: '分类',
-    anyCategory: '所有分类',
     groups: {
       questions: '问题',
       articles: '文章',
