@@ -37,7 +37,7 @@ test('acceptance check 10: an opened article reads and is found offline, until i
     body: '**注意：**按金收據要留低。記得報稅，查清楚MPF供款，帶齊身份證。<b>粗體</b>',
   });
   const page = await open(null, 'encyclopedia');
-  await button(page, 'Money and tax').click();
+  await card(page, 'Money and tax').click();
   await radio(page, 'Tip').click();
   await card(page, article.title).click();
   await expect(text(page, '注意：按金收據要留低')).toBeVisible();

@@ -74,7 +74,11 @@ test('every screen passes axe, has 44-point targets, and clips nothing at 320 po
       await page.setViewportSize({ width: 390, height: 844 });
       await page.goto(`./${path}`);
       await expect(page.getByRole('heading').first()).toBeVisible();
-      await expect(page.locator('[aria-busy=true]:visible')).toHaveCount(0);
+      await expect(
+        page.locator(
+          '[aria-busy=true]:visible, [aria-label][role=progressbar]:not([aria-valuenow]):visible',
+        ),
+      ).toHaveCount(0);
       expect.soft(decodeURI(page.url()), name).toContain(path.split('?')[0]);
       const picture = suffix =>
         SCREENSHOTS &&

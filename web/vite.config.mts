@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import autoprefixer from 'autoprefixer';
 import tailwindcss from 'tailwindcss';
 import { defineConfig } from 'vite';
+import { compression } from 'vite-plugin-compression2';
 import { rnw } from 'vite-plugin-rnw';
 
 const pathTo = (path: string): string =>
@@ -36,12 +37,15 @@ export default defineConfig({
           : {};
       },
     }),
+    // The server sends these copies as they are.
+    compression({ algorithms: ['gzip'] }),
   ],
   // The compiler adds this import after the scan, which would then start over.
   optimizeDeps: { include: ['react/compiler-runtime'] },
   resolve: { alias: { '@': pathTo('../src') } },
   css: { postcss: { plugins: [tailwindcss(), autoprefixer()] } },
   build: {
+    manifest: true,
     chunkSizeWarningLimit: 2500,
     rolldownOptions: { checks: { bundlerTimings: false } },
   },

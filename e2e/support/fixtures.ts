@@ -1,30 +1,10 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 
 import { startServerProcess } from '../../test-support/server-process';
 import { makeCuttable } from './network';
+import { storeSignIn } from './stored-sign-in';
 
 export { expect };
-
-/** Puts a sign-in where the browser build keeps it. */
-async function storeSignIn(page: Page, origin: string, person) {
-  const signedIn = {
-    accessToken: person.token,
-    refreshToken: person.refreshToken,
-    user: await person.ok('GET /me'),
-  };
-  await page.goto(`${origin}/health`);
-  await page.evaluate(
-    secret =>
-      new Promise(resolve => {
-        const name = 'hk-life-q-session';
-        const opening = indexedDB.open(name);
-        opening.onupgradeneeded = () =>
-          opening.result.createObjectStore('secrets').put(secret, name);
-        opening.onsuccess = () => resolve(opening.result.close());
-      }),
-    JSON.stringify(signedIn),
-  );
-}
 
 export const test = base.extend({
   /** One real server for each worker. It serves the last `npm run web:build`. */

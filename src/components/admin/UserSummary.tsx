@@ -16,7 +16,7 @@ export function UserSummary({ user }: UserSummaryProps) {
   const name = user.displayName || t('admin.unnamed');
   return (
     <View className="flex-row gap-3">
-      <Avatar name={name} />
+      <Avatar name={user.displayName || '?'} />
       <View className="flex-1 gap-1">
         <Text variant="strong">{name}</Text>
         <View className="flex-row flex-wrap gap-1.5">

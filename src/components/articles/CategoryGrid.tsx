@@ -15,19 +15,17 @@ export function CategoryGrid() {
     <View className="flex-row flex-wrap gap-3">
       {CATEGORIES.map(category => {
         const { icon, tone } = CATEGORY_LOOK[category];
-        const name = t(`categories.name.${category}`);
         return (
           <Card
             key={category}
             tone={tone}
-            aria-label={name}
             className="grow basis-[45%]"
             onPress={() => navigate('Articles', { category })}
           >
             <IconDisc icon={icon} tone={tone} />
             <View>
               <Text variant="strong" color={tone} className="font-bold">
-                {name}
+                {t(`categories.name.${category}`)}
               </Text>
               <Text variant="caption">{t(`articles.topics.${category}`)}</Text>
             </View>

@@ -7,11 +7,12 @@ type TabHeaderProps = { title: string; actions?: ReactNode };
 
 export function TabHeader({ title, actions }: TabHeaderProps) {
   return (
-    <View className="min-h-16 flex-row items-center gap-2 px-4 pb-2 pt-3">
-      <Text variant="display" className="flex-1">
+    <View className="min-h-16 flex-row flex-wrap items-center justify-end gap-2 px-4 pb-2 pt-3">
+      <Text variant="display" className="shrink grow">
         {title}
       </Text>
-      {actions}
+      {/* With large text they drop below the title, rather than squeeze it. */}
+      <View className="flex-row items-center gap-2">{actions}</View>
     </View>
   );
 }

@@ -13,7 +13,8 @@ export function TermsScreen() {
   return (
     <Screen className="gap-8">
       {parts.map(({ title, ...sections }) => (
-        <View key={title} className="gap-4">
+        // A keyboard can scroll the page only once something in it has the focus.
+        <View key={title} tabIndex={0} className="gap-4">
           <Text variant="title">{title}</Text>
           {Object.values(sections).map(({ heading, body }) => (
             <View key={heading} className="gap-1">

@@ -1,0 +1,25 @@
+import type { Page } from '@playwright/test';
+
+/** Puts a sign-in where the browser build keeps it. */
+export async function storeSignIn(page: Page, origin: string, person) {
+  const signedIn = {
+    accessToken: person.token,
+    refreshToken: person.refreshToken,
+    user: await person.ok('GET /me'),
+  };
+  await page.goto(`${origin}/health`);
+  await page.evaluate(
+    secret =>
+      new Promise(resolve => {
+        const name = 'hk-life-q-session';
+        const opening = indexedDB.open(name);
+        opening.addEventListener('upgradeneeded', () =>
+          opening.result.createObjectStore('secrets').put(secret, name),
+        );
+        opening.addEventListener('success', () =>
+          resolve(opening.result.close()),
+        );
+      }),
+    JSON.stringify(signedIn),
+  );
+}

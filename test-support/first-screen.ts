@@ -1,0 +1,22 @@
+import { readFileSync, statSync } from 'node:fs';
+
+export const FIRST_SCREEN_LIMIT_KB = 600;
+
+/** The compressed script that the last browser build needs to show Home. */
+export function firstScreenKb(): number {
+  const manifest = JSON.parse(
+    readFileSync('web/dist/.vite/manifest.json', 'utf8'),
+  );
+  const chunks = new Set(['index.html', '../src/screens/home/HomeScreen.tsx']);
+  // A set visits what is added while it is walked.
+  chunks.forEach(chunk =>
+    manifest[chunk].imports?.forEach(imported => chunks.add(imported)),
+  );
+  return Math.round(
+    [...chunks].reduce(
+      (bytes, chunk) =>
+        bytes + statSync(`web/dist/${manifest[chunk].file}.gz`).size,
+      0,
+    ) / 1000,
+  );
+}
