@@ -46,6 +46,7 @@ test('acceptance check 4: best answer', async ({ open, server }) => {
   await expect(
     button(writerPage, /^Unread, Your answer .* was picked as the best/),
   ).toBeVisible();
+  await expect(button(writerPage, 'Mark all read')).toHaveCSS('opacity', '1');
 });
 
 test('a changed pick moves the pin, the count and the notice', async ({

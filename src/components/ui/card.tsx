@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { Tone } from '@/lib/theme/palette';
 import { useColors } from '@/lib/theme/theme';
@@ -21,7 +21,10 @@ export function Card({ tone, onPress, className, style, ...props }: CardProps) {
       tone ? 'p-3.5' : 'border border-border bg-card p-4',
       className,
     ),
-    style: [tone && { backgroundColor: colors[`${tone}-soft`] }, style],
+    style: StyleSheet.flatten([
+      tone && { backgroundColor: colors[`${tone}-soft`] },
+      style,
+    ]),
   };
   return onPress ? (
     <Touchable onPress={onPress} {...look} {...props} />

@@ -1,6 +1,7 @@
 import { cva, type VariantProps } from 'class-variance-authority';
 import type { Ref } from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeProps,
 } from 'react-native';
@@ -51,7 +52,7 @@ export function Text({
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       className={cn(textClasses({ variant }), className)}
-      style={color ? [{ color: colors[color] }, style] : style}
+      style={StyleSheet.flatten([color && { color: colors[color] }, style])}
       {...props}
     />
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import {
   Pressable,
+  StyleSheet,
   type PressableProps,
   type StyleProp,
   type View,
@@ -42,7 +43,11 @@ export function Touchable({
         'min-h-11 web:transition-[transform,opacity] web:duration-100',
         className,
       )}
-      style={[style, pressed && PRESSED[reducedMotion ? 'dim' : feedback]]}
+      // Never an array: in a browser NativeWind appends to it, and a memoised one keeps old classes.
+      style={StyleSheet.flatten([
+        style,
+        pressed && PRESSED[reducedMotion ? 'dim' : feedback],
+      ])}
       onPressIn={event => {
         setPressed(true);
         onPressIn?.(event);
