@@ -1,0 +1,334 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  answer,
+  aPicture,
+  aQuestion,
+  ask,
+} from '../server/test/support/samples';
+import {
+  button,
+  card,
+  field,
+  radio,
+  sheet,
+  signInByEmail,
+  text,
+} from './support/controls';
+import { expect, test } from './support/fixtures';
+import { goOffline, goOnline } from './support/network';
+
+const { title: TITLE, body: BODY } = aQuestion();
+const DRAFTS = 'questions?section=mine&list=drafts';
+
+const description = (page, number, total) =>
+  field(page, `Image ${number} of ${total}, description`);
+const aFile = (buffer, name = 'photo.jpg') => ({
+  name,
+  mimeType: 'image/jpeg',
+  buffer,
+});
+const photos = (...widths) =>
+  Promise.all(
+    widths.map(async width => aFile(await aPicture(width).jpeg().toBuffer())),
+  );
+
+async function attach(page, files, press = control => control.click()) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(button(page, 'Add photos'));
+  await (await chooser).setFiles(files);
+}
+
+async function write(page, body = BODY) {
+  await radio(page, /^Housing/).click();
+  await field(page, 'Title').fill(TITLE);
+  await field(page, 'Details').fill(body);
+}
+
+async function submit(page) {
+  await button(page, 'Submit').click();
+  await button(sheet(page), 'Publish').click();
+}
+
+async function onlyQuestionOf(person, page) {
+  await expect(text(page, 'Awaiting')).toBeVisible();
+  const { items } = await person.ok('GET /me/questions');
+  expect(items).toHaveLength(1);
+  expect((await person.ok('GET /drafts')).items).toEqual([]);
+  return person.ok(`GET /questions/${items[0].id}`);
+}
+
+test('acceptance check 1: a draft is saved, then submitted to the writers’ queue', async ({
+  open,
+  server,
+}) => {
+  const [asker, writer] = [
+    await server.member(),
+    await server.writer(['documents']),
+  ];
+  const page = await open(asker, 'ask');
+  await radio(page, /^Documents/).click();
+  await expect(text(page, /writers? answers? in this category/)).toBeVisible();
+  await field(page, 'Title').fill('身份證唔見咗點樣補領');
+  await button(page, 'Save draft').click();
+
+  const draft = card(page, 'Saved and synced');
+  await expect(draft.getByText('Draft', { exact: true })).toBeVisible();
+  await draft.click();
+  await button(page, 'Submit').click();
+  await expect(field(page, 'Details')).toBeFocused();
+  await expect(field(page, 'Details')).toHaveAttribute('aria-invalid', 'true');
+  await field(page, 'Details').fill(BODY);
+  await submit(page);
+
+  const { id } = await onlyQuestionOf(asker, page);
+  expect(
+    (await writer.ok('GET /queue?limit=100')).items.map(item => item.id),
+  ).toContain(id);
+  await button(page, 'Back').click();
+  await expect(text(page, 'No drafts')).toBeVisible();
+});
+
+test('acceptance check 5: a fifth image and a 251-character alt text are refused', async ({
+  open,
+  server,
+}) => {
+  const asker = await server.member();
+  const page = await open(asker, 'ask');
+  await write(page);
+  await attach(page, [
+    aFile(Buffer.from('not a picture')),
+    aFile(
+      Buffer.from(
+        '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
+      ),
+    ),
+  ]);
+  await expect(text(page, /not a photo that can be read/)).toBeVisible();
+  await attach(page, await photos(61, 62, 63, 64, 65));
+  await expect(text(page, /You can attach up to 4 images/)).toBeVisible();
+
+  await description(page, 4, 4).fill('𨋢'.repeat(251));
+  await button(page, 'Submit').click();
+  await expect(description(page, 4, 4)).toBeFocused();
+  await expect(description(page, 4, 4)).toHaveAttribute('aria-invalid', 'true');
+  await expect(
+    text(page, /not synced: some text is over its limit/),
+  ).toBeVisible();
+  await description(page, 4, 4).fill('𨋢'.repeat(250));
+  await description(page, 1, 4).fill('👨‍👩‍👧‍👦'.repeat(250));
+  await submit(page);
+
+  const { images } = await onlyQuestionOf(asker, page);
+  expect(images.map(image => [image.width, image.altText])).toEqual([
+    [61, '👨‍👩‍👧‍👦'.repeat(250)],
+    [62, null],
+    [63, null],
+    [64, '𨋢'.repeat(250)],
+  ]);
+});
+
+test('a draft with two images outlives being offline, a reload and a failed upload', async ({
+  open,
+  server,
+}) => {
+  const asker = await server.member();
+  const page = await open(asker, 'ask');
+  await field(page, 'Title').waitFor();
+  await goOffline(page);
+  await write(page);
+  await attach(page, await photos(61, 62));
+  await description(page, 1, 2).fill('租約第三頁');
+  await description(page, 2, 2).fill('按金收據');
+  await expect(page).toHaveURL(/draftId/);
+  await page.reload();
+  await expect(description(page, 2, 2)).toHaveValue('按金收據');
+  await expect(
+    text(page, 'Saved on this device, not synced yet'),
+  ).toBeVisible();
+
+  let accepted = 0;
+  await page
+    .context()
+    .route('**/media', route =>
+      accepted++ ? route.abort() : route.continue(),
+    );
+  await goOnline(page);
+  await expect(button(page, /^Retry image/)).toHaveCount(1);
+  const other = await open(asker, DRAFTS);
+  await expect(card(other, '2 photos')).toContainText(TITLE);
+
+  await submit(page);
+  await expect(sheet(page)).toBeHidden();
+  expect((await asker.ok('GET /me/questions')).items).toEqual([]);
+  await page.context().unroute('**/media');
+  await button(page, /^Retry image/).click();
+  await expect(page.getByText('Uploaded', { exact: true })).toHaveCount(2);
+  await submit(page);
+
+  const { images } = await onlyQuestionOf(asker, page);
+  expect(images.map(image => [image.width, image.altText])).toEqual([
+    [61, '租約第三頁'],
+    [62, '按金收據'],
+  ]);
+  await other.reload();
+  await expect(text(other, 'No drafts')).toBeVisible();
+});
+
+test('by keyboard alone: errors, images, hotlines, the last look and the viewer', async ({
+  open,
+  server,
+}) => {
+  const asker = await server.member();
+  const page = await open(asker, 'ask');
+  const { keyboard } = page;
+  const press = async control => {
+    await control.waitFor();
+    await expect
+      .poll(
+        async () =>
+          (await control.evaluate(node => node === document.activeElement)) ||
+          keyboard.press('Tab'),
+        { intervals: [0] },
+      )
+      .toBe(true);
+    await keyboard.press('Enter');
+  };
+
+  await press(button(page, 'Submit'));
+  await expect(radio(page, /^Housing/)).toBeFocused();
+  await press(radio(page, /^Digital fraud/));
+  await expect(text(page, /No writer covers this category/)).toBeVisible();
+  await press(field(page, 'Title'));
+  await expect(field(page, 'Details')).toBeFocused();
+  await keyboard.insertText(
+    '我啱啱俾人呃咗 $30000，已經打 18222。身份證 A123456(3)',
+  );
+  await expect(button(page, /Anti-Scam.*18222/i)).toBeVisible();
+  await keyboard.press('Shift+Tab');
+  await keyboard.insertText('轉咗錢畀騙徒點算');
+
+  await attach(page, await photos(61, 62), press);
+  await expect(
+    page.locator('[aria-live]', { hasText: 'Image 2 uploaded' }),
+  ).toBeAttached();
+  await press(description(page, 2, 2));
+  await keyboard.insertText('對方電話 9123 4567');
+  await press(button(page, 'Move image 2 up'));
+  await press(button(page, 'Submit'));
+  await expect(
+    text(sheet(page), /Anyone can read this question/),
+  ).toBeVisible();
+  await press(button(sheet(page), 'Mask these details'));
+  await press(button(sheet(page), 'Publish'));
+
+  const { body, images } = await onlyQuestionOf(asker, page);
+  expect(body).toMatch(/\$30000，已經打 18222。身份證 [^\d]+$/);
+  expect(images[0]).toMatchObject({
+    width: 62,
+    altText: expect.stringMatching(/^對方電話 [* ]+$/),
+  });
+  await press(button(page, /^Image 1 of 2, 對方電話/));
+  await press(button(sheet(page), 'Zoom in'));
+  await press(button(sheet(page), 'Next image'));
+  await expect(text(sheet(page), 'Image 2 of 2')).toBeVisible();
+  await keyboard.press('Escape');
+  await expect(sheet(page)).toBeHidden();
+});
+
+test('an input method’s composition outlives an autosave, and a deleted draft can be undone', async ({
+  open,
+  server,
+}) => {
+  const asker = await server.member();
+  const page = await open(asker, 'ask');
+  await field(page, 'Title').click();
+  const input = await page.context().newCDPSession(page);
+  await input.send('Input.imeSetComposition', {
+    text: 'on gam',
+    selectionStart: 6,
+    selectionEnd: 6,
+  });
+  await expect(text(page, 'Saved and synced')).toBeVisible();
+  await input.send('Input.dispatchKeyEvent', {
+    type: 'rawKeyDown',
+    key: 'Enter',
+    windowsVirtualKeyCode: 229,
+  });
+  await input.send('Input.insertText', { text: '按金' });
+  await expect(field(page, 'Title')).toHaveValue('按金');
+  await expect(field(page, 'Title')).toBeFocused();
+
+  await button(page, 'Save draft').click();
+  await button(page, 'Delete draft: 按金').click();
+  await expect(text(page, 'No drafts')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(card(page, 'Saved and synced')).toContainText('按金');
+  expect((await asker.ok('GET /drafts')).items).toMatchObject([
+    { title: '按金' },
+  ]);
+});
+
+test('typed text outlives an expired sign-in', async ({ open, server }) => {
+  const asker = await server.member();
+  const page = await open(asker, 'ask');
+  await write(page);
+  await expect(text(page, 'Saved and synced')).toBeVisible();
+  const isRefused = url =>
+    ['/questions', '/auth/refresh'].includes(url.pathname);
+  await page.route(isRefused, route =>
+    route.fulfill({
+      status: 401,
+      json: { code: 'unauthorized', message: 'Sign in again.' },
+    }),
+  );
+  await submit(page);
+  await field(page, 'Email address').waitFor();
+  await page.unroute(isRefused);
+  await signInByEmail(page, server, asker.email);
+
+  await expect(field(page, 'Details')).toHaveValue(BODY);
+  await submit(page);
+  expect((await onlyQuestionOf(asker, page)).body).toBe(BODY);
+});
+
+test('a draft whose image went out with another question gets a copy of its own', async ({
+  open,
+  server,
+}) => {
+  const asker = await server.member();
+  const { id } = (await asker.upload(await aPicture().jpeg().toBuffer())).body;
+  const images = [{ id, altText: '收據' }];
+  const first = await ask(asker, { images });
+  const draftId = randomUUID();
+  await asker.ok(`PUT /drafts/${draftId}`, aQuestion({ images, version: 0 }));
+  const page = await open(asker, DRAFTS);
+  await card(page, '1 photo').click();
+  await submit(page);
+
+  await expect(button(page, 'Image 1 of 1, 收據')).toBeVisible();
+  const second = await asker.ok(`GET /questions/${draftId}`);
+  expect(second.images[0].id).not.toBe(id);
+  expect((await asker.ok(`GET /questions/${first.id}`)).images[0].id).toBe(id);
+});
+
+test('an answered question keeps its category, and its words and images can be taken back', async ({
+  open,
+  server,
+}) => {
+  const asker = await server.member();
+  const { id, url } = (await asker.upload(await aPicture().jpeg().toBuffer()))
+    .body;
+  const question = await ask(asker, { images: [{ id }] });
+  await answer(await server.writer(), question);
+  const page = await open(asker, `questions/${question.id}/edit`);
+  await expect(radio(page, /^Housing/)).toBeDisabled();
+  await button(page, 'Remove image 1').click();
+  await field(page, 'Title').fill('退租兩個月仍未收到按金');
+  await button(page, 'Save changes').click();
+  await button(sheet(page), 'Publish').click();
+
+  await expect(text(page, /^Edited/)).toBeVisible();
+  await expect(text(page, '退租兩個月仍未收到按金')).toBeVisible();
+  expect((await server.guest.call(`GET ${url}`)).status).toBe(404);
+});
