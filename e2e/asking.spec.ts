@@ -147,12 +147,12 @@ test('a draft with two images outlives being offline, a reload and a failed uplo
     text(page, 'Saved on this device, not synced yet'),
   ).toBeVisible();
 
-  let accepted = 0;
-  await page
-    .context()
-    .route('**/media', route =>
-      accepted++ ? route.abort() : route.continue(),
-    );
+  let uploads = 0;
+  await page.context().route('**/media', async route => {
+    const passes =
+      uploads++ === 0 || (await page.evaluate(() => window.hasRetried));
+    await (passes ? route.continue() : route.abort());
+  });
   await goOnline(page);
   await expect(button(page, /^Retry image/)).toHaveCount(1);
   const other = await open(asker, DRAFTS);
@@ -161,7 +161,10 @@ test('a draft with two images outlives being offline, a reload and a failed uplo
   await submit(page);
   await expect(sheet(page)).toBeHidden();
   expect((await asker.ok('GET /me/questions')).items).toEqual([]);
-  await page.context().unroute('**/media');
+  // Only the press mends it, so that the app's own retries cannot come first.
+  await page.evaluate(() =>
+    document.addEventListener('click', () => (window.hasRetried = true), true),
+  );
   await button(page, /^Retry image/).click();
   await expect(page.getByText('Uploaded', { exact: true })).toHaveCount(2);
   await submit(page);

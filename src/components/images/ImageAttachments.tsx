@@ -14,7 +14,7 @@ import { openSystemSettings } from '@/device/system-settings';
 import { useImagePicker } from '@/hooks/images/use-image-picker';
 import { imagePath } from '@/lib/images/uploads';
 import { announce } from '@/lib/ui/host';
-import { showToast } from '@/lib/ui/toast';
+import { dismissToast, showToast } from '@/lib/ui/toast';
 
 import { AttachmentCard, type WithImages } from './AttachmentCard';
 import { ImageViewer } from './ImageViewer';
@@ -48,6 +48,8 @@ export function ImageAttachments<Values extends WithImages>({
   const total = fields.length;
 
   async function add(source: ImageSource): Promise<void> {
+    // An undo while the picker is open would take the room that it was promised.
+    dismissToast();
     append(await picker.pick(source, limit - total), { shouldFocus: false });
   }
 

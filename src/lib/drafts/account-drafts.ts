@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { reportCrash } from '@/device/crash-reports';
 import { newId } from '@/device/ids';
 import { watchNetwork } from '@/device/network';
-import { api } from '@/lib/api';
+import { api, isRefusal } from '@/lib/api';
 import { awaitsUpload, sweepKeptImages } from '@/lib/images/kept-images';
 import { uploadImage } from '@/lib/images/uploads';
 import { accountStorage, joinSignOut } from '@/lib/session';
@@ -60,7 +60,14 @@ function openDrafts(accountId: string): AccountDrafts {
 
   async function uploadImages(): Promise<void> {
     for (const id of imageIdsOf(await shelf.list())) {
-      await uploadImage({ accountId, parentType: 'question' }, id);
+      await uploadImage({ accountId, parentType: 'question' }, id).catch(
+        (error: unknown) => {
+          // A file that the server will not take waits for its owner, and holds up no other.
+          if (!isRefusal(error, 400, 409, 413, 415)) {
+            throw error;
+          }
+        },
+      );
     }
   }
 

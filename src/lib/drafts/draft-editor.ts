@@ -114,6 +114,13 @@ export function createDraftEditor(
       await inOrder(async () => {
         if (opened && isBlank(opened.content)) {
           await deleteDraft(ports, opened);
+        } else if (first?.splitBy) {
+          // The note about the split has now been read.
+          await ports.shelf.change(first.copyId, stored =>
+            stored?.id === first.id
+              ? { ...stored, splitBy: undefined }
+              : stored,
+          );
         }
       });
       await syncNow();

@@ -1,0 +1,117 @@
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+
+import { choosePhotos, moveApp } from '../jest/phone';
+import { aPicture, aQuestion } from '../server/test/support/samples';
+import { startServerProcess } from '../test-support/server-process';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+/** The words of every `Text` that renders, which shows what a keystroke touched. */
+const mockRendered = [];
+jest.mock('@/components/ui/text', () => {
+  const { Text } = jest.requireActual('@/components/ui/text');
+  return {
+    Text: props => {
+      mockRendered.push(props.children);
+      return Text(props);
+    },
+  };
+});
+
+let server, App, session, asker;
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function addPhotos(count) {
+  const bytes = await aPicture().jpeg().toBuffer();
+  choosePhotos(Array(count).fill({ bytes }));
+  await press('Add photos');
+}
+
+beforeAll(async () => {
+  server = await startServerProcess();
+  // The app reads its server's address as its modules load.
+  process.env.SERVER_URL = server.origin();
+  ({ App } = require('../App'));
+  session = require('@/lib/session');
+}, 240_000);
+
+beforeEach(async () => {
+  asker = await server.member();
+  const user = await asker.ok('GET /me');
+  render(<App />);
+  await act(() =>
+    session.beginSession({ accessToken: asker.token, refreshToken: '', user }),
+  );
+  await press(/^Ask/);
+  await press(/^Housing/, 'radio');
+  await type('Title', aQuestion().title);
+  await type('Details', aQuestion().body);
+}, 240_000);
+
+afterEach(() => act(() => session.signOut()));
+afterAll(() => server.remove());
+
+test('acceptance check 5: a fifth image and a 251-character alt text are refused', async () => {
+  await addPhotos(5);
+  await screen.findByText(/You can attach up to 4 images/);
+  await type('Image 4 of 4, description', '𨋢'.repeat(251));
+  await press('Submit');
+  await screen.findByRole('alert', { name: /250/ });
+  expect(screen.queryByRole('button', { name: 'Publish' })).toBeNull();
+
+  await type('Image 4 of 4, description', '𨋢'.repeat(250));
+  await press('Submit');
+  await press('Publish');
+  await screen.findByText('Awaiting');
+  const [{ id }] = (await asker.ok('GET /me/questions')).items;
+  const { images } = await asker.ok(`GET /questions/${id}`);
+  expect(images.map(image => image.altText)).toEqual([
+    null,
+    null,
+    null,
+    '𨋢'.repeat(250),
+  ]);
+}, 120_000);
+
+test('going to the background stores the text, the image and its alt text at once', async () => {
+  await addPhotos(1);
+  await type('Image 1 of 1, description', '按金收據');
+  // No timer fires in an app that the system has frozen.
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  });
+  await act(async () => moveApp('background'));
+  const storage = session.accountStorage(asker.id);
+  const { content } = await storage.read((await storage.names('drafts/'))[0]);
+  jest.useRealTimers();
+  await act(async () => moveApp('active'));
+
+  expect(content).toMatchObject({
+    body: aQuestion().body,
+    images: [{ altText: '按金收據' }],
+  });
+  const { findKeptFile } = require('@/device/lasting-files');
+  expect(await findKeptFile(asker.id, content.images[0].id)).not.toBeNull();
+}, 120_000);
+
+test('a keystroke in a 5,000-character body renders only that field and its counter', async () => {
+  await addPhotos(1);
+  await type('Details', '租'.repeat(4999));
+  await waitFor(() => screen.getByText('Saved and synced'));
+
+  const body = screen.getByLabelText('Details');
+  mockRendered.length = 0;
+  fireEvent.changeText(body, '租'.repeat(5000));
+  expect(new Set(mockRendered)).toEqual(new Set(['Details', '5000 / 5000']));
+}, 120_000);
