@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { CategoryChip } from '@/components/ui/category-chip';
 import { Text } from '@/components/ui/text';
+import { useUrgentNeeds } from '@/hooks/ask/use-urgent-needs';
 import { useMember } from '@/hooks/auth/use-me';
 import type { DraftContent } from '@/lib/drafts/draft';
 import { imagePath } from '@/lib/images/uploads';
@@ -42,6 +43,7 @@ export function LastLook({
   });
   const [hasMasked, setHasMasked] = useState(false);
   const details = privateDetailsOf({ category, title, body, images });
+  const isUrgent = useUrgentNeeds(form).length > 0;
   const isRisky = details.length > 0;
   const undescribed = images.filter(({ altText }) => !tidyText(altText)).length;
 
@@ -53,32 +55,35 @@ export function LastLook({
 
   return (
     <View className="gap-3">
-      <Card>
-        <View className="flex-row">
-          {category && <CategoryChip category={category} />}
-        </View>
-        <Text variant="strong">{tidyText(title)}</Text>
-        <Text variant="muted" numberOfLines={3}>
-          {tidyText(body)}
-        </Text>
-        {images.length > 0 && (
-          <View className="flex-row gap-2">
-            {images.map(({ id }) => (
-              <PrivateImage
-                key={id}
-                url={`${imagePath(id)}/thumbnail`}
-                keptId={id}
-                className="h-14 w-14 rounded-lg"
-              />
-            ))}
+      {/* Hotlines need its room more. */}
+      {!isUrgent && (
+        <Card>
+          <View className="flex-row">
+            {category && <CategoryChip category={category} />}
           </View>
-        )}
-        {undescribed > 0 && (
-          <Text variant="caption">
-            {t('ask.lastLook.undescribed', { count: undescribed })}
+          <Text variant="strong">{tidyText(title)}</Text>
+          <Text variant="muted" numberOfLines={3}>
+            {tidyText(body)}
           </Text>
-        )}
-      </Card>
+          {images.length > 0 && (
+            <View className="flex-row gap-2">
+              {images.map(({ id }) => (
+                <PrivateImage
+                  key={id}
+                  url={`${imagePath(id)}/thumbnail`}
+                  keptId={id}
+                  className="h-14 w-14 rounded-lg"
+                />
+              ))}
+            </View>
+          )}
+          {undescribed > 0 && (
+            <Text variant="caption">
+              {t('ask.lastLook.undescribed', { count: undescribed })}
+            </Text>
+          )}
+        </Card>
+      )}
       <Banner
         icon={Globe}
         message={t('ask.lastLook.public', { name: displayName })}
