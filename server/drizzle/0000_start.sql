@@ -44,7 +44,7 @@ CREATE TABLE "users" (
 	"email" text,
 	"phone" text,
 	"display_name" text DEFAULT '' NOT NULL,
-	"folded_name" text DEFAULT '' NOT NULL,
+	"name_pieces" text[] DEFAULT '{}' NOT NULL,
 	"role" text DEFAULT 'member' NOT NULL,
 	"expertise" text[] DEFAULT '{}' NOT NULL,
 	"bio" text DEFAULT '' NOT NULL,
@@ -230,6 +230,7 @@ CREATE TABLE "drafts" (
 	"body" text DEFAULT '' NOT NULL,
 	"images" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
+	"stamps" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"gone" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL
@@ -344,7 +345,7 @@ CREATE INDEX "token_pairs_session_id_index" ON "token_pairs" USING btree ("sessi
 CREATE INDEX "token_pairs_user_id_index" ON "token_pairs" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_refresh_expires_at_index" ON "token_pairs" USING btree ("refresh_expires_at");--> statement-breakpoint
 CREATE INDEX "users_seq_index" ON "users" USING btree ("seq");--> statement-breakpoint
-CREATE INDEX "users_name_characters_index" ON "users" USING gin (string_to_array(folded_name, null));--> statement-breakpoint
+CREATE INDEX "users_name_pieces_index" ON "users" USING gin ("name_pieces");--> statement-breakpoint
 CREATE INDEX "users_role_index" ON "users" USING btree ("role") WHERE role <> 'member';--> statement-breakpoint
 CREATE INDEX "articles_seq_index" ON "articles" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "articles_category_seq_index" ON "articles" USING btree ("category","seq");--> statement-breakpoint

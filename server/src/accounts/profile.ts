@@ -1,7 +1,7 @@
 import type { Checked, Me } from '@hk-life-q/contract';
-import { foldText } from '@hk-life-q/rules/matching';
 import { eq, sql } from 'drizzle-orm';
 
+import { piecesOfName } from '../db/name-search';
 import { users } from '../db/schema';
 import { found } from '../refusal';
 import type { Services, Viewer } from '../services';
@@ -40,7 +40,7 @@ export function updateMe(
       .update(users)
       .set({
         displayName,
-        foldedName: displayName && foldText(displayName),
+        namePieces: displayName ? piecesOfName(displayName) : undefined,
         bio,
         pushToken,
         termsAcceptedAt,

@@ -4,8 +4,13 @@ import pg from 'pg';
 
 import type { Log } from '../log';
 import { StartupError } from '../startup-error';
-import { DRIZZLE_OPTIONS, type Database, type Db } from './database';
+import { DRIZZLE_OPTIONS, together, type Database, type Db } from './database';
 import { MIGRATIONS, refuseNewerDatabase } from './migrations';
+import {
+  sharingConnections,
+  writingTogether,
+  type Querier,
+} from './pipelining';
 
 const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 5_000;
@@ -34,6 +39,10 @@ async function migrateAlone(connectionString: string): Promise<void> {
   }
 }
 
+function wrap(client: Querier): Db {
+  return drizzle({ client: client as pg.Pool, ...DRIZZLE_OPTIONS });
+}
+
 export async function openPostgresDatabase(
   connectionString: string,
   log: Log,
@@ -44,6 +53,7 @@ export async function openPostgresDatabase(
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    pipeline: true,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     // On large tables it spends 100 ms compiling queries that run in a few.
     options: '-c jit=off',
@@ -54,18 +64,20 @@ export async function openPostgresDatabase(
 
   // One wrapper for each connection keeps its built queries from one transaction to the next.
   const wrappers = new WeakMap<pg.PoolClient, Db>();
+  const queries = sharingConnections(pool);
 
   return {
-    db: drizzle({ client: pool, ...DRIZZLE_OPTIONS }),
-    pool,
+    db: wrap(queries),
+    pool: { connect: () => pool.connect(), query: queries.query },
     async transaction(work) {
       const client = await pool.connect();
-      const db =
-        wrappers.get(client) ?? drizzle({ client, ...DRIZZLE_OPTIONS });
+      const db = wrappers.get(client) ?? wrap(writingTogether(client));
       wrappers.set(client, db);
       try {
-        await client.query('begin');
-        const result = await work(db);
+        const [, result] = await together(
+          writingTogether(client).query('begin'),
+          work(db),
+        );
         await client.query('commit');
         client.release();
         return result;
@@ -76,6 +88,6 @@ export async function openPostgresDatabase(
         throw error;
       }
     },
-    close: () => pool.end(),
+    close: () => queries.allSent().then(() => pool.end()),
   };
 }

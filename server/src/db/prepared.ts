@@ -1,3 +1,4 @@
+import { DEFAULT_PAGE_SIZE } from '@hk-life-q/rules';
 import { sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from './database';
@@ -12,6 +13,9 @@ export type Slots<Values> = {
 type Statement<Result> = {
   execute(values: Record<string, unknown>): Promise<Result>;
 };
+
+/** With the limit unknown, PostgreSQL plans every call afresh. So the usual one is written out. */
+const USUAL_ROW_LIMIT = DEFAULT_PAGE_SIZE + 1;
 
 let statementCount = 0;
 
@@ -32,7 +36,8 @@ export function prepared<Values extends Record<string, unknown>, Result>(
     const present = Object.keys(values).filter(
       name => values[name] !== undefined,
     );
-    const variant = present.join();
+    const isUsualPage = values.rowLimit === USUAL_ROW_LIMIT;
+    const variant = `${present.join()} ${isUsualPage}`;
     const known = statements.get(db) ?? new Map<string, Statement<Result>>();
     let statement = known.get(variant);
     if (!statement) {
@@ -40,6 +45,9 @@ export function prepared<Values extends Record<string, unknown>, Result>(
       const slots = Object.fromEntries(
         present.map(key => [key, sql`${sql.placeholder(key)}`]),
       );
+      if (isUsualPage) {
+        slots.rowLimit = sql.raw(String(USUAL_ROW_LIMIT));
+      }
       statement = build(db, slots as Slots<Values>).prepare(name);
       names.set(variant, name);
       statements.set(db, known.set(variant, statement));

@@ -57,7 +57,9 @@ export function hasBlocked(
 
 /** For people and notices, which are neither hidden nor drafts. */
 export function notBlocked(sight: Looking, personId: SQLWrapper): SQL {
-  return sight.ignoresBlocks ? TRUE : not(hasBlocked(sight.viewerId, personId));
+  // The subquery hides who is looking from the planner, which would otherwise plan anew for each viewer.
+  const viewerId = sight.viewerId && sql`(select ${sight.viewerId}::uuid)`;
+  return sight.ignoresBlocks ? TRUE : not(hasBlocked(viewerId, personId));
 }
 
 function tableName(type: ContentType): string {

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { MAX_UPLOAD_BYTES } from '@hk-life-q/rules';
 import Fastify, {
@@ -10,6 +9,7 @@ import Fastify, {
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
+import helmet from 'helmet';
 import type { z } from 'zod';
 
 import { Refusal } from '../refusal';
@@ -86,7 +86,7 @@ export async function createApp({
     done();
   });
 
-  await app.register(helmet, {
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         // The browser's voice encoder is WebAssembly in a worker, and private media is shown from blobs.
@@ -101,6 +101,9 @@ export async function createApp({
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(multipart, {
     limits: {
       fileSize: MAX_UPLOAD_BYTES,

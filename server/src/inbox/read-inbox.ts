@@ -57,11 +57,13 @@ const selectPage = prepared((db, slots: Slots<Reader & Paging>) =>
       answerId: notices.answerId,
       read: notices.read,
       createdAt: notices.createdAt,
-      actorName: users.displayName,
+      // A join would tempt the planner to read every user.
+      actorName: sql<
+        string | null
+      >`(select display_name from ${users} where ${eq(users.id, notices.actorId)})`,
       subject: subjectFor(slots),
     })
     .from(notices)
-    .leftJoin(users, eq(users.id, notices.actorId))
     .where(and(addressedTo(slots), before(notices.seq, slots.cursor)))
     .orderBy(desc(notices.seq))
     .limit(asLimit(slots.rowLimit)),

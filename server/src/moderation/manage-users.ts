@@ -1,10 +1,10 @@
 import type { Checked, ManagedUser, Page } from '@hk-life-q/contract';
 import { tidyEmail } from '@hk-life-q/rules';
-import { foldText } from '@hk-life-q/rules/matching';
-import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 
 import { readPhoneNumber } from '../accounts/phone-number';
 import { takeTurn } from '../db/database';
+import { piecesOfQuery } from '../db/name-search';
 import { before, pagingOf, toPage } from '../db/paging';
 import { personColumns } from '../db/projections';
 import { users } from '../db/schema';
@@ -23,9 +23,9 @@ export const managedColumns = {
 };
 
 function matching(typed: string): SQL | undefined {
-  const name = foldText(typed);
-  // The index narrows it to names that hold every character.
-  const inName = sql`string_to_array(${users.foldedName}, null) @> string_to_array(${name}, null) and strpos(${users.foldedName}, ${name}) > 0`;
+  const pieces = piecesOfQuery(typed);
+  const inName =
+    pieces.length > 0 ? arrayContains(users.namePieces, pieces) : undefined;
   return or(
     inName,
     eq(users.email, tidyEmail(typed)),

@@ -1,7 +1,7 @@
 import type { ServerEvents } from '@hk-life-q/contract';
-import type { Pool } from 'pg';
 import { Server } from 'socket.io';
 
+import type { Connections } from '../db/database';
 import type { Log } from '../log';
 
 // A chat message at its byte ceiling fits, with room for its envelope.
@@ -29,7 +29,7 @@ export type Live = {
 };
 
 export async function createLive(
-  pool: Pool | undefined,
+  pool: Connections | undefined,
   log: Log,
 ): Promise<Live> {
   const io = new Server({

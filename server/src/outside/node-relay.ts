@@ -2,6 +2,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool, PoolClient } from 'pg';
 import type { Server } from 'socket.io';
 
+import type { Connections } from '../db/database';
 import type { Log } from '../log';
 
 /**
@@ -10,7 +11,7 @@ import type { Log } from '../log';
  */
 export async function relayBetweenNodes(
   io: Server,
-  pool: Pool,
+  pool: Connections,
   log: Log,
 ): Promise<() => boolean> {
   let isListening = false;
@@ -31,7 +32,7 @@ export async function relayBetweenNodes(
 
   await new Promise<void>(resolve => {
     onListening = resolve;
-    const connections = { connect, query: pool.query.bind(pool) } as Pool;
+    const connections = { connect, query: pool.query } as Pool;
     io.adapter(
       createAdapter(connections, {
         errorHandler: err => log.warn({ err }, 'could not relay an event'),

@@ -8,6 +8,7 @@ import {
 } from '@hk-life-q/rules';
 import { eq } from 'drizzle-orm';
 
+import { together } from '../db/database';
 import { prepared, type Slots } from '../db/prepared';
 import { earlierVersions, NOW, questions } from '../db/schema';
 import { sightOf } from '../db/visibility';
@@ -41,8 +42,10 @@ async function publish(
 ): Promise<void> {
   const question = { ...written, type: 'question' } as const;
   const altTexts = await attachUploads(tx, question, 'image', images);
-  await screenTerms(tx, { ...question, altTexts });
-  await indexText(tx, question);
+  await together(
+    screenTerms(tx, { ...question, altTexts }),
+    indexText(tx, question),
+  );
 }
 
 export function askQuestion(

@@ -1,6 +1,7 @@
 import { deriveStanding, type Standing } from '@hk-life-q/rules';
 import { eq, sql } from 'drizzle-orm';
 
+import { together } from '../db/database';
 import { prepared, type Slots } from '../db/prepared';
 import {
   answers,
@@ -94,13 +95,15 @@ export async function settleQuestion(
     standing.map(answer => answer.id),
     question.bestAnswerId,
   );
-  await updateStanding(tx.db, {
-    id,
-    status,
-    bestAnswerId,
-    answerCount: standing.length,
-    answeredAt: standing[0]?.createdAt ?? null,
-  });
+  const writes: Promise<unknown>[] = [
+    updateStanding(tx.db, {
+      id,
+      status,
+      bestAnswerId,
+      answerCount: standing.length,
+      answeredAt: standing[0]?.createdAt ?? null,
+    }),
+  ];
 
   const slot = parseInt(id.slice(-1), 16);
   // In one order everywhere, so that two questions never wait for each other's writers.
@@ -111,14 +114,17 @@ export async function settleQuestion(
     const credit =
       answer.isPublic && question.visibility === 'public' ? earned : 'none';
     if (credit !== answer.credit) {
-      await changeCredit(tx.db, {
-        id: answer.id,
-        credit,
-        writerId: answer.writerId,
-        slot,
-        answerCount: WORTH[credit].answers - WORTH[answer.credit].answers,
-        bestAnswerCount: WORTH[credit].best - WORTH[answer.credit].best,
-      });
+      writes.push(
+        changeCredit(tx.db, {
+          id: answer.id,
+          credit,
+          writerId: answer.writerId,
+          slot,
+          answerCount: WORTH[credit].answers - WORTH[answer.credit].answers,
+          bestAnswerCount: WORTH[credit].best - WORTH[answer.credit].best,
+        }),
+      );
     }
   }
+  await together(...writes);
 }

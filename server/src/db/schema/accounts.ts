@@ -19,8 +19,8 @@ export const users = pgTable(
     email: text().unique(),
     phone: text().unique(),
     displayName: text().notNull().default(''),
-    /** The name in one script, width and case, for the console's search. */
-    foldedName: text().notNull().default(''),
+    /** For the console's search; see `db/name-search.ts`. */
+    namePieces: text().array().notNull().default([]),
     role: text().$type<Role>().notNull().default('member'),
     expertise: text().array().$type<Category[]>().notNull().default([]),
     bio: text().notNull().default(''),
@@ -31,10 +31,7 @@ export const users = pgTable(
   },
   table => [
     index().on(table.seq),
-    index('users_name_characters_index').using(
-      'gin',
-      sql`string_to_array(folded_name, null)`,
-    ),
+    index().using('gin', table.namePieces),
     index()
       .on(table.role)
       .where(sql`role <> 'member'`),

@@ -2,6 +2,7 @@ import type { Checked } from '@hk-life-q/contract';
 import { canEdit, whyNotAnswer } from '@hk-life-q/rules';
 import { and, eq } from 'drizzle-orm';
 
+import { together } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import { answers, earlierVersions, NOW, users } from '../../db/schema';
 import { sightOf } from '../../db/visibility';
@@ -62,11 +63,37 @@ async function publish(
     questionId: question.id,
     category: question.category,
   } as const;
-  await screenTerms(tx, answer);
-  await indexText(tx, answer);
+  await together(screenTerms(tx, answer), indexText(tx, answer));
   if (!answer.shadowed) {
     announceChange(tx, question, answer.authorId);
   }
+}
+
+function makeItCount(
+  tx: Write,
+  question: LockedQuestion,
+  { id, authorId }: Identity,
+): Promise<unknown> {
+  const subject = {
+    targetType: 'answer',
+    targetId: id,
+    questionId: question.id,
+    answerId: id,
+  } as const;
+  return together(
+    recordNotice(tx, {
+      ...subject,
+      type: 'new_answer',
+      userId: question.authorId,
+      actorId: authorId,
+    }),
+    notifyFollowers(tx, {
+      ...subject,
+      writerId: authorId,
+      exceptUserId: question.authorId,
+    }),
+    settleQuestion(tx, question),
+  );
 }
 
 export function answerQuestion(
@@ -81,8 +108,10 @@ export function answerQuestion(
     services,
     { type: 'answer', id, authorId: viewer.id, content },
     async (tx, identity) => {
-      const question = await lockQuestion(tx, sightOf(viewer), questionId);
-      const [writer = null] = await lockWriter(tx.db, { id: viewer.id });
+      const [question, [writer = null]] = await together(
+        lockQuestion(tx, sightOf(viewer), questionId),
+        lockWriter(tx.db, { id: viewer.id }),
+      );
       const reason = whyNotAnswer(writer, question);
       if (reason) {
         throw new Refusal(reason === 'question_resolved' ? 409 : 403, reason);
@@ -95,27 +124,10 @@ export function answerQuestion(
         shadowed: question.askerBlocksViewer,
       };
       await insertAnswer(tx.db, answer);
-      await publish(tx, question, answer);
-      if (!answer.shadowed) {
-        const subject = {
-          targetType: 'answer',
-          targetId: id,
-          questionId,
-          answerId: id,
-        } as const;
-        await recordNotice(tx, {
-          ...subject,
-          type: 'new_answer',
-          userId: question.authorId,
-          actorId: viewer.id,
-        });
-        await notifyFollowers(tx, {
-          ...subject,
-          writerId: viewer.id,
-          exceptUserId: question.authorId,
-        });
-        await settleQuestion(tx, question);
-      }
+      await together(
+        publish(tx, question, answer),
+        answer.shadowed || makeItCount(tx, question, answer),
+      );
     },
   );
 }

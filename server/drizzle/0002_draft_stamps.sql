@@ -1,1 +1,0 @@
-ALTER TABLE "drafts" ADD COLUMN "stamps" jsonb DEFAULT '[]'::jsonb NOT NULL;
