@@ -25,13 +25,6 @@ function readerOf(viewer: Viewer): Reader {
   return { ...sightOf(viewer), viewerId: viewer.id };
 }
 
-function addressedTo(reader: Slots<Reader>): SQL | undefined {
-  return and(
-    eq(notices.userId, reader.viewerId),
-    notBlocked(reader, notices.actorId),
-  );
-}
-
 /** The title that a notice is about, or a report's outcome; null if the reader may no longer see it. */
 function subjectFor(reader: Slots<Reader>): SQL<string | null> {
   const questionTitle = (type: 'answer' | 'follow_up'): SQL =>
@@ -64,17 +57,26 @@ const selectPage = prepared((db, slots: Slots<Reader & Paging>) =>
       subject: subjectFor(slots),
     })
     .from(notices)
-    .where(and(addressedTo(slots), before(notices.seq, slots.cursor)))
+    .where(
+      and(
+        eq(notices.userId, slots.viewerId),
+        notBlocked(slots, notices.actorId),
+        before(notices.seq, slots.cursor),
+      ),
+    )
     .orderBy(desc(notices.seq))
     .limit(asLimit(slots.rowLimit)),
 );
 type NoticeRow = Awaited<ReturnType<typeof selectPage>>[number];
 
+// Counted by sender first, so that a block is looked up once for each and not for every notice.
 const selectUnread = prepared((db, slots: Slots<Reader>) =>
   db
-    .select({ unreadCount: sql<number>`count(*)::int` })
-    .from(notices)
-    .where(and(addressedTo(slots), sql`not ${notices.read}`)),
+    .select({ unreadCount: sql<number>`coalesce(sum(unread), 0)::int` })
+    .from(
+      sql`(select actor_id, count(*) as unread from ${notices} where user_id = ${slots.viewerId} and not read group by actor_id offset 0) senders`,
+    )
+    .where(notBlocked(slots, sql`senders.actor_id`)),
 );
 
 function textOf(

@@ -16,8 +16,8 @@ import type { Services, Viewer } from '../services';
 import { presentSummary, selectSummaries } from './summaries';
 
 const OPEN_STATUSES: SubmittedStatus[] = ['awaiting', 'replied'];
-// A badge gains nothing from counting a longer backlog.
-const COUNT_CAP = 999;
+// Shared among the writer's categories. A badge gains nothing from counting a longer backlog.
+const MOST_COUNTED = 1600;
 
 type Queue = Paging & {
   viewerId: string;
@@ -81,14 +81,15 @@ export async function countQueue(
   viewer: Viewer,
 ): Promise<Reply<'GET /queue/counts'>> {
   allow(viewer.role === 'writer', 'not_a_writer');
+  const cap = Math.floor(MOST_COUNTED / viewer.expertise.length);
   const rows = await selectCounts(db, {
     viewerId: viewer.id,
     categories: viewer.expertise,
     statuses: OPEN_STATUSES,
-    rowLimit: COUNT_CAP,
+    rowLimit: cap,
   });
   return {
-    cap: COUNT_CAP,
+    cap,
     categories: viewer.expertise.map(
       category =>
         rows.find(row => row.category === category) ?? {
