@@ -4,7 +4,6 @@ import {
   fireEvent,
   render,
   screen,
-  waitFor,
 } from '@testing-library/react-native';
 
 import { choosePhotos, moveApp } from '../jest/phone';
@@ -44,6 +43,8 @@ beforeAll(async () => {
   process.env.SERVER_URL = server.origin();
   ({ App } = require('../App'));
   session = require('@/lib/session');
+  // A real server answers when it likes, which no `act` can wrap.
+  global.IS_REACT_ACT_ENVIRONMENT = false;
 }, 240_000);
 
 beforeEach(async () => {
@@ -107,8 +108,9 @@ test('going to the background stores the text, the image and its alt text at onc
 
 test('a keystroke in a 5,000-character body renders only that field and its counter', async () => {
   await addPhotos(1);
+  await screen.findByText('Uploaded');
   await type('Details', '租'.repeat(4999));
-  await waitFor(() => screen.getByText('Saved and synced'));
+  await screen.findByText('Saved and synced');
 
   const body = screen.getByLabelText('Details');
   mockRendered.length = 0;

@@ -59,6 +59,9 @@ async function send(
 
 /** Uploads an image unless that is done or under way. Safe to call again and again. */
 export function uploadImage(uploader: Uploader, id: string): Promise<void> {
+  if (useUploadStore.getState()[id]?.status === 'done') {
+    return Promise.resolve();
+  }
   const upload =
     underWay.get(id) ??
     send(uploader, id)
