@@ -122,7 +122,7 @@ CREATE TABLE "posts" (
 );
 --> statement-breakpoint
 CREATE TABLE "notices" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint DEFAULT nextval('row_order') NOT NULL,
 	"target_type" text NOT NULL,
 	"target_id" uuid NOT NULL,
@@ -132,7 +132,8 @@ CREATE TABLE "notices" (
 	"user_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"actor_id" uuid,
-	"read" boolean DEFAULT false NOT NULL
+	"read" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "notices_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "outbox" (

@@ -1,6 +1,5 @@
 import { and, eq, gt, lt, not, sql } from 'drizzle-orm';
 
-import { rowsOf } from '../db/database';
 import { prepared, type Slots } from '../db/prepared';
 import { follows, notices, outbox } from '../db/schema';
 import { hasBlocked } from '../db/visibility';
@@ -26,7 +25,7 @@ async function tellOneBatch(tx: Write): Promise<boolean> {
   if (!update) {
     return false;
   }
-  const { writerId, targetType, targetId, questionId, answerId } = update;
+  const { id, writerId, targetType, targetId, questionId, answerId } = update;
   const followers = await tx.db
     .select({ id: follows.followerId, seq: follows.seq })
     .from(follows)
@@ -42,34 +41,29 @@ async function tellOneBatch(tx: Write): Promise<boolean> {
     .limit(BATCH_SIZE);
   const userIds = followers
     .map(follower => follower.id)
-    .filter(id => id !== update.exceptUserId);
+    .filter(userId => userId !== update.exceptUserId);
 
-  const rows = await rowsOf<{ id: string; userId: string }>(
-    tx.db,
-    sql`
-    insert into ${notices} (user_id, type, actor_id, target_type, target_id, question_id, answer_id)
-    select unnest(${sql.param(userIds)}::uuid[]), 'writer_update', ${writerId}, ${targetType}, ${targetId}, ${questionId}, ${answerId}
-    returning id, user_id as "userId"`,
-  );
+  await tx.db.execute(sql`
+    insert into ${notices} (user_id, id, type, actor_id, target_type, target_id, question_id, answer_id)
+    select unnest(${sql.param(userIds)}::uuid[]), ${id}, 'writer_update', ${writerId}, ${targetType}, ${targetId}, ${questionId}, ${answerId}`);
 
-  const thisUpdate = eq(outbox.id, update.id);
+  const thisUpdate = eq(outbox.id, id);
   const toldThrough = followers[BATCH_SIZE - 1]?.seq;
   await (toldThrough
     ? tx.db.update(outbox).set({ toldThrough }).where(thisUpdate)
     : tx.db.delete(outbox).where(thisUpdate));
 
-  tx.afterCommit(({ live }) => {
-    for (const { id, userId } of rows) {
-      live.send([audience.user(userId)], 'inbox:new', {
-        id,
-        type: 'writer_update',
-        targetType,
-        targetId,
-        questionId,
-        answerId,
-      });
-    }
-  });
+  const signal = {
+    id,
+    type: 'writer_update',
+    targetType,
+    targetId,
+    questionId,
+    answerId,
+  } as const;
+  tx.afterCommit(({ live }) =>
+    live.send(userIds.map(audience.user), 'inbox:new', signal),
+  );
   return true;
 }
 

@@ -5,6 +5,7 @@ import {
   boolean,
   index,
   pgTable,
+  primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -13,7 +14,6 @@ import { mentionColumn, ownerColumn } from './accounts';
 import { nowColumn, orderColumn } from './columns';
 
 const subjectColumns = () => ({
-  id: uuid().primaryKey().defaultRandom(),
   seq: orderColumn(),
   targetType: text().$type<NoticeTargetType>().notNull(),
   targetId: uuid().notNull(),
@@ -26,6 +26,8 @@ const subjectColumns = () => ({
 export const notices = pgTable(
   'notices',
   {
+    /** Shared by all the followers of one update, so that one broadcast can tell them. */
+    id: uuid().notNull().defaultRandom(),
     ...subjectColumns(),
     userId: ownerColumn(),
     type: text().$type<NoticeType>().notNull(),
@@ -33,6 +35,7 @@ export const notices = pgTable(
     read: boolean().notNull().default(false),
   },
   table => [
+    primaryKey({ columns: [table.userId, table.id] }),
     index().on(table.userId, table.seq),
     index()
       .on(table.userId, table.actorId)
@@ -45,6 +48,7 @@ export const notices = pgTable(
 export const outbox = pgTable(
   'outbox',
   {
+    id: uuid().primaryKey().defaultRandom(),
     ...subjectColumns(),
     writerId: ownerColumn(),
     exceptUserId: uuid(),
