@@ -1,16 +1,8 @@
-import {
-  act,
-  configure,
-  fireEvent,
-  render,
-  screen,
-} from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { choosePhotos, moveApp } from '../jest/phone';
+import { press, type, withRunningApp } from '../jest/running-app';
 import { aPicture, aQuestion } from '../server/test/support/samples';
-import { startServerProcess } from '../test-support/server-process';
-
-configure({ asyncUtilTimeout: 30_000 });
 
 /** The words of every `Text` that renders, which shows what a keystroke touched. */
 const mockRendered = [];
@@ -24,12 +16,8 @@ jest.mock('@/components/ui/text', () => {
   };
 });
 
-let server, App, session, asker;
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+const app = withRunningApp();
+let asker;
 
 async function addPhotos(count) {
   const bytes = await aPicture().jpeg().toBuffer();
@@ -37,31 +25,15 @@ async function addPhotos(count) {
   await press('Add photos');
 }
 
-beforeAll(async () => {
-  server = await startServerProcess();
-  // The app reads its server's address as its modules load.
-  process.env.SERVER_URL = server.origin();
-  ({ App } = require('../App'));
-  session = require('@/lib/session');
-  // A real server answers when it likes, which no `act` can wrap.
-  global.IS_REACT_ACT_ENVIRONMENT = false;
-}, 240_000);
-
 beforeEach(async () => {
-  asker = await server.member();
-  const user = await asker.ok('GET /me');
-  render(<App />);
-  await act(() =>
-    session.beginSession({ accessToken: asker.token, refreshToken: '', user }),
-  );
+  asker = await app.server.member();
+  app.show();
+  await app.signInAs(asker);
   await press(/^Ask/);
   await press(/^Housing/, 'radio');
   await type('Title', aQuestion().title);
   await type('Details', aQuestion().body);
 }, 240_000);
-
-afterEach(() => act(() => session.signOut()));
-afterAll(() => server.remove());
 
 test('acceptance check 5: a fifth image and a 251-character alt text are refused', async () => {
   await addPhotos(5);

@@ -1,55 +1,24 @@
-import {
-  act,
-  configure,
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import notifier, { EventType } from 'react-native-notify-kit';
 
+import { find, press, type, withRunningApp } from '../jest/running-app';
 import {
   answer,
   aQuestion,
   anAnswer,
   ask,
 } from '../server/test/support/samples';
-import { startServerProcess } from '../test-support/server-process';
 
-configure({ asyncUtilTimeout: 30_000 });
+const app = withRunningApp();
 
-let server, App, session, realtime;
-
-beforeAll(async () => {
-  server = await startServerProcess();
-  // The app reads its server's address as its modules load.
-  process.env.SERVER_URL = server.origin();
-  ({ App } = require('../App'));
-  session = require('@/lib/session');
-  realtime = require('@/lib/realtime');
-  // A real server answers when it likes, which no `act` can wrap.
-  global.IS_REACT_ACT_ENVIRONMENT = false;
-}, 240_000);
-
-afterEach(() => act(() => session.signOut()));
-afterAll(() => server.remove());
-
-/** Hands the phone to this person. */
 async function signInAs(person) {
-  const user = await person.ok('GET /me');
-  await act(() =>
-    session.beginSession({ accessToken: person.token, refreshToken: '', user }),
-  );
+  await app.signInAs(person);
   await waitFor(() =>
-    expect(realtime.useConnectionStore.getState().status).toBe('connected'),
+    expect(require('@/lib/realtime').useConnectionStore.getState().status).toBe(
+      'connected',
+    ),
   );
 }
-
-const find = (role, name) => screen.findByRole(role, { name });
-const press = async (name, role = 'button') =>
-  fireEvent.press(await find(role, name));
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 function setPermission(authorizationStatus) {
   notifier.getNotificationSettings.mockResolvedValue({ authorizationStatus });
@@ -58,11 +27,11 @@ function setPermission(authorizationStatus) {
 }
 
 test('a member asks, a writer answers from the queue, the member picks, and both are told', async () => {
-  const asker = await server.member();
-  const writer = await server.writer(['work']);
+  const asker = await app.server.member();
+  const writer = await app.server.writer(['work']);
   const { title, body } = aQuestion({ title: '試用期內辭職要幾耐通知' });
   const advice = anAnswer().body;
-  render(<App />);
+  app.show();
 
   await signInAs(asker);
   await press(/^Ask/);
@@ -98,15 +67,15 @@ test('a member asks, a writer answers from the queue, the member picks, and both
 
 test('with permission denied, register gives null and the inbox still fills', async () => {
   setPermission(0);
-  const asker = await server.member();
+  const asker = await app.server.member();
   const question = await ask(asker);
-  render(<App />);
+  app.show();
   await signInAs(asker);
   expect(
     await require('@/lib/push/push-service').pushService.register(),
   ).toBeNull();
 
-  await answer(await server.writer(), question);
+  await answer(await app.server.writer(), question);
   await press('Notices, 1 unread');
   await find('button', /^Unread, 陳答主 answered/);
   expect(notifier.displayNotification).not.toHaveBeenCalled();
@@ -115,10 +84,10 @@ test('with permission denied, register gives null and the inbox still fills', as
 
 test('a notification gives nothing away, opens its answer, and obeys its switch', async () => {
   setPermission(1);
-  const asker = await server.member();
-  const writer = await server.writer();
+  const asker = await app.server.member();
+  const writer = await app.server.writer();
   const question = await ask(asker);
-  render(<App />);
+  app.show();
   await signInAs(asker);
   await waitFor(async () =>
     expect((await asker.ok('GET /me')).pushToken).toMatch(/^local:/),

@@ -133,3 +133,45 @@ test("an administrator previews and publishes an article, and its author's follo
   await card(inbox, 'published “Viewing a flat”').click();
   await expect(button(inbox, 'Winnie Lease')).toBeVisible();
 });
+
+test('a title being typed brings up similar questions, and a writer links an article to the answer', async ({
+  open,
+  server,
+}) => {
+  const earlier = await ask(await server.member(), {
+    title: '唔見咗八達通點報失',
+    category: 'transport',
+  });
+  const asker = await open(await server.member(), 'ask');
+  await field(asker, 'Title').fill('lost my Octopus card');
+  await card(asker, earlier.title).click();
+  await expect(heading(asker, earlier.title)).toBeVisible();
+  await button(asker, 'Back').click();
+  await expect(field(asker, 'Title')).toHaveValue('lost my Octopus card');
+
+  const writer = await open(
+    await server.writer(['transport']),
+    `questions/${earlier.id}/answer`,
+  );
+  await field(writer, 'Your answer').fill(
+    'Report it to Octopus straight away, as the article explains.',
+  );
+  await button(writer, 'Link an article').click();
+  await sheet(writer)
+    .getByRole('button', { name: /Octopus|八達通/ })
+    .first()
+    .click();
+  await button(writer, 'Post answer').click();
+  await expect
+    .poll(
+      async () =>
+        (await server.guest.ok(`GET /questions/${earlier.id}`)).answers,
+    )
+    .toHaveLength(1);
+  const [{ linkedArticles }] = (
+    await server.guest.ok(`GET /questions/${earlier.id}`)
+  ).answers;
+  await asker.goto(`./questions/${earlier.id}`);
+  await button(asker, linkedArticles[0].title).click();
+  await expect(card(asker, earlier.title)).toBeVisible();
+});

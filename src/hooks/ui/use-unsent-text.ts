@@ -6,10 +6,9 @@ import { AppState } from 'react-native';
 import { newId } from '@/device/ids';
 import { useMe } from '@/hooks/auth/use-me';
 import { ApiError, isRefusal } from '@/lib/api';
-import { accountStorage } from '@/lib/session';
+import { accountStorage, UNSENT_FOLDER } from '@/lib/session';
 
 const SAVE_AFTER_MS = 300;
-const FOLDER = 'unsent/';
 
 type Kept<Values> = { id: string; values: Values };
 
@@ -61,7 +60,7 @@ export function useUnsentText<Values extends FieldValues>(
       return undefined;
     }
     const storage = accountStorage(accountId);
-    const key = FOLDER + name;
+    const key = UNSENT_FOLDER + name;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     async function save(): Promise<void> {
@@ -147,7 +146,7 @@ export async function listUnsent(
   accountId: string,
   prefix: string,
 ): Promise<string[]> {
-  const start = FOLDER + prefix;
+  const start = UNSENT_FOLDER + prefix;
   const names = await accountStorage(accountId).names(start);
   return names.map(name => name.slice(start.length));
 }

@@ -1,7 +1,7 @@
 import { newId } from '@/device/ids';
 import { keepFile, removeKeptFile } from '@/device/lasting-files';
 import type { LocalFile } from '@/device/local-files';
-import { accountStorage } from '@/lib/session';
+import { accountStorage, UNSENT_FOLDER } from '@/lib/session';
 
 /** An image in a composer. Its id names both the kept file and the upload. */
 export type Attachment = { id: string; altText: string };
@@ -10,7 +10,7 @@ type KeptImage = { keptAt: number; isUploaded: boolean };
 
 const PREFIX = 'images/';
 /** Where composers store what they hold. */
-const HOLDERS = ['drafts/', 'unsent/'];
+const HOLDERS = ['drafts/', UNSENT_FOLDER];
 /** An open composer, in any tab, has long since stored what it holds. */
 const GRACE_MS = 60 * 60 * 1000;
 

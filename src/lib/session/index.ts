@@ -13,3 +13,4 @@ export {
   restoreSession,
   signOut,
 } from './session';
+export { UNSENT_FOLDER } from './unsent-texts';

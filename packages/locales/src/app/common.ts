@@ -41,10 +41,6 @@ export const common = defineMessages({
       title: 'Something went wrong',
       hint: 'This screen could not be shown. Check your connection and try again.',
     },
-    notBuilt: {
-      title: 'Not built yet',
-      hint: 'This part of the app is on its way.',
-    },
     tabs: {
       home: 'Home',
       questions: 'Q&A',
@@ -128,10 +124,6 @@ export const common = defineMessages({
       title: '出現問題',
       hint: '未能顯示這個畫面。請檢查網絡連線，然後再試。',
     },
-    notBuilt: {
-      title: '尚未推出',
-      hint: '這項功能即將推出。',
-    },
     tabs: {
       home: '主頁',
       questions: '問答',
@@ -214,10 +206,6 @@ export const common = defineMessages({
     crash: {
       title: '出现问题',
       hint: '无法显示此页面。请检查网络连接，然后重试。',
-    },
-    notBuilt: {
-      title: '尚未推出',
-      hint: '此功能即将推出。',
     },
     tabs: {
       home: '首页',
