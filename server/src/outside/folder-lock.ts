@@ -1,6 +1,7 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
+// Pinned: 1.6.0 crashes Node 20 as it loads.
 import { tryLock } from 'fs-native-extensions';
 
 import { StartupError } from '../startup-error';
