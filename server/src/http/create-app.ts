@@ -22,6 +22,7 @@ import { validate } from './validate';
 import { serveWebApp } from './web-app';
 
 const REQUEST_TIMEOUT_MS = 60_000;
+const CLOSING_SWEEP_MS = 50;
 
 function sendFailure(
   error: unknown,
@@ -36,6 +37,7 @@ function sendFailure(
   if (error instanceof Refusal && failure.status === 429) {
     reply.header('retry-after', error.blanks.seconds);
   }
+  reply.header('x-request-id', request.id);
   reply.status(failure.status).type('application/json').send(failure.reply);
 }
 
@@ -71,6 +73,15 @@ export async function createApp({
   app.setNotFoundHandler((request, reply) =>
     sendFailure(new Refusal(404, 'not_found'), request, reply),
   );
+  // Closing ends only the connections that are idle at that moment; the rest would linger.
+  app.addHook('preClose', done => {
+    const sweep = setInterval(
+      () => app.server.closeIdleConnections(),
+      CLOSING_SWEEP_MS,
+    ).unref();
+    app.server.once('close', () => clearInterval(sweep));
+    done();
+  });
   app.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions, viewer } = request;
     request.log.info(

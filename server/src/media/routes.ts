@@ -4,7 +4,7 @@ import { prepared, type Slots } from '../db/prepared';
 import { media } from '../db/schema';
 import { sightOf, visibleMedia, type Sight } from '../db/visibility';
 import type { Route } from '../http/route';
-import { found } from '../refusal';
+import { found, Refusal } from '../refusal';
 import type { Services } from '../services';
 import { readUpload } from './read-upload';
 import { storeUpload } from './store-upload';
@@ -25,7 +25,14 @@ const selectVisible = prepared(
 );
 
 export function mediaRoutes(route: Route, services: Services): void {
-  const { db, files } = services;
+  const { db, files, log } = services;
+
+  function readFile(key: string): Promise<Buffer> {
+    return files.get(key).catch(err => {
+      log.error({ err, key }, 'could not read a stored file');
+      throw new Refusal(503, 'unavailable');
+    });
+  }
 
   route('POST /media', async ({ viewer, request }) =>
     storeUpload(services, viewer, await readUpload(request)),
@@ -35,7 +42,7 @@ export function mediaRoutes(route: Route, services: Services): void {
     const { storageKey, contentType } = found(
       (await selectVisible(db, { ...sightOf(viewer), id: params.id }))[0],
     );
-    return reply.type(contentType).send(await files.get(storageKey));
+    return reply.type(contentType).send(await readFile(storageKey));
   });
 
   route('GET /media/:id/thumbnail', async ({ viewer, params, reply }) => {
@@ -50,6 +57,6 @@ export function mediaRoutes(route: Route, services: Services): void {
     );
     return reply
       .type('image/jpeg')
-      .send(await files.get(thumbnailKey(storageKey)));
+      .send(await readFile(thumbnailKey(storageKey)));
   });
 }

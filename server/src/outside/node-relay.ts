@@ -5,6 +5,8 @@ import type { Server } from 'socket.io';
 import type { Connections } from '../db/database';
 import type { Log } from '../log';
 
+const CHANNEL_PREFIX = 'socket.io';
+
 /**
  * Passes socket events between nodes through PostgreSQL. A node that is not listening would
  * miss some, so it holds no sockets meanwhile, and its clients catch up when they reconnect.
@@ -25,6 +27,8 @@ export async function relayBetweenNodes(
       client.release(true);
       io.sockets.sockets.forEach(socket => socket.conn.close(true));
     });
+    // The adapter would listen only after sockets had been let in again.
+    await client.query(`listen "${CHANNEL_PREFIX}#/"`);
     isListening = true;
     onListening();
     return client;
@@ -35,7 +39,13 @@ export async function relayBetweenNodes(
     const connections = { connect, query: pool.query } as Pool;
     io.adapter(
       createAdapter(connections, {
-        errorHandler: err => log.warn({ err }, 'could not relay an event'),
+        channelPrefix: CHANNEL_PREFIX,
+        errorHandler(err) {
+          // The adapter's farewell to the other nodes may find the pool closed.
+          if (!pool.ending) {
+            log.warn({ err }, 'could not relay an event');
+          }
+        },
       }),
     );
   });
