@@ -71,7 +71,11 @@ export function createClient(origin: () => string, token?: string) {
     const heard = [];
     socket.onAny((event, payload) => heard.push([event, payload]));
     await new Promise((resolve, reject) =>
-      socket.on('connect', resolve).on('connect_error', reject),
+      socket
+        .on('connect', resolve)
+        .on('connect_error', reject)
+        // A server that dies during the handshake gives only this.
+        .on('disconnect', reason => reject(new Error(reason))),
     );
     return Object.assign(socket, { heard });
   }

@@ -94,7 +94,7 @@ describe.each(DATABASES)(
 // Files that a first start writes, from the early ones to the last.
 const MOMENTS = LONG
   ? ['base', 'global', 'PG_VERSION', 'postmaster.pid']
-  : ['base'];
+  : ['PG_VERSION'];
 
 test.runIf(DATABASES.some(({ local }) => local)).each(MOMENTS)(
   'kill -9 in the very first start, once %s is written, leaves a folder that starts',

@@ -49,7 +49,7 @@ export async function createFuzzer(server, dice) {
 
   async function recast(role) {
     cast[role]?.socket?.close();
-    cast[role] = await server.member();
+    cast[role] = await server.member('Qwerty');
     if (role !== 'member') {
       await (
         await server.admin()
@@ -63,9 +63,11 @@ export async function createFuzzer(server, dice) {
   for (const role of ROLES) {
     await recast(role);
   }
-  const question = await ask(cast.member);
+  // In words that no invented watched term can hold.
+  const words = { body: 'Qwerty uiop zxcvb nm hjkl' };
+  const question = await ask(cast.member, { ...words, title: words.body });
   remember('question', question.id, 'member');
-  remember('answer', (await answer(cast.writer, question)).id, 'writer');
+  remember('answer', (await answer(cast.writer, question, words)).id, 'writer');
   (await roomsOf(cast.member)).forEach(id => remember('room', id));
   remember('notice', (await cast.member.ok('GET /inbox')).items[0].id);
 
@@ -163,6 +165,10 @@ export async function createFuzzer(server, dice) {
           .split('/')
           .at(-1);
         remember(kindOf(noun), body.id, role);
+      }
+      // A term that stayed would refuse most later text before it reached the code under test.
+      if (name === 'PUT /admin/terms/:id' && body.id) {
+        await (await server.admin()).ok(`DELETE /admin/terms/${body.id}`);
       }
       const isGone = /not_signed_in|account_disabled/.test(body.code);
       if (isGone && !isGuest && !name.includes('/auth/')) {

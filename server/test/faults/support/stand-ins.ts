@@ -7,7 +7,9 @@ import { onTestFinished } from 'vitest';
 
 async function listen(listener) {
   await once(listener.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void listener.close());
+  onTestFinished(() => {
+    listener.close();
+  });
   return `127.0.0.1:${listener.address().port}`;
 }
 
