@@ -40,6 +40,7 @@ export async function startTraffic(server) {
   const ledger = { questions: [], answers: [], picks: [], messages: [] };
   const counts = { acknowledged: 0, cutOff: 0, unavailable: 0 };
   const picture = await aPicture().jpeg().toBuffer();
+  const underWay = new Set();
   let target = server;
   let isStopping = false;
   let isOver = false;
@@ -63,7 +64,12 @@ export async function startTraffic(server) {
   async function insist(send) {
     while (!isOver) {
       if (target) {
-        const reply = await send().catch(error => error.data ?? error);
+        const reply = await new Promise((resolve, reject) => {
+          underWay.add(reject);
+          send()
+            .then(resolve, reject)
+            .finally(() => underWay.delete(reject));
+        }).catch(error => error.data ?? error);
         if (reply instanceof Error) {
           counts.cutOff++;
         } else if (reply.code === 'unavailable') {
@@ -171,6 +177,11 @@ export async function startTraffic(server) {
     /** With no server, the members wait. */
     sendTo(next) {
       target = next;
+      // A call that a kill cut off may never settle, so it is given up once there is a new server.
+      if (next) {
+        underWay.forEach(giveUp => giveUp(new Error('No reply')));
+        underWay.clear();
+      }
     },
     /** Resolves at the moment of the last of them, while other writes are under way. */
     acknowledgements(more: number) {
