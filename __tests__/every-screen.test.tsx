@@ -60,7 +60,7 @@ test('acceptance check 12: offline, a hotline opens the dialler, or is copied wh
   await act(async () => setConnected(false));
   await press(/Emergency help/);
   Linking.canOpenURL.mockResolvedValueOnce(true).mockResolvedValueOnce(false);
-  await press(/, 999$/);
+  await press(/^Call 999,/);
   await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith('tel:999'));
   await press(/18222$/);
   await screen.findByText(/18222 was copied/);
