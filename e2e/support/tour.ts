@@ -1,40 +1,112 @@
 import { randomUUID } from 'node:crypto';
 
 import { adts } from '../../server/test/support/aac';
-import { answer, aPicture, ask, comment, followUp, pick, post, report, roomsOf, say } from '../../server/test/support/samples';
+import {
+  answer,
+  aPicture,
+  ask,
+  comment,
+  followUp,
+  pick,
+  post,
+  report,
+  roomsOf,
+  say,
+} from '../../server/test/support/samples';
 
 /** Fills a server, and lists every screen as `[name, who opens it, path]`. */
 export async function prepareTour(server) {
-  const [asker, neighbour, admin] = [await server.member('阿玲'), await server.member('Maria Santos'), await server.admin()];
-  const writer = await server.writer(['housing', 'money_tax', 'work'], '陳答主');
-  await writer.ok('PATCH /me', { bio: '測試帳戶。Answers about leases, deposits and pay.' });
-  const upload = async (fields = {}) => (await asker.upload(await aPicture(800, 600).jpeg().toBuffer(), { altText: '租約第二頁，寫明按金十四日內退還', ...fields })).body;
+  const [asker, neighbour, admin] = [
+    await server.member('阿玲'),
+    await server.member('Maria Santos'),
+    await server.admin(),
+  ];
+  const writer = await server.writer(
+    ['housing', 'money_tax', 'work'],
+    '陳答主',
+  );
+  await writer.ok('PATCH /me', {
+    bio: '測試帳戶。Answers about leases, deposits and pay.',
+  });
+  const upload = async (fields = {}) =>
+    (
+      await asker.upload(await aPicture(800, 600).jpeg().toBuffer(), {
+        altText: '租約第二頁，寫明按金十四日內退還',
+        ...fields,
+      })
+    ).body;
 
-  await ask(neighbour, { category: 'work', title: 'Can my employer change my rest day without asking?', body: 'My contract says Sunday, but I was told this week that it will be Tuesday from now on.' });
-  const open = await ask(neighbour, { category: 'money_tax', title: '第一次收到報稅表，租金可唔可以扣稅？' });
-  const question = await ask(asker, { images: [await upload(), await upload()] });
-  const [article] = (await asker.ok('GET /articles?category=housing', undefined, { 'accept-language': 'zh-HK' })).items;
-  const given = await answer(writer, question, { linkedArticleIds: [article.id] });
+  await ask(neighbour, {
+    category: 'work',
+    title: 'Can my employer change my rest day without asking?',
+    body: 'My contract says Sunday, but I was told this week that it will be Tuesday from now on.',
+  });
+  const open = await ask(neighbour, {
+    category: 'money_tax',
+    title: '第一次收到報稅表，租金可唔可以扣稅？',
+  });
+  const question = await ask(asker, {
+    images: [await upload(), await upload()],
+  });
+  const [article] = (
+    await asker.ok('GET /articles?category=housing', undefined, {
+      'accept-language': 'zh-HK',
+    })
+  ).items;
+  const given = await answer(writer, question, {
+    linkedArticleIds: [article.id],
+  });
   await followUp(asker, given, '業主唔覆訊息，可唔可以用掛號信？');
-  await writer.ok(`PATCH /answers/${given.id}`, { body: `${given.body}如果仍然唔退，可以了解小額錢債審裁處嘅程序。` });
+  await writer.ok(`PATCH /answers/${given.id}`, {
+    body: `${given.body}如果仍然唔退，可以了解小額錢債審裁處嘅程序。`,
+  });
   await pick(asker, question, given);
-  await asker.ok(`PUT /drafts/${randomUUID()}`, { category: 'health', title: '公立醫院專科要排幾耐', version: 0 });
+  await asker.ok(`PUT /drafts/${randomUUID()}`, {
+    category: 'health',
+    title: '公立醫院專科要排幾耐',
+    version: 0,
+  });
 
-  const posted = await post(asker, { body: '樓下新開咗間茶記，下午茶幾抵食。', images: [await upload({ parentType: 'post' })] });
+  const posted = await post(asker, {
+    body: '樓下新開咗間茶記，下午茶幾抵食。',
+    images: [await upload({ parentType: 'post' })],
+  });
   await comment(neighbour, posted, 'Thanks, I will try it on Sunday.');
   const [roomId] = await roomsOf(asker);
-  await say(await neighbour.connect(), roomId, 'Does anyone know a good place to fix a bicycle?');
+  await say(
+    await neighbour.connect(),
+    roomId,
+    'Does anyone know a good place to fix a bicycle?',
+  );
   const socket = await asker.connect();
   await say(socket, roomId, '街市後面有一間，老闆好好人。');
-  await say(socket, roomId, undefined, { kind: 'voice', mediaId: (await asker.upload(adts(7), { parentType: 'message', kind: 'voice' })).body.id });
+  await say(socket, roomId, undefined, {
+    kind: 'voice',
+    mediaId: (
+      await asker.upload(adts(7), { parentType: 'message', kind: 'voice' })
+    ).body.id,
+  });
 
   const spammer = await server.member('即批貸款');
-  const filed = await report(asker, 'comment', await comment(spammer, posted, '免文件即批，加我'), { reason: 'scam', note: '周圍貼同一句' });
-  await server.setVisibility('post', (await post(spammer, { body: '免文件即批' })).id, 'hidden');
+  const filed = await report(
+    asker,
+    'comment',
+    await comment(spammer, posted, '免文件即批，加我'),
+    { reason: 'scam', note: '周圍貼同一句' },
+  );
+  await server.setVisibility(
+    'post',
+    (await post(spammer, { body: '免文件即批' })).id,
+    'hidden',
+  );
   await asker.ok(`PUT /blocks/${spammer.id}`);
-  await admin.ok(`PUT /admin/terms/${randomUUID()}`, { term: '刷單', action: 'report' });
+  await admin.ok(`PUT /admin/terms/${randomUUID()}`, {
+    term: '刷單',
+    action: 'report',
+  });
 
-  const stops = (person, paths) => Object.entries(paths).map(([name, path]) => ({ name, person, path }));
+  const stops = (person, paths) =>
+    Object.entries(paths).map(([name, path]) => ({ name, person, path }));
   return [
     ...stops(asker, {
       home: '',
@@ -66,7 +138,11 @@ export async function prepareTour(server) {
       about: 'about',
       'delete-account': 'delete-account',
     }),
-    ...stops(writer, { queue: 'questions?section=queue', answer: `questions/${open.id}/answer`, versions: `answers/${given.id}/versions` }),
+    ...stops(writer, {
+      queue: 'questions?section=queue',
+      answer: `questions/${open.id}/answer`,
+      versions: `answers/${given.id}/versions`,
+    }),
     ...stops(admin, {
       admin: 'admin',
       'admin-reports': 'admin/reports',

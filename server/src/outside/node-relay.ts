@@ -40,12 +40,7 @@ export async function relayBetweenNodes(
     io.adapter(
       createAdapter(connections, {
         channelPrefix: CHANNEL_PREFIX,
-        errorHandler(err) {
-          // The adapter's farewell to the other nodes may find the pool closed.
-          if (!pool.ending) {
-            log.warn({ err }, 'could not relay an event');
-          }
-        },
+        errorHandler: err => log.warn({ err }, 'could not relay an event'),
       }),
     );
   });
