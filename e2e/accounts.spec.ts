@@ -139,7 +139,7 @@ test('someone else who signs in after an expiry finds none of that text', async 
   const { page } = await expireOver(open, server);
   await signInByEmail(page, server, anEmail());
   await acceptTerms(page, '另一人');
-  await button(page, 'Calculators').click();
+  await button(page, /^Calculators/).click();
   await expect(field(page, 'Monthly income')).toHaveValue('');
 });
 

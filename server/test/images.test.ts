@@ -52,7 +52,7 @@ test('a photo with a position and a rotation is served upright, within 1600 px a
   const { body } = await owner.upload(photo);
   for (const [url, width, height] of [
     [body.url, 1200, 1600],
-    [body.thumbnailUrl, 360, 480],
+    [body.thumbnailUrl, 600, 800],
   ]) {
     const served = await sharp(
       (await owner.call(`GET ${url}`)).bytes,

@@ -5,7 +5,7 @@ import { Refusal } from '../refusal';
 
 // A phone's full-size photo fits; a small file that unpacks to gigabytes does not.
 const MAX_MEGAPIXELS = 50;
-const THUMBNAIL_SIDE_PX = 480;
+const THUMBNAIL_SIDE_PX = 800;
 
 export type CleanImage = {
   bytes: Buffer;

@@ -19,7 +19,7 @@ type QuestionFormProps = {
   isCategoryFixed?: boolean;
   /** Stands above the fields. */
   opening?: ReactNode;
-  /** Stands under the words, where its coming and going moves nothing that is being typed in. */
+  /** Stands under the title, so that an answer is seen before the details are written. */
   suggestions?: ReactNode;
   status?: ReactNode;
   buttons: ReactNode;
@@ -65,6 +65,7 @@ export function QuestionForm({
         blurOnSubmit={false}
         onSubmitEditing={() => form.setFocus('body')}
       />
+      {suggestions}
       <TextField
         control={control}
         name="body"
@@ -75,7 +76,6 @@ export function QuestionForm({
         minLines={6}
       />
       <UrgentHelp form={form} />
-      {suggestions}
       <ImageAttachments form={form} parentType="question" />
     </Screen>
   );

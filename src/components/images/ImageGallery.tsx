@@ -34,7 +34,7 @@ export function ImageGallery({ images }: ImageGalleryProps) {
         >
           <PrivateImage
             url={thumbnailUrl ?? url}
-            className="aspect-[4/3] w-full rounded-xl"
+            className="aspect-[4/3] w-full rounded-xl border border-border"
           />
           {altText ? <Text variant="caption">{altText}</Text> : null}
         </Touchable>
