@@ -20,7 +20,8 @@ test('a follower gets a writer_update, which opens the answer', async ({
   await page.goto('./');
   const later = await ask(asker, { title: '死約期內可唔可以加租' });
   const { body } = await answer(writer, later);
-  await button(page, 'Inbox, 1').click();
+  await expect(card(page, 'Inbox')).toContainText('1');
+  await card(page, 'Inbox').click();
   await button(page, /^Unread, Lam, whom you follow, answered/).click();
   await expect(page.getByRole('article')).toContainText(body);
   await button(page, 'Back').click();

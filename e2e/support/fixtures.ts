@@ -7,15 +7,23 @@ import { storeSignIn } from './stored-sign-in';
 export { expect };
 
 export const test = base.extend({
-  /** One real server for each worker. It serves the last `npm run web:build`. */
-  server: [
+  held: [
     async ({}, provide) => {
-      const server = await startServerProcess();
-      await provide(server);
-      await server.remove();
+      const held = {};
+      await provide(held);
+      await held.server?.remove();
     },
-    { scope: 'worker', timeout: 120_000 },
+    { scope: 'worker' },
   ],
+
+  /** A real server, fresh for each file, so that no file depends on which ran before. It serves the last `npm run web:build`. */
+  server: async ({ held }, provide, { file }) => {
+    if (held.file !== file) {
+      await held.server?.remove();
+      Object.assign(held, { file, server: await startServerProcess() });
+    }
+    await provide(held.server);
+  },
 
   /** `open(person, 'inbox')` is that person's own phone; `null` is a guest. An uncaught error fails the test. */
   open: async ({ browser, server }, provide) => {

@@ -8,7 +8,12 @@ type TabHeaderProps = { title: string; actions?: ReactNode };
 export function TabHeader({ title, actions }: TabHeaderProps) {
   return (
     <View className="min-h-16 flex-row flex-wrap items-center justify-end gap-2 px-4 pb-2 pt-3">
-      <Text variant="display" className="shrink grow">
+      <Text
+        variant="display"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="max-w-full shrink grow"
+      >
         {title}
       </Text>
       {/* With large text they drop below the title, rather than squeeze it. */}

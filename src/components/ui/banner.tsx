@@ -47,14 +47,14 @@ export function Banner({
   useSpokenOnIos(urgent ? message : undefined);
   return (
     <Card tone={tone} className={cn('rounded-xl', className)}>
-      <View className="flex-row gap-2.5">
+      <View className="flex-row flex-wrap justify-end gap-2.5">
         <View className="pt-0.5">
           <Icon as={icon ?? usualIcon} size={18} color={tone} />
         </View>
         <View
           role={urgent ? 'alert' : undefined}
           aria-live={urgent ? 'polite' : undefined}
-          className="flex-1"
+          className="shrink grow basis-40"
         >
           {title && (
             <Text variant="label" color={tone}>
@@ -67,7 +67,7 @@ export function Banner({
           <Button
             variant="ghost"
             size="sm"
-            className="-my-[11px] -mr-2 max-w-[45%] self-center"
+            className="-my-[11px] -mr-2 self-center"
             {...action}
           />
         )}

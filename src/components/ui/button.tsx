@@ -9,11 +9,17 @@ import { Spinner } from './spinner';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
-const buttonClasses = cva('flex-row items-center justify-center rounded-lg', {
-  variants: {
-    size: { md: 'min-h-12 gap-2 px-5 py-2', sm: 'min-w-11 gap-1.5 px-3 py-1' },
+const buttonClasses = cva(
+  'max-w-full flex-row items-center justify-center rounded-lg',
+  {
+    variants: {
+      size: {
+        md: 'min-h-12 gap-2 px-5 py-2',
+        sm: 'min-w-11 gap-1.5 px-3 py-1',
+      },
+    },
   },
-});
+);
 
 export type ButtonProps = Omit<TouchableProps, 'children'> & {
   label: string;
@@ -57,7 +63,7 @@ export function Button({
       <Text
         variant={size === 'sm' ? 'label' : 'strong'}
         color={ink}
-        className="shrink text-center"
+        className="min-w-0 shrink text-center"
       >
         {label}
       </Text>

@@ -22,7 +22,7 @@ export function SegmentedTabs<Value>({
   return (
     <View
       role="tablist"
-      className={cn('flex-row rounded-xl bg-muted', className)}
+      className={cn('flex-row flex-wrap rounded-xl bg-muted', className)}
     >
       {options.map(({ value: option, label, badge = 0 }) => {
         const selected = option === value;
