@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { choosePhotos, moveApp } from '../jest/phone';
 import { press, type, withRunningApp } from '../jest/running-app';
@@ -65,7 +65,7 @@ test('going to the background stores the text, the image and its alt text at onc
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
   });
   await act(async () => moveApp('background'));
-  const storage = session.accountStorage(asker.id);
+  const storage = require('@/lib/session').accountStorage(asker.id);
   const { content } = await storage.read((await storage.names('drafts/'))[0]);
   jest.useRealTimers();
   await act(async () => moveApp('active'));

@@ -17,7 +17,7 @@ const installed = {
 };
 
 function run(cwd, program, ...args) {
-  execFileSync(program, args, { cwd, stdio: ['ignore', 'pipe', 'inherit'] });
+  execFileSync(program, args, { cwd, encoding: 'utf8' });
 }
 
 function installTarball() {
