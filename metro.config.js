@@ -3,7 +3,11 @@ const { withNativeWind } = require('nativewind/metro');
 
 const { cacheVersion } = require('./scripts/phone-settings');
 
-const config = { ...getDefaultConfig(__dirname), cacheVersion };
+const config = {
+  ...getDefaultConfig(__dirname),
+  // The cache is shared between checkouts, yet its entries hold absolute paths.
+  cacheVersion: `${__dirname} ${cacheVersion}`,
+};
 
 module.exports = withNativeWind(config, {
   input: './global.css',

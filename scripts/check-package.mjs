@@ -17,7 +17,7 @@ const installed = {
 };
 
 function run(cwd, program, ...args) {
-  execFileSync(program, args, { cwd, encoding: 'utf8' });
+  return execFileSync(program, args, { cwd, encoding: 'utf8' });
 }
 
 function installTarball() {
@@ -27,14 +27,16 @@ function installTarball() {
 }
 
 function installFromGit() {
-  const url = `git+${pathToFileURL(process.cwd())}#path:/server`;
+  // pnpm lets a git package build itself only if its exact commit is allowed.
+  const commit = run('.', 'git', 'rev-parse', 'HEAD').trim();
+  const url = `git+${pathToFileURL(process.cwd())}#${commit}&path:/server`;
   run(
     folder,
     'npx',
     '-y',
     'pnpm@10.34.11',
     'add',
-    '--allow-build=hk-life-q',
+    `--allow-build=hk-life-q@${url}`,
     url,
   );
 }
