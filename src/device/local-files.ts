@@ -5,7 +5,9 @@ export type { LocalFile };
 
 /** Adds the multipart field `file`, which the server wants after the others. */
 export function appendFile(form: FormData, { uri, type }: LocalFile): void {
-  form.append('file', { uri, type, name: `upload.${FILE_EXTENSIONS[type]}` });
+  const part = { uri, type, name: `upload.${FILE_EXTENSIONS[type]}` };
+  // React Native reads such a part from the disk; the browser's types do not know it.
+  form.append('file', part as unknown as Blob);
 }
 
 /** Frees a picked or recorded file once it is sent or kept. A kept file is spared. */
