@@ -1,8 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { startServerProcess } from '../../test-support/server-process';
-import { makeCuttable } from './network';
-import { storeSignIn } from './stored-sign-in';
+import { openPhone } from './phone';
 
 export { expect };
 
@@ -35,17 +34,11 @@ export const test = base.extend({
         path = '',
         { origin = server.origin(), ...options } = {},
       ) => {
-        const context = await browser.newContext({
-          baseURL: `${origin}/app/`,
-          ...options,
-        });
-        contexts.push(context);
-        context.on('weberror', thrown => errors.push(thrown.error().stack));
-        await makeCuttable(context);
-        const page = await context.newPage();
-        if (person) {
-          await storeSignIn(page, origin, person);
-        }
+        const page = await openPhone(browser, origin, person, options);
+        contexts.push(page.context());
+        page
+          .context()
+          .on('weberror', thrown => errors.push(thrown.error().stack));
         await page.goto(`./${path}`);
         return page;
       },

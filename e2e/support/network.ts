@@ -1,7 +1,7 @@
 import type { BrowserContext, Page } from '@playwright/test';
 
 const FLAG = 'test-offline';
-const isApi = (url: URL) => !url.pathname.startsWith('/app/');
+export const isApi = (url: URL) => !url.pathname.startsWith('/app/');
 
 /** Lets a context lose its network while `/app/` stays reachable, as an installed app's code does. */
 export async function makeCuttable(context: BrowserContext) {

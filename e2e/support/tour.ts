@@ -13,8 +13,9 @@ import {
   roomsOf,
   say,
 } from '../../server/test/support/samples';
+import { SHEETS } from './tour-sheets';
 
-/** Fills a server, and lists every screen as `[name, who opens it, path]`. */
+/** Fills a server, and lists every screen and sheet as `{ name, person, path, reveal? }`. */
 export async function prepareTour(server) {
   const [asker, neighbour, admin] = [
     await server.member('阿玲'),
@@ -107,18 +108,21 @@ export async function prepareTour(server) {
 
   const stops = (person, paths) =>
     Object.entries(paths).map(([name, path]) => ({ name, person, path }));
-  return [
+  const screens = [
     ...stops(asker, {
       home: '',
       questions: 'questions',
       drafts: 'questions?section=mine&list=drafts',
+      submitted: 'questions?section=mine&list=submitted',
       question: `questions/${question.id}`,
+      'open-question': `questions/${open.id}`,
       ask: 'ask',
       'edit-question': `questions/${question.id}/edit`,
       writer: `writers/${writer.id}`,
       'writer-answers': `writers/${writer.id}/answers`,
       inbox: 'inbox',
       search: 'search?q=按金',
+      'search-start': 'search',
       encyclopedia: 'encyclopedia',
       articles: 'encyclopedia/housing',
       article: `articles/${article.id}`,
@@ -151,10 +155,23 @@ export async function prepareTour(server) {
       'admin-hidden': 'admin/hidden',
       'admin-articles': 'admin/articles',
       'admin-article': `admin/article?articleId=${article.id}`,
+      'admin-new-article': 'admin/article',
       'admin-terms': 'admin/terms',
       'admin-log': 'admin/log',
     }),
-    ...stops(null, { 'sign-in': 'sign-in' }),
+    ...stops(null, {
+      'sign-in': 'sign-in',
+      'guest-more': 'more',
+      'guest-feed': 'community',
+    }),
     ...stops(await server.newcomer(), { welcome: 'welcome' }),
   ];
+  return screens.flatMap(screen => [
+    screen,
+    ...Object.entries(SHEETS[screen.name] ?? {}).map(([name, reveal]) => ({
+      ...screen,
+      name: `${screen.name}+${name}`,
+      reveal,
+    })),
+  ]);
 }

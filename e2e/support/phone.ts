@@ -1,0 +1,44 @@
+import { expect, type Browser, type Page } from '@playwright/test';
+
+import { makeCuttable } from './network';
+import { storeSignIn } from './stored-sign-in';
+
+export const SMALL_PHONE = { width: 320, height: 640 };
+
+/** A browser profile of this person's own, signed in; `null` is a guest. */
+export async function openPhone(browser: Browser, origin, person, options) {
+  const context = await browser.newContext({
+    baseURL: `${origin}/app/`,
+    ...options,
+  });
+  await makeCuttable(context);
+  const page = await context.newPage();
+  if (person) {
+    await storeSignIn(page, origin, person);
+  }
+  return page;
+}
+
+/** Waits until a screen is up, with no skeleton or spinner on it. */
+export async function untilSettled(page: Page) {
+  await page.locator('[role=heading]:visible').first().waitFor();
+  await expect(
+    page.locator(
+      '[aria-busy=true]:visible, [aria-label][role=progressbar]:not([aria-valuenow]):visible',
+    ),
+  ).toHaveCount(0, { timeout: 15_000 });
+}
+
+/** As a phone's largest text does: the words grow, and the spacing does not. */
+export function doubleText() {
+  const sizes = [
+    ...document.querySelectorAll('[dir=auto], input, textarea'),
+  ].map(element => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return [element, parseFloat(fontSize), parseFloat(lineHeight)];
+  });
+  for (const [{ style }, fontSize, lineHeight] of sizes) {
+    style.setProperty('font-size', `${fontSize * 2}px`, 'important');
+    style.setProperty('line-height', `${lineHeight * 2}px`, 'important');
+  }
+}

@@ -1,0 +1,100 @@
+import { appMessages, toResources } from '@hk-life-q/locales';
+import { createInstance } from 'i18next';
+
+import { button, field, sheet } from './controls';
+
+/** The app's own `t`, so that a control is found in any language. */
+export function wordsIn(lng) {
+  const words = createInstance();
+  words.init({
+    lng,
+    resources: toResources(appMessages),
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  return words.t;
+}
+
+const press = key => (page, t) =>
+  page
+    .getByRole('button', { name: t(key) })
+    .first()
+    .click();
+const pressInSheet = key => (page, t) => press(key)(sheet(page), t);
+const inTurn =
+  (...steps) =>
+  async (page, t) => {
+    for (const step of steps) {
+      await step(page, t);
+    }
+  };
+const opens = (...steps) => inTurn(...steps, page => sheet(page).waitFor());
+
+const safetyMenu = (page, t) =>
+  button(
+    page,
+    t('safety.open', {
+      what: t('safety.targets.comment'),
+      name: 'Maria Santos',
+    }),
+  ).click();
+
+const writeQuestion = body => async (page, t) => {
+  await page.getByRole('radio').first().click();
+  await field(page, t('ask.title.label')).fill(
+    '業主話要加租，可唔可以唔續約？',
+  );
+  await field(page, t('ask.body.label')).fill(body);
+};
+
+/** What a press reveals, by the name of the tour's screen that it starts from. */
+export const SHEETS = {
+  home: { emergency: opens(press('emergency.buttonLabel')) },
+  question: {
+    withdraw: opens(press('questions.withdraw.action')),
+    image: opens((page, t) =>
+      page
+        .getByRole('button', {
+          name: t('images.place', { number: 1, total: 2 }),
+        })
+        .click(),
+    ),
+    'follow-up': (page, t) =>
+      button(page, t('answers.followUp.askOf', { name: '陳答主' })).click(),
+  },
+  ask: {
+    errors: press('ask.submit'),
+    'last-look': opens(
+      writeQuestion(
+        '租約下個月到期，業主話要加兩成。我電話係 9123 4567，想知有咩選擇。',
+      ),
+      press('ask.submit'),
+    ),
+  },
+  post: {
+    safety: opens(safetyMenu),
+    report: opens(safetyMenu, pressInSheet('safety.report')),
+    block: opens(safetyMenu, (page, t) =>
+      button(page, t('safety.blockNamed', { name: 'Maria Santos' })).click(),
+    ),
+  },
+  room: { image: opens(press('chat.sendImage')) },
+  calculators: {
+    rent: async page => {
+      await page.getByRole('textbox').nth(0).fill('30000');
+      await page.getByRole('textbox').nth(1).fill('12000');
+    },
+    area: async page => {
+      await page.getByRole('tab').last().click();
+      await page.getByRole('textbox').first().fill('450');
+    },
+  },
+  more: { 'sign-out': opens(press('auth.signOut.label')) },
+  'delete-account': { confirm: opens(press('account.delete')) },
+  answer: { articles: opens(press('articles.picker.link')) },
+  'admin-users': {
+    user: opens(page => page.getByRole('button', { name: '陳答主' }).click()),
+  },
+  'admin-hidden': { restore: opens(press('admin.acts.restore')) },
+  'admin-article': { author: opens(press('articles.author')) },
+};
