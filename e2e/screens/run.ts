@@ -14,7 +14,7 @@ import {
   untilSettled,
 } from '../support/phone';
 import { prepareTour } from '../support/tour';
-import { wordsIn } from '../support/tour-sheets';
+import { withSheets, wordsIn } from '../support/tour-sheets';
 import { writeContactSheets } from './contact-sheets';
 import { restoreApi, STATES } from './states';
 
@@ -63,7 +63,6 @@ const isChosen = ({ name }) =>
 
 async function arrive(page, { path, reveal }, state, language) {
   await page.setViewportSize(SIZES.phone);
-  await restoreApi(page);
   // A sheet needs its screen to have loaded, so the state begins only then.
   if (reveal) {
     await page.goto(`./${path}`);
@@ -91,7 +90,7 @@ async function* photograph(page) {
 }
 
 async function takePictures(browser, server) {
-  const tour = (await prepareTour(server)).filter(isChosen);
+  const tour = withSheets(await prepareTour(server)).filter(isChosen);
   const pictures = [];
   for (const language of languages) {
     for (const state of states) {
@@ -126,9 +125,9 @@ async function takePictures(browser, server) {
             );
           }
         }
+        await restoreApi(page);
       }
       for (const page of phones.values()) {
-        await restoreApi(page);
         await page.context().close();
       }
     }

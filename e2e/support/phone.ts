@@ -13,9 +13,8 @@ export async function openPhone(browser: Browser, origin, person, options) {
   });
   await makeCuttable(context);
   const page = await context.newPage();
-  if (person) {
-    await storeSignIn(page, origin, person);
-  }
+  // Either way it ends on the server's origin, where storage can be reached.
+  await (person ? storeSignIn(page, origin, person) : page.goto('/health'));
   return page;
 }
 

@@ -48,7 +48,7 @@ const writeQuestion = body => async (page, t) => {
 };
 
 /** What a press reveals, by the name of the tour's screen that it starts from. */
-export const SHEETS = {
+const SHEETS = {
   home: { emergency: opens(press('emergency.buttonLabel')) },
   question: {
     withdraw: opens(press('questions.withdraw.action')),
@@ -98,3 +98,14 @@ export const SHEETS = {
   'admin-hidden': { restore: opens(press('admin.acts.restore')) },
   'admin-article': { author: opens(press('articles.author')) },
 };
+
+/** After each screen, a stop named `screen+sheet` for each thing that it reveals. */
+export const withSheets = screens =>
+  screens.flatMap(screen => [
+    screen,
+    ...Object.entries(SHEETS[screen.name] ?? {}).map(([name, reveal]) => ({
+      ...screen,
+      name: `${screen.name}+${name}`,
+      reveal,
+    })),
+  ]);

@@ -13,9 +13,8 @@ import {
   roomsOf,
   say,
 } from '../../server/test/support/samples';
-import { SHEETS } from './tour-sheets';
 
-/** Fills a server, and lists every screen and sheet as `{ name, person, path, reveal? }`. */
+/** Fills a server, and lists every screen as `{ name, person, path }`. */
 export async function prepareTour(server) {
   const [asker, neighbour, admin] = [
     await server.member('阿玲'),
@@ -108,7 +107,7 @@ export async function prepareTour(server) {
 
   const stops = (person, paths) =>
     Object.entries(paths).map(([name, path]) => ({ name, person, path }));
-  const screens = [
+  return [
     ...stops(asker, {
       home: '',
       questions: 'questions',
@@ -166,12 +165,4 @@ export async function prepareTour(server) {
     }),
     ...stops(await server.newcomer(), { welcome: 'welcome' }),
   ];
-  return screens.flatMap(screen => [
-    screen,
-    ...Object.entries(SHEETS[screen.name] ?? {}).map(([name, reveal]) => ({
-      ...screen,
-      name: `${screen.name}+${name}`,
-      reveal,
-    })),
-  ]);
 }
