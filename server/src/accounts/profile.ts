@@ -5,7 +5,7 @@ import { piecesOfName } from '../db/name-search';
 import { users } from '../db/schema';
 import { found } from '../refusal';
 import type { Services, Viewer } from '../services';
-import { indexText } from '../writing/index-text';
+import { indexProfile } from '../writing/index-text';
 import { screenTerms } from '../writing/screen-terms';
 import { write } from '../writing/write';
 
@@ -49,15 +49,14 @@ export function updateMe(
       .returning();
     const user = found(updated);
     if (displayName !== undefined || bio !== undefined) {
-      const text = {
+      await screenTerms(tx, {
         type: 'user',
         id,
         authorId: id,
         title: user.displayName,
         body: user.bio,
-      } as const;
-      await screenTerms(tx, text);
-      await indexText(tx, text);
+      });
+      await indexProfile(tx, user);
     }
     return presentMe(user);
   });

@@ -1,10 +1,11 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { SignedIn } from '@hk-life-q/contract';
+import DataLoader from 'dataloader';
 import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 
 import { minutesFromNow, type Db } from '../db/database';
-import { prepared, type Slots } from '../db/prepared';
+import { among, prepared, type Slots } from '../db/prepared';
 import { NOW, tokenPairs, users } from '../db/schema';
 import { sha256 } from '../hash';
 import { audience } from '../outside/live';
@@ -31,10 +32,11 @@ export function refuseIfDisabled(
   }
 }
 
-type Credential = { accessHash?: string; sessionId?: string };
-
-const selectViewer = prepared(
-  (db, { accessHash, sessionId }: Slots<Credential>) =>
+const selectViewers = prepared(
+  (
+    db,
+    slots: Slots<{ accessHashes?: readonly string[]; sessionId?: string }>,
+  ) =>
     db
       .select({
         id: users.id,
@@ -44,26 +46,22 @@ const selectViewer = prepared(
         displayName: users.displayName,
         termsAcceptedAt: users.termsAcceptedAt,
         sessionId: tokenPairs.sessionId,
+        accessHash: tokenPairs.accessHash,
       })
       .from(tokenPairs)
       .innerJoin(users, eq(users.id, tokenPairs.userId))
       .where(
-        accessHash
+        slots.accessHashes
           ? and(
-              eq(tokenPairs.accessHash, accessHash),
+              among(tokenPairs.accessHash, slots.accessHashes),
               gt(tokenPairs.accessExpiresAt, NOW),
             )
-          : sql`${tokenPairs.sessionId} = ${sessionId}`,
-      )
-      .limit(1),
+          : sql`${tokenPairs.sessionId} = ${slots.sessionId}`,
+      ),
 );
+type ViewerRow = Awaited<ReturnType<typeof selectViewers>>[number];
 
-/** Read from the database every time, so a disabled account or a lost role counts at once on every node. */
-async function findViewer(
-  services: Services,
-  credential: Credential,
-): Promise<Viewer> {
-  const [user] = await selectViewer(services.db, credential);
+function toViewer(services: Services, user: ViewerRow | undefined): Viewer {
   if (!user) {
     throw new Refusal(401, 'not_signed_in');
   }
@@ -77,10 +75,24 @@ async function findViewer(
   };
 }
 
+/** Reads the database every time, so a disabled account or a lost role counts at once on every node. */
 export function createIdentify(services: Services): Identify {
+  const { db } = services;
+  // Requests that arrive together share one query.
+  const byAccessHash = new DataLoader<string, ViewerRow | undefined>(
+    async accessHashes => {
+      const rows = await selectViewers(db, { accessHashes });
+      return accessHashes.map(hash =>
+        rows.find(row => row.accessHash === hash),
+      );
+    },
+    { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
+  );
   return {
-    byToken: token => findViewer(services, { accessHash: sha256(token) }),
-    bySession: sessionId => findViewer(services, { sessionId }),
+    byToken: async token =>
+      toViewer(services, await byAccessHash.load(sha256(token))),
+    bySession: async sessionId =>
+      toViewer(services, (await selectViewers(db, { sessionId }))[0]),
   };
 }
 

@@ -22,6 +22,15 @@ export type Database = {
 
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
+/** For every connection, under either driver. */
+export const SESSION_SETTINGS = [
+  // On large tables it spends 100 ms compiling queries that run in a few.
+  'jit=off',
+  // Priced for a spinning disk, a page of a list is sorted out of all its rows, not read from an index.
+  'random_page_cost=1.1',
+  'timezone=UTC',
+].flatMap(setting => ['-c', setting]);
+
 export const UNIQUE_VIOLATION = '23505';
 export const FOREIGN_KEY_VIOLATION = '23503';
 export const DEADLOCK = '40P01';

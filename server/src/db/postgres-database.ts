@@ -4,7 +4,13 @@ import pg from 'pg';
 
 import type { Log } from '../log';
 import { StartupError } from '../startup-error';
-import { DRIZZLE_OPTIONS, together, type Database, type Db } from './database';
+import {
+  DRIZZLE_OPTIONS,
+  SESSION_SETTINGS,
+  together,
+  type Database,
+  type Db,
+} from './database';
 import { MIGRATIONS, refuseNewerDatabase } from './migrations';
 import {
   sharingConnections,
@@ -55,8 +61,7 @@ export async function openPostgresDatabase(
     keepAlive: true,
     pipeline: true,
     statement_timeout: STATEMENT_TIMEOUT_MS,
-    // On large tables it spends 100 ms compiling queries that run in a few.
-    options: '-c jit=off',
+    options: SESSION_SETTINGS.join(' '),
   });
   // Without listeners, a lost connection would end the process. Its query fails by itself.
   pool.on('connect', client => client.on('error', () => {}));

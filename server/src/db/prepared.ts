@@ -1,7 +1,8 @@
 import { DEFAULT_PAGE_SIZE } from '@hk-life-q/rules';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 
 import type { Db } from './database';
+import { withRowReader } from './read-rows';
 
 /** Each value as a placeholder. One that the caller leaves undefined is undefined here too. */
 export type Slots<Values> = {
@@ -16,6 +17,12 @@ type Statement<Result> = {
 
 /** With the limit unknown, PostgreSQL plans every call afresh. So the usual one is written out. */
 const USUAL_ROW_LIMIT = DEFAULT_PAGE_SIZE + 1;
+
+/** The subquery hides the number of values from the planner, which would otherwise plan anew each time. */
+export function among(column: Column, values: SQL): SQL {
+  const type = sql.raw(`${column.getSQLType()}[]`);
+  return sql`${column} = any((select ${values}::${type})::${type})`;
+}
 
 let statementCount = 0;
 
@@ -48,7 +55,9 @@ export function prepared<Values extends Record<string, unknown>, Result>(
       if (isUsualPage) {
         slots.rowLimit = sql.raw(String(USUAL_ROW_LIMIT));
       }
-      statement = build(db, slots as Slots<Values>).prepare(name);
+      statement = withRowReader(
+        build(db, slots as Slots<Values>).prepare(name),
+      );
       names.set(variant, name);
       statements.set(db, known.set(variant, statement));
     }

@@ -9,11 +9,12 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import { CONTENT_TABLES } from './content-tables';
 import type { Db } from './database';
-import { prepared, type Slots } from './prepared';
+import { among, prepared, type Slots } from './prepared';
 import { articles, blocks, media, users } from './schema';
 import { shownVisibility } from './visibility';
 
 // What several areas show of one another's tables. Listing the fields keeps private ones out.
+// Presenters add to their rows with Object.assign, which V8 runs ten times as fast as a spread.
 
 export const personColumns = {
   id: users.id,
@@ -39,7 +40,7 @@ export function presentRemark<Row extends Omit<Remark, 'can'>>(
   viewer: Actor | null,
   row: Row,
 ): Row & Remark {
-  return { ...row, can: { report: canReport(viewer, row) } };
+  return Object.assign(row, { can: { report: canReport(viewer, row) } });
 }
 
 export const articleSummaryColumns = {
@@ -104,7 +105,7 @@ const selectAttached = prepared(
       .from(media)
       .where(
         and(
-          sql`${media.parentId} = any(${slots.parentIds})`,
+          among(media.parentId, slots.parentIds),
           eq(media.parentType, slots.parentType),
           sql`${media.attached}`,
         ),
@@ -127,7 +128,7 @@ const selectBlockers = prepared((db, slots: Slots<{ userIds: string[] }>) =>
   db
     .select({ id: blocks.blockerId })
     .from(blocks)
-    .where(sql`${blocks.blockedId} = any(${slots.userIds})`),
+    .where(among(blocks.blockedId, slots.userIds)),
 );
 
 /** Whom a socket event about these people must not reach. */

@@ -46,20 +46,28 @@ function all(...conditions: (SQL | undefined)[]): SQL {
   return and(...conditions) ?? TRUE;
 }
 
+/**
+ * Whether `source` has a row. It stays one index lookup, where the planner may turn EXISTS
+ * into a join that reads a whole table.
+ */
+export function hasRow(source: SQL): SQL<boolean> {
+  return sql<boolean>`coalesce((select true from ${source} limit 1), false)`;
+}
+
 export function hasBlocked(
   blockerId: SQLWrapper | string | undefined,
   blockedId: SQLWrapper | string | undefined,
 ): SQL<boolean> {
   return blockerId === undefined || blockedId === undefined
     ? sql<boolean>`false`
-    : sql<boolean>`exists (select from ${blocks} where ${and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId))})`;
+    : hasRow(
+        sql`${blocks} where ${and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId))}`,
+      );
 }
 
 /** For people and notices, which are neither hidden nor drafts. */
 export function notBlocked(sight: Looking, personId: SQLWrapper): SQL {
-  // The subquery hides who is looking from the planner, which would otherwise plan anew for each viewer.
-  const viewerId = sight.viewerId && sql`(select ${sight.viewerId}::uuid)`;
-  return sight.ignoresBlocks ? TRUE : not(hasBlocked(viewerId, personId));
+  return sight.ignoresBlocks ? TRUE : not(hasBlocked(sight.viewerId, personId));
 }
 
 function tableName(type: ContentType): string {

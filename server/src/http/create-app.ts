@@ -10,7 +10,7 @@ import Fastify, {
   type FastifyRequest,
 } from 'fastify';
 import helmet from 'helmet';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -64,11 +64,11 @@ export async function createApp({
       value => ({ value: validate(schema, value ?? undefined, httpPart) }),
   );
   // Parsing drops any field that the contract does not list.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      value =>
-        JSON.stringify(schema.parse(value)),
-  );
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined;
+    return value =>
+      JSON.stringify((compiled ??= z.compile(schema)).parse(value));
+  });
   app.setErrorHandler(sendFailure);
   app.setNotFoundHandler((request, reply) =>
     sendFailure(new Refusal(404, 'not_found'), request, reply),

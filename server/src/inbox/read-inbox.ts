@@ -113,11 +113,11 @@ export async function readInbox(
     selectPage(services.db, { ...readerOf(viewer), ...pagingOf(query) }),
     countUnread(services, viewer),
   ]);
-  const present = (row: NoticeRow): InboxItem => ({
-    ...row,
-    text: textOf(row, language),
-    gone: row.subject === null,
-  });
+  const present = (row: NoticeRow): InboxItem =>
+    Object.assign(row, {
+      text: textOf(row, language),
+      gone: row.subject === null,
+    });
   return { ...toPage(rows, query, present), ...unread };
 }
 

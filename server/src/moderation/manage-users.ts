@@ -11,6 +11,7 @@ import { users } from '../db/schema';
 import { audience } from '../outside/live';
 import { found, invalidField, Refusal } from '../refusal';
 import type { Services } from '../services';
+import { indexProfile } from '../writing/index-text';
 import { logAct, type Mandate } from '../writing/log-act';
 import type { Write } from '../writing/write';
 
@@ -90,6 +91,7 @@ export function changeUser(
       .update(users)
       .set({ role, status, expertise })
       .where(eq(users.id, id));
+    await indexProfile(tx, { ...user, role });
 
     const target = { targetType: 'user', targetId: id, subjectId: id };
     if (role !== user.role || expertise.join() !== user.expertise.join()) {

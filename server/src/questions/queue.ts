@@ -5,12 +5,12 @@ import type {
   Reply,
 } from '@hk-life-q/contract';
 import type { Category, SubmittedStatus } from '@hk-life-q/rules';
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, not, sql, type SQL } from 'drizzle-orm';
 
 import { after, asLimit, pagingOf, toPage, type Paging } from '../db/paging';
 import { prepared, type Slots } from '../db/prepared';
 import { answers, questions } from '../db/schema';
-import { visible } from '../db/visibility';
+import { hasRow, visible } from '../db/visibility';
 import { allow } from '../refusal';
 import type { Services, Viewer } from '../services';
 import { presentSummary, selectSummaries } from './summaries';
@@ -31,7 +31,11 @@ function oldestInEachLane(slots: Slots<Queue>): SQL {
     sql`${questions.category} = lane_category and ${questions.status} = lane_status and ${questions.status} <> 'resolved'`,
     visible('question', slots),
     ne(questions.authorId, slots.viewerId),
-    sql`(select true from ${answers} where ${eq(answers.questionId, questions.id)} and ${eq(answers.authorId, slots.viewerId)} limit 1) is null`,
+    not(
+      hasRow(
+        sql`${answers} where ${eq(answers.questionId, questions.id)} and ${eq(answers.authorId, slots.viewerId)}`,
+      ),
+    ),
     after(questions.seq, slots.cursor),
   );
   return sql`unnest(${slots.categories}::text[]) lane_category

@@ -41,8 +41,7 @@ export async function readQuestion(
     listAnswers(db, viewer, { questionId: id }),
   ]);
   const row = found(rows[0]);
-  return {
-    ...presentSummary(row),
+  return Object.assign(presentSummary(row), {
     body: row.body,
     images:
       row.imageCount > 0 ? await listAttachedMedia(db, 'question', [id]) : [],
@@ -61,5 +60,5 @@ export async function readQuestion(
         row.editedAt !== null && canReadEarlierVersions(viewer, row),
       report: canReport(viewer, row),
     },
-  };
+  });
 }

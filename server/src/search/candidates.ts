@@ -11,6 +11,12 @@ import {
   searchEntries,
   users,
 } from '../db/schema';
+import {
+  ERA_KEY_BASE,
+  ERA_KEYS,
+  ERA_SHIFT_STEP,
+  LONGEST_ERA_SHIFT,
+} from '../db/search-eras';
 import { lexemeOf } from '../db/search-terms';
 import {
   notBlocked,
@@ -19,7 +25,7 @@ import {
   visibleById,
   type Sight,
 } from '../db/visibility';
-import { INDEX_ROW_LIMIT, type Pass } from './passes';
+import type { Pass } from './passes';
 
 export type Audience = Sight & {
   category?: Category;
@@ -38,6 +44,8 @@ export type CandidateRow = [
 ];
 
 const MAX_PASSES = 24;
+/** The index gives matches in no useful order, so all that it gives must be sorted. */
+const MAX_MATCHES_AT_ONCE = 1000;
 
 const entry = (column: string): SQL => sql.raw(`entry.${column}`);
 
@@ -72,6 +80,36 @@ function standingOf(audience: Slots<Audience>): SQL {
   end`;
 }
 
+const literal = (value: number): SQL => sql.raw(String(value));
+
+/**
+ * A pass's matches, newest first. It reads its first few eras, then as many of each longer
+ * kind, and stops as soon as its reader has had enough.
+ */
+const NEWEST_MATCHES = sql`
+  select matches.* from
+    (select max(seq) as seq from ${searchEntries} where result_group = pass."group" offset 0) newest,
+    lateral (
+      select shift, newest.seq >> shift as last_era,
+        case when shift = ${literal(LONGEST_ERA_SHIFT)} then 0
+          else greatest(0, (newest.seq >> shift) - pass."eraCount") end as first_era,
+        case when shift = pass."eraShift" then newest.seq + 1
+          else ((newest.seq >> (shift - ${literal(ERA_SHIFT_STEP)})) - pass."eraCount") << (shift - ${literal(ERA_SHIFT_STEP)}) end as read_from
+      from generate_series(pass."eraShift", ${literal(LONGEST_ERA_SHIFT)}, ${literal(ERA_SHIFT_STEP)}) shift offset 0
+    ) reach,
+    lateral (
+      select * from (
+        select target_id, target_type, result_id, result_group, seq, title_length, title_terms, body_terms
+        from ${searchEntries}
+        where read_from > 0 and seq + 0 < read_from and (title_terms || body_terms) @@ pass.condition
+          and ${ERA_KEYS} && array(select generate_series(first_era, last_era) * ${literal(ERA_KEY_BASE)} + shift)
+        limit ${literal(MAX_MATCHES_AT_ONCE)}
+      ) unordered order by seq desc
+    ) matches`;
+
+const askedOf = (vector: string): SQL =>
+  sql.raw(`ts_filter(setweight(${vector}, 'a', pass.lexemes), '{a}')::text`);
+
 // The conditions arrive inside one JSON value, which keeps the planner from choosing
 // by guesswork and lets one prepared plan serve every search. `offset 0` keeps each
 // step lazy, so visibility is checked only until the limit is reached.
@@ -79,40 +117,17 @@ const selectCandidates = prepared(
   (db, slots: Slots<Audience & { passes: string }>) =>
     db.select({ rows: sql<string | null>`found.rows` }).from(sql`
     (select * from rows from (json_to_recordset(${slots.passes}::text::json) as (
-      "group" text, condition tsquery, lexemes text,
-      "titleOnly" boolean, "scanLimit" int, "rowLimit" int
-    )) limit ${sql.raw(String(MAX_PASSES))}) pass,
+      "group" text, condition tsquery, lexemes text[], "titleOnly" boolean,
+      "eraShift" int, "eraCount" int, "rowLimit" int
+    )) limit ${literal(MAX_PASSES)}) pass,
     lateral (
-      with scanned as materialized (
-        select * from (
-          (select * from ${searchEntries} where result_group = pass."group" and pass."group" <> 'writers'
-            order by seq desc limit pass."scanLimit")
-          union all
-          -- Writers are few among the members who share their names.
-          select ${searchEntries}.* from ${users}
-            join ${searchEntries} on target_id = ${users.id} and target_type = 'user'
-            where pass."group" = 'writers' and pass."scanLimit" > 0 and ${users.role} = 'writer'
-          offset 0
-        ) newest
-        where case when pass."titleOnly" then title_terms else title_terms || body_terms end @@ pass.condition
-        limit pass."rowLimit"
-      ), lexemes as materialized (select string_to_array(pass.lexemes, ' ') as asked)
       select string_agg(concat_ws(E'\\t',
         result_id, case when target_type = 'answer' then target_id::text else '' end, title_length, standing,
-        ts_filter(setweight(title_terms, 'a', (select asked from lexemes)), '{a}')::text ||
-          case when pass."titleOnly" then '' else
-            ' ' || ts_filter(setweight(body_terms, 'a', (select asked from lexemes)), '{a}')::text end
+        ${askedOf('title_terms')} || case when pass."titleOnly" then '' else ' ' || ${askedOf('body_terms')} end
       ), E'\\n') as rows
       from (
         select * from (
-          select entry.*, ${standingOf(slots)} as standing from (
-            select * from scanned
-            union all
-            (select * from (
-              select * from ${searchEntries} where (title_terms || body_terms) @@ pass.condition
-              limit ${sql.raw(String(INDEX_ROW_LIMIT))}
-            ) indexed where seq <> all(array(select seq from scanned)) order by seq desc)
-          ) entry offset 0
+          select entry.*, ${standingOf(slots)} as standing from (${NEWEST_MATCHES} offset 0) entry offset 0
         ) judged where standing is not null limit pass."rowLimit"
       ) kept
     ) found`),
@@ -127,12 +142,10 @@ export async function readCandidates(
 ): Promise<CandidateRow[][]> {
   const asked = passes.map(pass => ({
     ...pass,
-    lexemes: query.terms
-      .map(
-        term =>
-          `${lexemeOf(pass.group, term, true)} ${lexemeOf(pass.group, term, false)}`,
-      )
-      .join(' '),
+    lexemes: query.terms.flatMap(term => [
+      lexemeOf(pass.group, term, true),
+      lexemeOf(pass.group, term, false),
+    ]),
   }));
   const found = await selectCandidates(db, {
     ...audience,

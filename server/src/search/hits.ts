@@ -13,10 +13,10 @@ import {
   wordsOfMarkdown,
   type SearchQuery,
 } from '@hk-life-q/rules/matching';
-import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
-import { prepared, type Slots } from '../db/prepared';
+import { among, prepared, type Slots } from '../db/prepared';
 import { articleSummaryColumns, personColumns } from '../db/projections';
 import { answers, articles, posts, questions, users } from '../db/schema';
 import {
@@ -44,10 +44,6 @@ export type Showing = {
 };
 
 type ByIds = Slots<Sight & { ids: string[] }>;
-
-// The subquery hides the number of ids from the planner, which would otherwise plan anew each time.
-const among = (column: Column, ids: SQL): SQL =>
-  sql`${column} = any((select ${ids}::uuid[])::uuid[])`;
 
 /** Reads one page of a ranking. Its cursor counts the results before it. */
 async function showPage<Row extends { id: string }, Hit>(
@@ -162,11 +158,11 @@ export async function showArticles(
     showing,
     [...chosen.values()],
     async () => rows,
-    row => ({
-      ...row,
-      titleMarks: markMatches(query, row.title).marks,
-      snippet: snippetOf(query, wordsOfMarkdown(row.body)),
-    }),
+    row =>
+      Object.assign(row, {
+        titleMarks: markMatches(query, row.title).marks,
+        snippet: snippetOf(query, wordsOfMarkdown(row.body)),
+      }),
   );
 }
 
@@ -186,11 +182,11 @@ export function showWriters(
     showing,
     ranking,
     shown => selectWriters(db, { ...sight, ids: idsOf(shown) }),
-    row => ({
-      ...presentWriterCard(row),
-      nameMarks: markMatches(query, row.displayName).marks,
-      snippet: snippetOf(query, row.bio),
-    }),
+    row =>
+      Object.assign(presentWriterCard(row), {
+        nameMarks: markMatches(query, row.displayName).marks,
+        snippet: snippetOf(query, row.bio),
+      }),
   );
 }
 
@@ -219,6 +215,6 @@ export function showPosts(
     showing,
     ranking,
     shown => selectPosts(db, { ...sight, ids: idsOf(shown) }),
-    row => ({ ...row, snippet: snippetOf(query, row.body) }),
+    row => Object.assign(row, { snippet: snippetOf(query, row.body) }),
   );
 }

@@ -7,16 +7,15 @@ import {
   type SearchQuery,
 } from '@hk-life-q/rules/matching';
 
+import { reachOf, type Reach } from '../db/search-eras';
 import { lexemeOf, termOfCategory } from '../db/search-terms';
 import { shareOfTerm, type TermCounts } from './term-counts';
 
 /** One trip to the index, for the newest `rowLimit` entries that satisfy `condition`. */
-export type Pass = {
+export type Pass = Reach & {
   group: SearchGroup;
   condition: string;
   titleOnly: boolean;
-  /** How many of the newest entries to read before turning to the index. */
-  scanLimit: number;
   rowLimit: number;
 };
 
@@ -26,13 +25,10 @@ export type Scope = {
   counts: TermCounts;
 };
 
-/** The most matches that a pass takes from the index, which gives them in no useful order. */
-export const INDEX_ROW_LIMIT = 1000;
 const ROW_LIMIT = 60;
 const WIDE_ROW_LIMIT = 150;
-const TITLE_SCAN_LIMIT = 1500;
-const BODY_SCAN_LIMIT = 100;
-const BRIEF_SCAN_LIMIT = 30;
+/** A pass first reaches back for a few more rows than it needs, since shares are only estimates. */
+const SPARE_ROWS = 1.2;
 const LEAST_PARTS_ASKED = 3;
 const NEXT_TO_NO_ROWS = 0.5;
 const MAX_PARTS_TOGETHER = 3;
@@ -79,27 +75,42 @@ function rowsHoldingAll(clauses: Clause[], { counts }: Scope): number {
   return clauses.reduce((rows, { share }) => rows * share, counts.size);
 }
 
+/** `share` is the most that the condition could match. */
 function passOf(
-  { group, category }: Scope,
-  condition: string,
+  { group, category, counts }: Scope,
+  { condition, share }: Clause,
   titleOnly: boolean,
   rowLimit: number,
-  scanLimit = 0,
 ): Pass {
+  const within = category && termOfCategory(category);
+  const mostRows =
+    share *
+    counts.size *
+    (within ? shareOfTerm(counts, group, within, true) : 1);
+  const partNeeded = (SPARE_ROWS * rowLimit) / mostRows;
   return {
     group,
-    condition: category
-      ? `${condition}&'${lexemeOf(group, termOfCategory(category), true)}'`
+    condition: within
+      ? `${condition}&'${lexemeOf(group, within, true)}'`
       : condition,
     titleOnly,
-    scanLimit,
     rowLimit,
+    ...reachOf(partNeeded < 1 ? partNeeded * counts.lastSeq : Infinity),
+  };
+}
+
+function eitherOf(clauses: Clause[]): Clause {
+  return {
+    condition: anyOf(clauses.map(({ condition }) => condition)),
+    share: Math.min(
+      1,
+      clauses.reduce((sum, { share }) => sum + share, 0),
+    ),
   };
 }
 
 /** Entries that hold every part, and perhaps a few more. */
 function strictPass(clauses: Clause[], scope: Scope, titleOnly: boolean): Pass {
-  const mostRows = (clauses[0]?.share ?? 0) * scope.counts.size;
   // Once the rarest parts leave next to nothing, the commoner ones only add work.
   const needed = clauses.filter(
     (_, at) =>
@@ -107,21 +118,8 @@ function strictPass(clauses: Clause[], scope: Scope, titleOnly: boolean): Pass {
       rowsHoldingAll(clauses.slice(0, at), scope) > NEXT_TO_NO_ROWS,
   );
   const condition = allOf(needed.map(clause => clause.condition));
-  // The index may cut off the newest matches of a common word, so a scan finds those.
-  const mayOverflow = mostRows > INDEX_ROW_LIMIT / 2;
-  const scanLimit =
-    rowsHoldingAll(clauses, scope) < ROW_LIMIT
-      ? BRIEF_SCAN_LIMIT
-      : titleOnly
-        ? TITLE_SCAN_LIMIT
-        : BODY_SCAN_LIMIT;
-  return passOf(
-    scope,
-    condition,
-    titleOnly,
-    ROW_LIMIT,
-    mayOverflow ? scanLimit : 0,
-  );
+  const share = clauses[0]?.share ?? 0;
+  return passOf(scope, { condition, share }, titleOnly, ROW_LIMIT);
 }
 
 /** The least summed weight that only about `expectedRows` entries reach. */
@@ -152,14 +150,17 @@ function weightToAsk(
 }
 
 /** For each clause, what it needs of the commoner ones to reach `weight`. */
-function waysToReach(clauses: Clause[], weight: number, depth = 1): string[] {
-  return clauses.flatMap(({ condition, share }, at) => {
+function waysToReach(clauses: Clause[], weight: number, depth = 1): Clause[] {
+  return clauses.flatMap((clause, at) => {
+    const { condition, share } = clause;
     const missing = weight - Math.round(weightOfShare(share));
     if (missing <= 0 || depth === MAX_PARTS_TOGETHER) {
-      return condition;
+      return clause;
     }
     const rest = waysToReach(clauses.slice(at + 1), missing, depth + 1);
-    return rest.length > 0 ? allOf([condition, anyOf(rest)]) : [];
+    return rest.length > 0
+      ? { condition: allOf([condition, eitherOf(rest).condition]), share }
+      : [];
   });
 }
 
@@ -185,27 +186,15 @@ function loosePasses(
     ({ share }, at) =>
       (walked += share * size) <= MAX_ENTRIES_WALKED || (titleOnly && at === 0),
   );
-  const rare = lone.map(clause => clause.condition);
   const together = waysToReach(
     combined,
     weightToAsk(combined, size, expectedRows),
   ).slice(0, affordable.length);
   // When even all of the common parts together are common, they would crowd out the rare ones.
   const isCrowded = rowsHoldingAll(combined, scope) > expectedRows;
-  return (isCrowded ? [rare, together] : [[...rare, ...together]])
+  return (isCrowded ? [lone, together] : [[...lone, ...together]])
     .filter(ways => ways.length > 0)
-    .map(ways => passOf(scope, anyOf(ways), titleOnly, rowLimit));
-}
-
-/** Entries that hold any part: all that could match, so if it does not fill up, nothing is missed. */
-function widePass(clauses: Clause[], scope: Scope, isCommon: boolean): Pass {
-  return passOf(
-    scope,
-    anyOf(clauses.map(clause => clause.condition)),
-    false,
-    WIDE_ROW_LIMIT,
-    isCommon ? BODY_SCAN_LIMIT : 0,
-  );
+    .map(ways => passOf(scope, eitherOf(ways), titleOnly, rowLimit));
 }
 
 /** What the last step found. `isFull` means that one of its passes reached its limit. */
@@ -218,14 +207,16 @@ export function* planPasses(
   wanted: number,
 ): Generator<Pass[], void, Progress> {
   const clauses = clausesOf(query.parts, scope, false);
-  const mostRows =
-    clauses.reduce((sum, { share }) => sum + share, 0) * scope.counts.size;
-  const isFew = Math.min(mostRows, scope.counts.size) <= ROW_LIMIT;
-  if (isFew && !(yield [widePass(clauses, scope, false)]).isFull) {
+  const anyPart = eitherOf(clauses);
+  // All that could match, so if it does not fill up, nothing is missed.
+  const wide = passOf(scope, anyPart, false, WIDE_ROW_LIMIT);
+  const isFew = anyPart.share * scope.counts.size <= ROW_LIMIT;
+  if (isFew && !(yield [wide]).isFull) {
     return;
   }
+  const titleOnlyFirst = scope.group === 'posts' ? [false] : [true, false];
   let step: Pass[] = [];
-  for (const titleOnly of [true, false]) {
+  for (const titleOnly of titleOnlyFirst) {
     const own = titleOnly ? clausesOf(query.parts, scope, true) : clauses;
     step.push(strictPass(own, scope, titleOnly));
     // A pass that is unlikely to fill the page shares its round trip with the next.
@@ -239,11 +230,12 @@ export function* planPasses(
   const isSentence = query.parts.length > 1;
   if (isSentence) {
     step.push(
-      ...loosePasses(query, scope, true),
-      ...loosePasses(query, scope, false),
+      ...titleOnlyFirst.flatMap(titleOnly =>
+        loosePasses(query, scope, titleOnly),
+      ),
     );
   }
   if ((yield step).resultCount === 0 && isSentence) {
-    yield [widePass(clauses, scope, mostRows > INDEX_ROW_LIMIT)];
+    yield [wide];
   }
 }

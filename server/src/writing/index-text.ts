@@ -8,7 +8,7 @@ import {
 import { sql } from 'drizzle-orm';
 
 import { prepared, type Slots } from '../db/prepared';
-import { searchEntries, type SearchableType } from '../db/schema';
+import { searchEntries, type SearchableType, type users } from '../db/schema';
 import {
   GROUP_OF_TYPE,
   termOfCategory,
@@ -73,4 +73,15 @@ const upsertEntry = prepared((db, slots: Slots<Entry>) =>
 /** Adds or replaces a text in the search index. Who may see it is decided when searching. */
 export async function indexText(tx: Write, text: Searchable): Promise<void> {
   await upsertEntry(tx.db, searchEntryOf(text));
+}
+
+/** Call it when a name, a bio or a role changes. Only writers can be searched for. */
+export async function indexProfile(
+  tx: Write,
+  user: Pick<typeof users.$inferSelect, 'id' | 'role' | 'displayName' | 'bio'>,
+): Promise<void> {
+  const { id, role, displayName: title, bio: body } = user;
+  if (role === 'writer') {
+    await indexText(tx, { type: 'user', id, authorId: id, title, body });
+  }
 }

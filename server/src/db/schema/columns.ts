@@ -6,10 +6,17 @@ export const rowOrder = pgSequence('row_order');
 export const NEXT_IN_ORDER = sql`nextval('row_order')`;
 export const NOW = sql`now()`;
 
+/** The database prints 2027-01-06 10:00:00.12+00, and respelling that is far quicker than a Date. */
+function toIsoTime(printed: string): string {
+  return printed.endsWith('+00')
+    ? `${printed.slice(0, 10)}T${printed.slice(11, 19)}.${printed.slice(20, -3).padEnd(3, '0')}Z`
+    : new Date(printed).toISOString();
+}
+
 /** Read as ISO 8601 in UTC, which is how the API gives times. */
 export const time = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp(3) with time zone',
-  fromDriver: value => new Date(value).toISOString(),
+  fromDriver: toIsoTime,
 });
 
 export const orderColumn = () =>

@@ -9,6 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import { ERA_KEYS } from '../search-eras';
 import { users } from './accounts';
 import { orderColumn } from './columns';
 
@@ -41,7 +42,7 @@ export const searchEntries = pgTable(
     index().on(table.termsVersion),
     // Every search reads the whole pending list, so it is kept short (in kB).
     index('search_entries_terms_index')
-      .using('gin', sql`(title_terms || body_terms)`)
+      .using('gin', sql`(title_terms || body_terms)`, ERA_KEYS)
       .with({ gin_pending_list_limit: 128 }),
   ],
 );

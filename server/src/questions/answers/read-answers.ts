@@ -10,7 +10,7 @@ import {
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
-import { prepared, type Slots } from '../../db/prepared';
+import { among, prepared, type Slots } from '../../db/prepared';
 import {
   articleSummaryColumns,
   presentRemark,
@@ -25,6 +25,7 @@ import {
 } from '../../db/schema';
 import {
   hasBlocked,
+  hasRow,
   shownVisibility,
   sightOf,
   visible,
@@ -50,9 +51,9 @@ const selectAnswers = prepared((db, slots: Slots<Sight & Which>) =>
       askerId: questions.authorId,
       bestAnswerId: questions.bestAnswerId,
       blocked: hasBlocked(slots.viewerId, answers.authorId),
-      hasFollowUps: sql<
-        boolean | null
-      >`(select true from ${followUps} where ${eq(followUps.answerId, answers.id)} limit 1)`,
+      hasFollowUps: hasRow(
+        sql`${followUps} where ${eq(followUps.answerId, answers.id)}`,
+      ),
     })
     .from(answers)
     .innerJoin(users, eq(users.id, answers.authorId))
@@ -79,7 +80,7 @@ const selectFollowUps = prepared(
         and(
           slots.id
             ? eq(followUps.id, slots.id)
-            : sql`${followUps.answerId} = any(${slots.answerIds})`,
+            : slots.answerIds && among(followUps.answerId, slots.answerIds),
           visible('follow_up', slots),
         ),
       )
@@ -148,8 +149,7 @@ function presentAnswer(
   const linkedArticles = row.linkedArticleIds.flatMap(articleId =>
     allArticles.filter(article => article.id === articleId),
   );
-  return {
-    ...place,
+  return Object.assign(place, {
     writerId: row.authorId,
     writer: presentWriterCard(row.writer),
     body: row.body,
@@ -164,7 +164,7 @@ function presentAnswer(
       readVersions: editedAt !== null && canReadEarlierVersions(viewer, row),
       report: canReport(viewer, row),
     },
-  };
+  });
 }
 
 /** The best answer first. The caller checks that the viewer may see the question. */

@@ -17,5 +17,6 @@ export const writerCardColumns = {
 export function presentWriterCard<Row extends { totals: [number, number] }>(
   row: Row,
 ): Row & { answerCount: number; bestAnswerCount: number } {
-  return { ...row, answerCount: row.totals[0], bestAnswerCount: row.totals[1] };
+  const [answerCount, bestAnswerCount] = row.totals;
+  return Object.assign(row, { answerCount, bestAnswerCount });
 }
