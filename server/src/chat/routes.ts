@@ -2,6 +2,7 @@ import { DONE, type Route } from '../http/route';
 import type { OnEvent } from '../http/socket-event';
 import { audience } from '../outside/live';
 import type { Services } from '../services';
+import { deliverFromOtherNodes } from './announce-message';
 import { listMessages } from './read-messages';
 import { listRooms, refuseUnknownRoom } from './rooms';
 import { sendMessage } from './send-message';
@@ -18,6 +19,7 @@ export function chatRoutes(route: Route, services: Services): void {
 }
 
 export function chatEvents(onEvent: OnEvent, services: Services): void {
+  deliverFromOtherNodes(services);
   onEvent('room:join', async ({ payload, socket }) => {
     await refuseUnknownRoom(services.db, payload.roomId);
     await socket.join(audience.chatRoom(payload.roomId));

@@ -6,7 +6,7 @@ import {
 } from '@hk-life-q/rules';
 import { and, eq, ne, sql } from 'drizzle-orm';
 
-import { announceMessage } from '../chat/send-message';
+import { announceMessage } from '../chat/announce-message';
 import { CONTENT_TABLES } from '../db/content-tables';
 import { before, pagingOf, toPage } from '../db/paging';
 import { messages } from '../db/schema';
@@ -64,14 +64,11 @@ export async function setVisibility(
     );
     announceChange(tx, question, changed.authorId);
   } else if (targetType === 'message') {
-    announceMessage(
-      tx,
-      found(
-        (
-          await tx.db.select().from(messages).where(eq(messages.id, targetId))
-        )[0],
-      ),
-    );
+    const [message] = await tx.db
+      .select()
+      .from(messages)
+      .where(eq(messages.id, targetId));
+    await announceMessage(tx, found(message));
   }
 }
 

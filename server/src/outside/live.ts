@@ -15,18 +15,38 @@ export const audience = {
   chatRoom: (id: string): string => `room:${id}`,
 };
 
+type Send = <Name extends keyof ServerEvents>(
+  audiences: string[],
+  name: Name,
+  payload: ServerEvents[Name],
+  exceptUserIds?: string[],
+) => void;
+
+type SignalHandler = (signal: object) => Promise<void>;
+
 export type Live = {
   io: Server;
-  send<Name extends keyof ServerEvents>(
-    audiences: string[],
-    name: Name,
-    payload: ServerEvents[Name],
-    exceptUserIds?: string[],
-  ): void;
+  send: Send;
+  /** To this node's sockets only. */
+  sendHere: Send;
+  /** Handles what other nodes signal, one at a time, in the order of their commits. */
+  onSignal(handle: SignalHandler): void;
   drop(audienceName: string): void;
   /** False while this node would miss the events of others. */
   isRelaying(): boolean;
 };
+
+function sendingThrough(sockets: Server | Server['local']): Send {
+  return (audiences, name, payload, exceptUserIds = []) => {
+    // To Socket.IO, no room at all means everyone.
+    if (audiences.length > 0) {
+      sockets
+        .to(audiences)
+        .except(exceptUserIds.map(audience.user))
+        .emit<string>(name, payload);
+    }
+  };
+}
 
 export async function createLive(
   pool: Connections | undefined,
@@ -37,19 +57,25 @@ export async function createLive(
     serveClient: false,
     maxHttpBufferSize: MAX_FRAME_BYTES,
   });
+  let handleSignal: SignalHandler | undefined;
+  let handled = Promise.resolve();
+  function hear(signal: object): void {
+    handled = handled
+      .then(() => handleSignal?.(signal))
+      .catch(err => log.warn({ err }, 'could not pass on a signal'));
+  }
   const isRelaying = pool
-    ? await (await import('./node-relay')).relayBetweenNodes(io, pool, log)
+    ? await (
+        await import('./node-relay')
+      ).relayBetweenNodes(io, pool, log, hear)
     : () => true;
   return {
     io,
     isRelaying,
-    send(audiences, name, payload, exceptUserIds = []) {
-      // To Socket.IO, no room at all means everyone.
-      if (audiences.length > 0) {
-        io.to(audiences)
-          .except(exceptUserIds.map(audience.user))
-          .emit<string>(name, payload);
-      }
+    send: sendingThrough(io),
+    sendHere: sendingThrough(io.local),
+    onSignal(handle) {
+      handleSignal = handle;
     },
     drop: audienceName => io.in(audienceName).disconnectSockets(true),
   };

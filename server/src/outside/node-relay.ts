@@ -4,6 +4,7 @@ import type { Server } from 'socket.io';
 
 import type { Connections } from '../db/database';
 import type { Log } from '../log';
+import { listenToOtherNodes } from './node-signals';
 
 const CHANNEL_PREFIX = 'socket.io';
 
@@ -15,6 +16,7 @@ export async function relayBetweenNodes(
   io: Server,
   pool: Connections,
   log: Log,
+  hear: (signal: object) => void,
 ): Promise<() => boolean> {
   let isListening = false;
   let onListening = (): void => {};
@@ -29,6 +31,7 @@ export async function relayBetweenNodes(
     });
     // The adapter would listen only after sockets had been let in again.
     await client.query(`listen "${CHANNEL_PREFIX}#/"`);
+    await listenToOtherNodes(client, hear);
     isListening = true;
     onListening();
     return client;

@@ -85,6 +85,35 @@ describe.runIf(POSTGRES_URL)('two nodes', PATIENCE, () => {
     expect([await a.stop(), await b.stop()]).toEqual([0, 0]);
   });
 
+  test('a message whose node dies during its commit still reaches the other', async () => {
+    const [doomed, survivor] = await twoNodes();
+    const [talker, reader] = [await doomed.member(), await doomed.member()];
+    const [roomId] = await roomsOf(reader);
+    const listening = await join(survivor.as(reader.token), roomId);
+    // A deferred trigger runs inside the commit, and holds it while the node is killed.
+    await query(
+      doomed.env,
+      `create function linger() returns trigger language plpgsql as 'begin perform pg_sleep(2); return null; end'`,
+      'create constraint trigger linger after insert on messages initially deferred for each row execute function linger()',
+    );
+    const saying = say(await talker.connect(), roomId, '最後一句').catch(
+      () => {},
+    );
+    await expect
+      .poll(() =>
+        query(
+          doomed.env,
+          `select from pg_stat_activity where wait_event = 'PgSleep' and datname = current_database()`,
+        ),
+      )
+      .toHaveLength(1);
+    await doomed.stop('SIGKILL');
+    expect(await saying).toBeUndefined();
+    await expect
+      .poll(() => heard(listening, 'message:new'))
+      .toMatchObject([{ text: '最後一句' }]);
+  });
+
   test("a killed node's clients carry on through the other and miss nothing", async () => {
     const [doomed, survivor] = await twoNodes();
     const reader = await doomed.member();
@@ -116,11 +145,9 @@ describe.runIf(POSTGRES_URL)('two nodes', PATIENCE, () => {
     await expect
       .poll(() => missing(fetched, heard(after, 'message:new')), EVENTUALLY)
       .toEqual([]);
-    // The node may have died between a commit and its announcement, once for each sender.
-    // Positions then show a gap, which the app fetches.
     await expect
-      .poll(() => missing(heard(throughout, 'message:new')).length)
-      .toBeLessThanOrEqual(4);
+      .poll(() => missing(heard(throughout, 'message:new')), EVENTUALLY)
+      .toEqual([]);
     record('One of two nodes killed', traffic.counts);
   });
 });
