@@ -262,6 +262,29 @@ test('a watched term is found in every kind of content, which stays public', asy
   expect(written.map(item => item.visibility)).toEqual(Array(6).fill('public'));
 });
 
+test('an edit files another report only for a new term, or once the first was handled', async () => {
+  const author = await server.member();
+  for (const term of ['刷單', '套現']) {
+    await admin.ok(`PUT /admin/terms/${randomUUID()}`, {
+      term,
+      action: 'report',
+    });
+  }
+  const { id } = await ask(author, { title: '刷單兼職信唔信得過' });
+  async function reportsAfter(title) {
+    await author.ok(`PATCH /questions/${id}`, { title });
+    const { items } = await admin.ok('GET /admin/reports');
+    return items.filter(item => item.targetId === id);
+  }
+  expect(await reportsAfter('刷單兼職可信嗎')).toHaveLength(1);
+  const filed = await reportsAfter('刷單同套現可信嗎');
+  expect(filed).toHaveLength(2);
+  for (const each of filed) {
+    await resolve(admin, each, 'dismiss');
+  }
+  expect(await reportsAfter('招聘刷單，日賺過千')).toHaveLength(3);
+});
+
 test('an author never learns who reported them', async () => {
   const [author, reporter] = [
     await server.member(),

@@ -2,9 +2,10 @@ import {
   holdsWatchedTerm,
   prepareWatchedText,
 } from '@hk-life-q/rules/matching';
+import { and, arrayContains, eq } from 'drizzle-orm';
 
 import { prepared, type Slots } from '../db/prepared';
-import { watchedTerms } from '../db/schema';
+import { reports, watchedTerms } from '../db/schema';
 import { Refusal } from '../refusal';
 import { fileReport, type Reported } from './file-report';
 import type { Write } from './write';
@@ -15,7 +16,22 @@ const selectTerms = prepared((db, _: Slots<Record<string, never>>) =>
     .from(watchedTerms),
 );
 
-/** Call it once the row and its media are written. A watched term refuses the text or files a report. */
+/** An edit files nothing while an administrator has yet to look at the same terms. */
+async function isAwaitingReview(
+  { db }: Write,
+  { type, id }: Reported,
+  terms: string[],
+): Promise<boolean> {
+  const alike = and(
+    eq(reports.targetId, id),
+    eq(reports.targetType, type),
+    eq(reports.status, 'open'),
+    arrayContains(reports.watchedTerms, terms),
+  );
+  return (await db.$count(reports, alike)) > 0;
+}
+
+/** Call it once the text's media are attached. A watched term refuses the text or files a report. */
 export async function screenTerms(
   tx: Write,
   written: Reported & { altTexts?: string[] },
@@ -36,10 +52,8 @@ export async function screenTerms(
   if (refused) {
     throw new Refusal(400, 'refused_term', { term: refused.term });
   }
-  if (held.length > 0) {
-    await fileReport(tx, written, {
-      reason: 'other',
-      watchedTerms: held.map(({ term }) => term),
-    });
+  const heldTerms = held.map(({ term }) => term);
+  if (held.length > 0 && !(await isAwaitingReview(tx, written, heldTerms))) {
+    await fileReport(tx, written, { reason: 'other', watchedTerms: heldTerms });
   }
 }
