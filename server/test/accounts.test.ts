@@ -23,7 +23,7 @@ describe('codes and links', () => {
     const first = await server.member('阿玲', 'ling@example.com');
     expect(
       await guest.ok('POST /auth/email-link', {
-        email: ' ＬＩＮＧ＠Example.COM ',
+        email: ' ＬＩＮＧ＠Example。COM\u200b ',
       }),
     ).toEqual({ ok: true });
     const { code } = await server.lastMessageTo('ling@example.com');
@@ -45,12 +45,15 @@ describe('codes and links', () => {
       '９１２３４５６７',
       '(852) 9123 4567',
       '00852 91234567',
+      '\u202a9123\u200e 4567\u202c',
     ]) {
       await guest.ok('POST /auth/phone/start', { phone });
       const { code } = await server.lastMessageTo('+85291234567');
       ids.add((await guest.ok('POST /auth/verify', { phone, code })).user.id);
     }
     expect(ids.size).toBe(1);
+    await guest.ok('POST /auth/phone/start', { phone: '00853 6612 3456' });
+    expect(await server.lastMessageTo('+85366123456')).toHaveProperty('code');
     expect(
       (await guest.call('POST /auth/phone/start', { phone: '123' })).body
         .fields,

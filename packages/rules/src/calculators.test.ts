@@ -25,6 +25,9 @@ describe('reading an amount', () => {
     '30000.',
     '30,000.00',
     '30000蚊',
+    '30000 HKD',
+    '港幣30,000',
+    '\u200e30,000',
   ])('takes %s', text => {
     expect(amount(text).toString()).toBe('30000');
   });
@@ -42,6 +45,8 @@ describe('reading an amount', () => {
     ['Infinity', 'not_a_number'],
     ['1000000000', 'too_large'],
     ['1.005', 'too_precise'],
+    ['30.000', 'too_precise'],
+    ['1 5', 'not_a_number'],
   ])('refuses "%s" as %s', (text, problem) => {
     expect(readAmount(text)).toEqual({ problem });
   });

@@ -1,5 +1,7 @@
 import Decimal from 'decimal.js';
 
+import { plainCharacters } from './text';
+
 export const DEPOSIT_MONTHS = 2;
 export const SQUARE_METRES_PER_SQUARE_FOOT = '0.092903';
 /** With two decimal places, every result stays within decimal.js's 20 exact digits. */
@@ -7,8 +9,9 @@ export const MAX_AMOUNT = '999999999';
 const DECIMAL_PLACES = 2;
 const MAX_TYPED_LENGTH = 40;
 
-const UNIT = /^(?:hk\$|hkd|\$)|(?:元|蚊|平方[呎尺]|[呎尺]|sq\.?ft\.?|ft2)$/gi;
-// Commas only between thousands, so that 1,5 is refused and not read as 15.
+const UNIT =
+  /^(?:hk\$|hkd|\$|港[幣币])|(?:hkd|港[幣币元]|元|蚊|平方[呎尺]|[呎尺]|sq\.?ft\.?|ft2)$/gi;
+// Commas and spaces only between thousands, so that 1,5 is refused and not read as 15.
 const NUMBER = /^(?:(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d*)?|\.\d+)$/;
 
 export type Amount = Decimal;
@@ -20,7 +23,9 @@ export type AmountReading =
 
 /** Reads an amount as people type it: 30,000, $30000, HK$ 30,000 or in full-width digits. */
 export function readAmount(text: string): AmountReading {
-  const typed = text.normalize('NFKC').replace(/\s/g, '').replace(/。/g, '.');
+  const typed = plainCharacters(text)
+    .replace(/(\d)\s+(?=\d)/g, '$1,')
+    .replace(/\s/g, '');
   if (typed.length > MAX_TYPED_LENGTH) {
     return { problem: 'too_large' };
   }
@@ -38,7 +43,9 @@ export function readAmount(text: string): AmountReading {
   if (amount.greaterThan(MAX_AMOUNT)) {
     return { problem: 'too_large' };
   }
-  return amount.decimalPlaces() > DECIMAL_PLACES
+  // As typed, since 30.000 may mean thirty thousand.
+  const [, fraction = ''] = digits.split('.');
+  return fraction.length > DECIMAL_PLACES
     ? { problem: 'too_precise' }
     : { amount };
 }

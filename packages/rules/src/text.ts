@@ -14,6 +14,14 @@ export function tidyText(text: string): string {
     : '';
 }
 
+/** For numbers and addresses: undoes a Chinese keyboard's wide forms, and the invisible marks that come with a paste. */
+export function plainCharacters(typed: string): string {
+  return typed
+    .normalize('NFKC')
+    .replace(/。/g, '.')
+    .replace(/\p{Cf}/gu, '');
+}
+
 /** Counts as a reader would: 𨋢 and a family emoji are one character each. */
 export function countCharacters(text: string): number {
   return countGraphemes(tidyText(text).normalize('NFC'));

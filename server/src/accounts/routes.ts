@@ -29,7 +29,7 @@ export function accountRoutes(route: Route, services: Services): void {
 
   route('POST /auth/phone/start', async ({ body, language, request }) => {
     await throttle('signInsByAddress', request.ip);
-    await sendSignInCode(services, phoneContact(body.phone), language);
+    await sendSignInCode(services, await phoneContact(body.phone), language);
     return DONE;
   });
 

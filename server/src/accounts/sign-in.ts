@@ -12,8 +12,8 @@ import { tryCode, tryLink, useUpCodes, type Contact } from './sign-in-codes';
 
 type Proof = Checked<'POST /auth/verify', 'body'>;
 
-export function phoneContact(typed: string): Contact {
-  const address = readPhoneNumber(typed);
+export async function phoneContact(typed: string): Promise<Contact> {
+  const address = await readPhoneNumber(typed);
   if (!address) {
     throw invalidField('phone', 'bad_phone');
   }
@@ -32,7 +32,7 @@ async function proveContact(
   }
   const contact: Contact = email
     ? { channel: 'email', address: email }
-    : phoneContact(phone ?? '');
+    : await phoneContact(phone ?? '');
   return (await tryCode(db, contact, code)) ? contact : undefined;
 }
 

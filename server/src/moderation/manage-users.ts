@@ -23,14 +23,14 @@ export const managedColumns = {
   createdAt: users.createdAt,
 };
 
-function matching(typed: string): SQL | undefined {
+async function matching(typed: string): Promise<SQL | undefined> {
   const pieces = piecesOfQuery(typed);
   const inName =
     pieces.length > 0 ? arrayContains(users.namePieces, pieces) : undefined;
   return or(
     inName,
     eq(users.email, tidyEmail(typed)),
-    eq(users.phone, readPhoneNumber(typed) ?? typed),
+    eq(users.phone, (await readPhoneNumber(typed)) ?? typed),
   );
 }
 
@@ -43,7 +43,10 @@ export async function findUsers(
     .select(managedColumns)
     .from(users)
     .where(
-      and(query.q ? matching(query.q) : undefined, before(users.seq, cursor)),
+      and(
+        query.q ? await matching(query.q) : undefined,
+        before(users.seq, cursor),
+      ),
     )
     .orderBy(desc(users.seq))
     .limit(rowLimit);
