@@ -46,10 +46,10 @@ function check(passes, problem) {
   }
 }
 
-function run(command, ...args) {
+function run(command, args, env = {}) {
   const { status, error, stdout, stderr } = spawnSync(command, args, {
     encoding: 'utf8',
-    env: { ...process.env, SERVER_URL, SENTRY_DSN: '' },
+    env: { ...process.env, SERVER_URL, SENTRY_DSN: '', ...env },
     maxBuffer: Infinity,
   });
   if (status !== 0) {
@@ -58,8 +58,12 @@ function run(command, ...args) {
   return stdout;
 }
 
-function reactNative(...args) {
-  return run(process.execPath, 'node_modules/react-native/cli.js', ...args);
+function reactNative(args, env) {
+  return run(
+    process.execPath,
+    ['node_modules/react-native/cli.js', ...args],
+    env,
+  );
 }
 
 async function checkSource() {
@@ -77,7 +81,7 @@ async function checkSource() {
 
 /** Gives the linked packages. */
 function checkAutolinking() {
-  const { dependencies, project } = JSON.parse(reactNative('config'));
+  const { dependencies, project } = JSON.parse(reactNative(['config']));
   check(
     project.android?.packageName === 'hk.lifeq.app' && project.ios,
     'the native projects were not found',
@@ -94,7 +98,11 @@ function checkAutolinking() {
 
 function checkCodegen(linked) {
   const output = join(scratch, 'codegen');
-  reactNative('codegen', '--platform', 'all', '--outputPath', output);
+  // It leaves a temporary folder behind for each library.
+  reactNative(['codegen', '--platform', 'all', '--outputPath', output], {
+    TMPDIR: scratch,
+    TEMP: scratch,
+  });
   const written = readdirSync(output, { recursive: true }).join('\n');
   const specs = linked
     .map(name => readJson(`node_modules/${name}/package.json`).codegenConfig)
@@ -128,17 +136,16 @@ function checkBundle(platform, linked) {
   const bundle = join(scratch, `${platform}.js`);
   const bytecode = join(scratch, `${platform}.hbc`);
   // prettier-ignore
-  reactNative(
+  reactNative([
     'bundle', '--platform', platform, '--entry-file', 'index.js',
     '--dev', 'false', '--minify', 'false',
     '--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`,
-  );
+  ]);
   // The flags of Gradle's release build, which move debug data into a source map.
   // prettier-ignore
-  run(
-    `node_modules/hermes-compiler/hermesc/${HERMESC}`,
+  run(`node_modules/hermes-compiler/hermesc/${HERMESC}`, [
     '-w', '-O', '-output-source-map', '-emit-binary', '-out', bytecode, bundle,
-  );
+  ]);
 
   const sources = readJson(`${bundle}.map`).sources.map(path =>
     relative('.', path).replaceAll('\\', '/'),

@@ -69,7 +69,15 @@ export async function startServerProcess(extraEnv = {}, options: Launch = {}) {
     return run.exited;
   }
 
-  await start();
+  /** Stops it, and removes the folder if it made one. */
+  async function remove() {
+    await stop('SIGKILL');
+    if (ownFolder) {
+      rmSync(ownFolder, { recursive: true, force: true });
+    }
+  }
+
+  await start().catch(error => remove().then(() => Promise.reject(error)));
   return {
     ...peopleOf(
       () => origin,
@@ -81,12 +89,6 @@ export async function startServerProcess(extraEnv = {}, options: Launch = {}) {
     restart: (signal?: string) => stop(signal).then(start),
     pid: () => run.child.pid,
     output: () => run.output,
-    /** Stops it, and removes the folder if it made one. */
-    async remove() {
-      await stop('SIGKILL');
-      if (ownFolder) {
-        rmSync(ownFolder, { recursive: true, force: true });
-      }
-    },
+    remove,
   };
 }
