@@ -5,13 +5,16 @@ import { setFlagsFromString } from 'node:v8';
 
 import closeWithGrace from 'close-with-grace';
 
+import { version } from '../package.json';
 import { startServer } from './server';
 import { readSettings, type Settings } from './settings';
-import { StartupError } from './startup-error';
+import { reasonOf, StartupError } from './startup-error';
+import { warnOfFaultySettings } from './try-settings';
 
 const USAGE = `Usage: hk-life-q [serve] [--demo]
        hk-life-q backup FILE
        hk-life-q restore FILE
+       hk-life-q --version
 Settings are environment variables, such as PORT, DATA_DIR and DATABASE_URL.`;
 
 function howToSignIn({
@@ -40,7 +43,9 @@ async function serve(settings: Settings): Promise<void> {
     await stop();
   });
   console.log(`Hong Kong Life Q is running at ${origin}/app/`);
-  if (!settings.production) {
+  if (settings.production) {
+    await warnOfFaultySettings(services);
+  } else {
     console.log(howToSignIn(settings));
   }
 }
@@ -50,12 +55,15 @@ async function run(): Promise<void> {
     options: {
       demo: { type: 'boolean' },
       help: { type: 'boolean', short: 'h' },
+      version: { type: 'boolean', short: 'v' },
     },
     allowPositionals: true,
   });
   const [command = 'serve', file, surplus] = positionals;
   if (values.help) {
     console.log(USAGE);
+  } else if (values.version) {
+    console.log(version);
   } else if (command === 'serve' && !file) {
     await serve(readSettings(process.env, values.demo));
   } else if (
@@ -74,13 +82,21 @@ async function run(): Promise<void> {
   }
 }
 
-run().catch((error: NodeJS.ErrnoException) => {
-  // A failed query's own message quotes its values, which may be members' words.
-  const { message } = error.cause instanceof Error ? error.cause : error;
-  console.error(
-    error.code === 'EADDRINUSE'
-      ? 'That port is in use. Set another PORT.'
-      : message,
+const ADVICE: Record<string, string> = {
+  EADDRINUSE: 'That port is in use. Set another PORT.',
+  ERR_PARSE_ARGS_UNKNOWN_OPTION: USAGE,
+};
+
+function explain(error: NodeJS.ErrnoException): string {
+  const message = reasonOf(error);
+  const isListening = ['listen', 'getaddrinfo'].includes(error.syscall ?? '');
+  return (
+    ADVICE[error.code ?? ''] ??
+    (isListening ? `Cannot listen on that HOST and PORT: ${message}` : message)
   );
+}
+
+run().catch(error => {
+  console.error(explain(error));
   process.exit(1);
 });

@@ -36,7 +36,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     files,
     log,
     live: await createLive(database.pool, log),
-    messenger: createMessenger(settings),
+    messenger: await createMessenger(settings),
     throttle: createThrottle(settings.RATE_LIMITS === 'on'),
     publicUrl: () => settings.PUBLIC_URL ?? app.listeningOrigin,
   };

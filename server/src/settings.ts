@@ -1,60 +1,150 @@
+import { isIP } from 'node:net';
+
 import { Email } from '@hk-life-q/contract';
 import { z } from 'zod';
 
 import { WEB_BUILD_DIR } from './paths';
 import { StartupError } from './startup-error';
 
-function address(protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> {
+type Address = {
+  protocol: RegExp;
+  example: string;
+  fits?: (url: URL) => boolean;
+};
+
+function address({
+  protocol,
+  example,
+  fits = () => true,
+}: Address): z.ZodOptional<z.ZodURL> {
+  const hint = example.includes('@')
+    ? ', with any # / ? or % in the password percent-encoded'
+    : '';
+  const error = `must be an address such as ${example}${hint}`;
   return z
-    .url({ protocol, error: `must be an address such as ${example}` })
+    .url({ protocol, error, abort: true })
+    .refine(text => {
+      const url = new URL(text);
+      // A password that was not encoded can spill into these and still parse.
+      return !url.hash && !url.pathname.includes('@') && fits(url);
+    }, error)
     .optional();
 }
 
-function commaList(item: RegExp, example: string): z.ZodType<string[], string> {
-  const error = `must be a comma-separated list such as ${example}`;
+function commaList(
+  item: z.ZodType<string, string>,
+  example: string,
+): z.ZodType<string[], string> {
   return z
     .string()
-    .transform(list => list.split(',').map(part => part.trim()))
-    .pipe(z.array(z.string().regex(item, error)));
+    .transform(list => list.split(/[\s,]+/).filter(Boolean))
+    .refine(
+      items => items.length > 0 && z.array(item).safeParse(items).success,
+      `must be a comma-separated list such as ${example}`,
+    );
 }
 
-const Environment = z.object({
-  NODE_ENV: z.string().optional(),
-  PORT: z.coerce
-    .number('must be a number')
+function wholeNumber(max: number): z.ZodCoercedNumber {
+  return z.coerce
+    .number(`must be a whole number from 0 to ${max}`)
     .int()
     .min(0)
-    .max(65_535)
-    .default(3000),
-  HOST: z.string().default('127.0.0.1'),
+    .max(max);
+}
+
+function choice<const Choices extends [string, ...string[]]>(
+  ...choices: Choices
+): z.ZodType<Choices[number], string> {
+  return z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(choices, `must be one of ${choices.join(', ')}`));
+}
+
+const WEB = /^https?$/;
+
+const Environment = z.object({
+  NODE_ENV: z.string().toLowerCase().optional(),
+  PORT: wholeNumber(65_535).default(3000),
+  HOST: z
+    .string()
+    .refine(
+      host => isIP(host) > 0 || z.hostname().safeParse(host).success,
+      'must be an address with no port, such as 127.0.0.1 or 0.0.0.0',
+    )
+    .default('127.0.0.1'),
   DATA_DIR: z.string().default('.data'),
   WEB_DIR: z.string().default(WEB_BUILD_DIR),
-  DATABASE_URL: address(
-    /^postgres(ql)?$/,
-    'postgres://user:password@host/database',
-  ),
-  PUBLIC_URL: address(/^https?$/, 'https://example.com'),
-  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host'),
-  SMS_WEBHOOK_URL: address(/^https?$/, 'https://example.com/send'),
+  DATABASE_URL: address({
+    protocol: /^postgres(ql)?$/,
+    example: 'postgres://user:password@host/database',
+  }),
+  PUBLIC_URL: address({
+    protocol: WEB,
+    example: 'https://example.com, with no path',
+    fits: url => url.pathname === '/',
+  }),
+  SMTP_URL: address({
+    protocol: /^smtps?$/,
+    example: 'smtps://user:password@host',
+  }),
+  SMS_WEBHOOK_URL: address({
+    protocol: WEB,
+    example:
+      'https://example.com/send, with no password (use SMS_WEBHOOK_TOKEN)',
+    fits: url => !url.username && !url.password,
+  }),
   SMS_WEBHOOK_TOKEN: z.string().optional(),
-  SMS_COUNTRY_CODES: commaList(/^\+?\d{1,3}$/, '852,853').default(['852']),
-  SMS_DAILY_CAP: z.coerce.number('must be a number').int().min(0).default(1000),
-  S3_URL: address(/^https?$/, 'https://ACCESS_KEY:SECRET@host/bucket'),
+  SMS_COUNTRY_CODES: commaList(
+    z.string().regex(/^\+?[1-9]\d{0,2}$/),
+    '852,853',
+  ).default(['852']),
+  SMS_DAILY_CAP: wholeNumber(10_000_000).default(1000),
+  S3_URL: address({
+    protocol: WEB,
+    example: 'https://ACCESS_KEY:SECRET@host/bucket',
+    fits: url => Boolean(url.username && url.password),
+  }),
+  SENTRY_DSN: address({ protocol: WEB, example: 'https://KEY@host/1' }),
   TRUST_PROXY: commaList(
-    /^(loopback|[\da-f.:]+(\/\d+)?)$/i,
+    z.union([
+      z.literal('loopback'),
+      z.ipv4(),
+      z.ipv6(),
+      z.cidrv4(),
+      z.cidrv6(),
+    ]),
     'loopback,10.0.0.0/8',
   ).optional(),
-  IOS_APP_ID: z.string().optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(
+      /^[A-Z\d]{10}\.\S+$/,
+      'must start with the team, as TEAM123456.hk.lifeq.app',
+    )
+    .optional(),
   ANDROID_APP_ID: z.string().default('hk.lifeq.app'),
-  ANDROID_CERT_SHA256: commaList(
-    /^([\dA-F]{2}:){31}[\dA-F]{2}$/,
-    'AB:CD:… (32 pairs)',
-  ).optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .toUpperCase()
+    .pipe(
+      commaList(
+        z.string().regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/),
+        'AB:CD:… (32 pairs)',
+      ),
+    )
+    .optional(),
   ADMIN_EMAIL: Email.default('admin@example.com'),
   CONTACT_EMAIL: Email.optional(),
-  MAIL_FROM: Email.optional(),
-  RATE_LIMITS: z.enum(['on', 'off']).default('on'),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).optional(),
+  MAIL_FROM: z
+    .string()
+    .refine(
+      from => Email.safeParse(/<(.*)>$/.exec(from)?.[1] ?? from).success,
+      'must be one address, as mail@example.com or Life Q <mail@example.com>',
+    )
+    .optional(),
+  RATE_LIMITS: choice('on', 'off').default('on'),
+  LOG_LEVEL: choice('silent', 'error', 'warn', 'info').optional(),
 });
 
 const NEEDED_IN_PRODUCTION = [
@@ -71,12 +161,17 @@ export type Settings = z.output<typeof Environment> & {
   demo: boolean;
 };
 
+/** Some launchers pass on a file's quotes and Windows line ends as part of the value. */
+function unwrap(value = ''): string | undefined {
+  return value.trim().replace(/^(["'])(.*)\1$/, '$2') || undefined;
+}
+
 export function readSettings(
   environment: Record<string, string | undefined>,
   demo = false,
 ): Settings {
   const given = Object.fromEntries(
-    Object.entries(environment).filter(([, value]) => value?.trim()),
+    Object.entries(environment).map(([name, value]) => [name, unwrap(value)]),
   );
   const { data, error } = Environment.safeParse(given);
   if (error) {

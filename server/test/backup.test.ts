@@ -125,6 +125,14 @@ test('nothing is overwritten: neither a database with accounts nor an earlier ba
     code: 1,
     output: expect.stringContaining('holds no database'),
   });
+  if (POSTGRES_URL) {
+    expect(await run(await emptyStorage(), 'backup', `${file}2`)).toMatchObject(
+      {
+        code: 1,
+        output: expect.stringContaining('No server has run'),
+      },
+    );
+  }
 });
 
 test.each([

@@ -213,6 +213,10 @@ test('the sweep removes old uploads that nothing lists, and spares the rest', as
   );
   const fresh = await uploaded();
 
+  const storeAway = { remove: () => Promise.reject(new Error('away')) };
+  await expect(
+    sweepUploads({ ...server.services, files: storeAway }),
+  ).rejects.toThrow('away');
   await sweepUploads(server.services);
   const kept = await Promise.all(
     [stray, drafted, attached, fresh].map(({ url }) =>

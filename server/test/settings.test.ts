@@ -15,12 +15,42 @@ test.each([
   ['PORT', 'eighty'],
   ['PORT', '70000'],
   ['DATABASE_URL', 'mysql://localhost/db'],
+  ['DATABASE_URL', 'postgres://user:123#abc@host/db'],
+  ['DATABASE_URL', 'postgres://user:123/abc@host/db'],
   ['PUBLIC_URL', 'example.com'],
+  ['PUBLIC_URL', 'https://example.com/life-q'],
+  ['HOST', '127.0.0.1:3000'],
+  ['TRUST_PROXY', '1'],
+  ['TRUST_PROXY', '10.0.0.0/88'],
+  ['S3_URL', 'https://host/bucket'],
+  ['SMS_WEBHOOK_URL', 'https://user:password@host/send'],
+  ['IOS_APP_ID', 'hk.lifeq.app'],
+  ['MAIL_FROM', 'Life Q'],
   ['SMTP_URL', 'mail.example.com'],
   ['ADMIN_EMAIL', 'admin'],
   ['RATE_LIMITS', 'maybe'],
 ])('a bad %s is named', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(`Bad setting ${name}`);
+});
+
+test('quotes, line ends and capitals make no difference', () => {
+  expect(
+    readSettings({
+      PORT: '"8080"\r',
+      HOST: ' :: ',
+      RATE_LIMITS: 'OFF',
+      ADMIN_EMAIL: "'Mei@Example.com'",
+      MAIL_FROM: '"Life Q" <mail@example.com>',
+      TRUST_PROXY: 'loopback 10.0.0.0/8,',
+    }),
+  ).toMatchObject({
+    PORT: 8080,
+    HOST: '::',
+    RATE_LIMITS: 'off',
+    ADMIN_EMAIL: 'mei@example.com',
+    MAIL_FROM: '"Life Q" <mail@example.com>',
+    TRUST_PROXY: ['loopback', '10.0.0.0/8'],
+  });
 });
 
 test('production names what it lacks, and refuses --demo', () => {

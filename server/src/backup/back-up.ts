@@ -1,16 +1,17 @@
 import { createWriteStream } from 'node:fs';
-import { link, rm } from 'node:fs/promises';
+import { rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import { constants, createGzip } from 'node:zlib';
 
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import { pack } from 'tar-stream';
 
 import { rowsOf, type Db } from '../db/database';
 import { schemaVersion } from '../db/migrations';
 import { media } from '../db/schema';
 import { thumbnailKey } from '../media/stored-files';
+import { DISCARDED } from '../media/sweep-uploads';
 import { StartupError } from '../startup-error';
 import type { Storage } from '../storage';
 import {
@@ -51,8 +52,13 @@ async function addRows(
   };
   await add(MANIFEST_NAME, JSON.stringify(manifest));
 
-  for (const table of tablesInLoadOrder()) {
-    progress.start(table, await db.$count(sql`${sql.identifier(table)}`));
+  const tables = tablesInLoadOrder();
+  let total = 0;
+  for (const table of tables) {
+    total += await db.$count(sql`${sql.identifier(table)}`);
+  }
+  progress.start('rows', total);
+  for (const table of tables) {
     await db.execute(
       sql`declare reading no scroll cursor for select to_json(stored)::text as row from ${sql.identifier(table)} stored`,
     );
@@ -91,10 +97,12 @@ async function addMedia(
       const bytes = await files.get(key).catch(() => undefined);
       if (bytes) {
         await add(`media/${key}`, bytes);
-      } else if (await database.db.$count(media, eq(media.id, id))) {
-        // Had the row gone too, a running server would merely have swept it since the snapshot.
+      } else if (
+        await database.db.$count(media, and(eq(media.id, id), not(DISCARDED)))
+      ) {
+        // Otherwise a running server has merely swept it since the snapshot.
         throw new StartupError(
-          `The media store cannot give the file ${key}. No backup was written.`,
+          `The media store cannot give the file ${key}. Set DATA_DIR or S3_URL as the server has them. No backup was written.`,
         );
       }
     }
@@ -102,7 +110,7 @@ async function addMedia(
   }
 }
 
-/** The file appears only once it is whole, and never in place of another. */
+/** The file appears only once it is whole. */
 export async function backUp(
   storage: Storage,
   file: string,
@@ -129,7 +137,7 @@ export async function backUp(
       pipeline(archive, createGzip({ level: constants.Z_BEST_SPEED }), output),
       fill(),
     ]);
-    await link(partial, file);
+    await rename(partial, file);
   } finally {
     archive.destroy();
     await rm(partial, { force: true });

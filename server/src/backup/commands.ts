@@ -3,6 +3,7 @@ import { dirname, join } from 'node:path';
 
 import { SingleBar } from 'cli-progress';
 
+import { chatRooms, users } from '../db/schema';
 import { createLog } from '../log';
 import type { Settings } from '../settings';
 import { StartupError } from '../startup-error';
@@ -24,12 +25,12 @@ async function showingProgress<Result>(
   }).finally(() => bar.stop());
 }
 
-async function withStorage(
+async function withStorage<Result>(
   settings: Settings,
-  work: (storage: Storage, progress: Progress) => Promise<void>,
-): Promise<void> {
+  work: (storage: Storage, progress: Progress) => Promise<Result>,
+): Promise<Result> {
   const storage = await openStorage(settings, createLog(settings.LOG_LEVEL));
-  await showingProgress(progress => work(storage, progress)).finally(
+  return showingProgress(progress => work(storage, progress)).finally(
     storage.close,
   );
 }
@@ -43,7 +44,7 @@ export async function backUpCommand(
       `${file} must be a new file in a folder that exists.`,
     );
   }
-  // A mistyped folder would otherwise give a flawless backup of nothing.
+  // A mistyped folder or database would otherwise give a flawless backup of nothing.
   if (
     !settings.DATABASE_URL &&
     !existsSync(join(settings.DATA_DIR, LOCAL_DATABASE_FOLDER))
@@ -52,16 +53,26 @@ export async function backUpCommand(
       `${settings.DATA_DIR} holds no database. Set DATA_DIR or DATABASE_URL as the server has them.`,
     );
   }
-  await withStorage(settings, (storage, progress) =>
-    backUp(storage, file, progress),
-  );
-  console.log(`Backed up to ${file}`);
+  const accounts = await withStorage(settings, async (storage, progress) => {
+    const { db } = storage.database;
+    if ((await db.$count(chatRooms)) === 0) {
+      throw new StartupError(
+        'No server has run on this database. Set DATABASE_URL as the server has it.',
+      );
+    }
+    await backUp(storage, file, progress);
+    return db.$count(users);
+  });
+  console.log(`Backed up to ${file} (accounts: ${accounts})`);
 }
 
 export async function restoreCommand(
   settings: Settings,
   file: string,
 ): Promise<void> {
+  if (!existsSync(file)) {
+    throw new StartupError(`There is no file ${file}.`);
+  }
   const manifest = await showingProgress(progress =>
     checkBackup(file, progress),
   );

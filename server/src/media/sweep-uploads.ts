@@ -15,6 +15,9 @@ const listedByDraft = sql`exists (
     and ${drafts.images} @> jsonb_build_array(jsonb_build_object('id', ${media.id}))
 )`;
 
+/** With no owner, an upload can never be attached, so its files may go. */
+export const DISCARDED = sql`(not ${media.attached} and ${isNull(media.ownerId)} and not ${keptByReport()})`;
+
 /** Removes uploads that nothing lists. Resolves to whether there may be more. */
 export async function sweepUploads({ db, files }: Services): Promise<boolean> {
   const unwanted = and(
@@ -29,12 +32,23 @@ export async function sweepUploads({ db, files }: Services): Promise<boolean> {
     .where(unwanted)
     .limit(BATCH_SIZE)
     .for('update', { skipLocked: true });
-  const swept = await db
-    .delete(media)
+  const discarded = await db
+    .update(media)
+    .set({ ownerId: null })
     .where(inArray(media.id, batch))
-    .returning({ storageKey: media.storageKey });
-  for (const { storageKey } of swept) {
+    .returning({ id: media.id, storageKey: media.storageKey });
+  if (discarded.length === 0) {
+    return false;
+  }
+  // The rows go last, so that files are tried again if the store is away.
+  for (const { storageKey } of discarded) {
     await removeFiles(files, storageKey);
   }
-  return swept.length === BATCH_SIZE;
+  await db.delete(media).where(
+    inArray(
+      media.id,
+      discarded.map(({ id }) => id),
+    ),
+  );
+  return discarded.length === BATCH_SIZE;
 }

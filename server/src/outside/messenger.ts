@@ -1,8 +1,6 @@
 import { appendFile, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { createTransport } from 'nodemailer';
-
 import type { Settings } from '../settings';
 
 export type SignInMessage = {
@@ -14,20 +12,29 @@ export type SignInMessage = {
 };
 type Send = (message: SignInMessage) => Promise<void>;
 
-/** `phone` is absent when this server cannot send texts. */
-export type Messenger = { email: Send; phone?: Send };
+export type Messenger = {
+  email: Send;
+  /** Signs in to the mail server, if there is one, and sends nothing. */
+  tryEmail?(): Promise<unknown>;
+  /** Absent when this server cannot send texts. */
+  phone?: Send;
+};
 
 const SEND_TIMEOUT_MS = 8_000;
 
-function viaSmtp(url: string, from: string): Send {
+async function viaSmtp(url: string, from: string): Promise<Messenger> {
+  const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url,
     connectionTimeout: SEND_TIMEOUT_MS,
     greetingTimeout: SEND_TIMEOUT_MS,
     socketTimeout: SEND_TIMEOUT_MS,
   });
-  return async ({ to, subject, text }) => {
-    await transport.sendMail({ from, to, subject, text });
+  return {
+    async email({ to, subject, text }) {
+      await transport.sendMail({ from, to, subject, text });
+    },
+    tryEmail: () => transport.verify(),
   };
 }
 
@@ -64,13 +71,16 @@ function viaTerminal(folder: string): Send {
   };
 }
 
-export function createMessenger(settings: Settings): Messenger {
+export async function createMessenger(settings: Settings): Promise<Messenger> {
   const terminal = viaTerminal(settings.DATA_DIR);
   const localPhone = settings.SMTP_URL ? undefined : terminal;
   return {
-    email: settings.SMTP_URL
-      ? viaSmtp(settings.SMTP_URL, settings.MAIL_FROM ?? settings.CONTACT_EMAIL)
-      : terminal,
+    ...(settings.SMTP_URL
+      ? await viaSmtp(
+          settings.SMTP_URL,
+          settings.MAIL_FROM ?? settings.CONTACT_EMAIL,
+        )
+      : { email: terminal }),
     phone: settings.SMS_WEBHOOK_URL
       ? viaGateway(settings.SMS_WEBHOOK_URL, settings.SMS_WEBHOOK_TOKEN)
       : localPhone,

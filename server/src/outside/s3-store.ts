@@ -30,9 +30,12 @@ export function s3Store(address: string): FileStore {
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     if (!response.ok) {
-      throw Object.assign(new Error('The media store refused'), {
-        code: response.status,
-      });
+      throw Object.assign(
+        new Error(`The media store answered ${response.status}`),
+        {
+          code: response.status,
+        },
+      );
     }
     return bytes;
   }

@@ -44,6 +44,42 @@ test('a database from a newer release is refused', PATIENCE, async () => {
   expect(await refusalOf(env)).toContain('comes from a newer release');
 });
 
+test.runIf(POSTGRES_URL)(
+  'in production, a mail server and folders that do not work are named at start',
+  PATIENCE,
+  async () => {
+    const env = await storageForTest();
+    const mail = Object.assign(await startMailServer(), { isDown: true });
+    const server = await serverForTest({
+      ...env,
+      NODE_ENV: 'production',
+      PUBLIC_URL: 'https://life-q.example',
+      ADMIN_EMAIL: 'mei@example.com',
+      SMTP_URL: mail.url,
+      DATA_DIR: 'package.json',
+      WEB_DIR: env.DATA_DIR,
+    });
+    await expect
+      .poll(() =>
+        server
+          .output()
+          .match(/(?<=Check )\w+/g)
+          ?.sort(),
+      )
+      .toEqual(['DATA_DIR', 'SMTP_URL', 'WEB_DIR']);
+    expect(await server.guest.outcome('GET /health')).toBe('200');
+  },
+);
+
+test.runIf(POSTGRES_URL)(
+  'a database that is not in UTF-8 is refused',
+  PATIENCE,
+  async () => {
+    const env = await storageForTest({ encoding: 'SQL_ASCII' });
+    expect(await refusalOf(env)).toContain('its encoding is SQL_ASCII');
+  },
+);
+
 test(
   'on SIGTERM a request under way is finished, sockets are let go, and the exit is clean',
   PATIENCE,

@@ -16,7 +16,10 @@ async function onPostgres(statement: string) {
 }
 
 /** The settings of an unused database and data folder, and a way to remove them. */
-export async function freshStorage({ local = !POSTGRES_URL } = {}) {
+export async function freshStorage({
+  local = !POSTGRES_URL,
+  encoding = 'UTF8',
+} = {}) {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'life-q-'));
   const removeFolder = () => rm(DATA_DIR, { recursive: true, force: true });
   if (local) {
@@ -24,7 +27,9 @@ export async function freshStorage({ local = !POSTGRES_URL } = {}) {
     return { env: { DATA_DIR }, remove: removeFolder };
   }
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await onPostgres(`create database ${name}`);
+  await onPostgres(
+    `create database ${name} encoding ${encoding} template template0`,
+  );
   return {
     env: { DATA_DIR, DATABASE_URL: new URL(`/${name}`, POSTGRES_URL).href },
     remove: () =>
