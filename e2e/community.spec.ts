@@ -13,7 +13,7 @@ async function addPhoto(page, scope, description: string) {
     mimeType: 'image/jpeg',
     buffer: await aPicture().jpeg().toBuffer(),
   });
-  await field(scope, /^Image 1 of 1/).fill(description);
+  await field(scope, /1 of 1, description/).fill(description);
 }
 
 async function write(page, words: string) {

@@ -11,6 +11,8 @@ export async function openPhone(browser: Browser, origin, person, options) {
     baseURL: `${origin}/app/`,
     ...options,
   });
+  // tsx wraps named functions in this helper, also those that are sent to the page.
+  await context.addInitScript('window.__name = named => named');
   await makeCuttable(context);
   const page = await context.newPage();
   // Either way it ends on the server's origin, where storage can be reached.
