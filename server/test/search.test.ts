@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { articles, blocks, posts, searchEntries } from '../src/db/schema';
@@ -180,6 +181,32 @@ describe('finding', () => {
     }
     expect(seen.length).toBeGreaterThan(50);
     expect(new Set(seen).size).toBe(seen.length);
+  });
+
+  test('a common word gives its newest matches, however far apart they lie in the order', async () => {
+    const { db } = server.services;
+    const ids = [];
+    for (let count = 0; count < 100; count++) {
+      // Gaps of every size, as chat and notices leave between texts.
+      await db.execute(
+        sql`select setval('row_order', nextval('row_order') + ${(count % 7) ** 5 * (100 - count)})`,
+      );
+      ids.unshift(
+        (
+          await store(posts, 'post', {
+            authorId: asker.id,
+            body: 'lemur',
+            fingerprint: '',
+          })
+        ).id,
+      );
+    }
+    await countNewTerms(server.services);
+    for (const id of ids.splice(10, 5)) {
+      await server.setVisibility('post', id, 'hidden');
+    }
+    const found = await search(writer, 'lemur', { type: 'posts', limit: 50 });
+    expect(idsOf(found.posts)).toEqual(ids.slice(0, 50));
   });
 
   test('entries written under another glossary are rewritten after a start', async () => {

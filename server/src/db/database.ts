@@ -56,8 +56,8 @@ export function isUnreachable(error: unknown): boolean {
 const AFTER_A_FAILURE = '25P02';
 
 /**
- * Runs independent steps of a transaction in one round trip. Unlike `Promise.all` it waits
- * for them all, so that none is still writing after the rollback.
+ * Starts steps of a transaction in one round trip, in the order given. Unlike `Promise.all` it
+ * waits for them all, so that none is still writing after the rollback.
  */
 export async function together<Steps extends unknown[]>(
   ...steps: Steps

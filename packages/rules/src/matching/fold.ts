@@ -69,18 +69,27 @@ export function foldText(text: string): string {
 /** Offsets in UTF-16 code units, as `slice` takes them. */
 export type TextRange = { start: number; end: number };
 
+function foldsUnitForUnit(table: Uint16Array, text: string): boolean {
+  for (let at = 0; at < text.length; at++) {
+    if (foldUnit(table, text.charCodeAt(at)) === NOT_ONE_UNIT) {
+      return false;
+    }
+  }
+  return true;
+}
+
 /** Turns ranges of `foldText(text)` into the ranges of `text` that they came from. */
 export function unfoldRanges<Range extends TextRange>(
   text: string,
   ranges: readonly Range[],
 ): Range[] {
-  if (ranges.length === 0) {
-    return [];
-  }
   const table = unitTable();
+  const lastEnd = ranges.reduce((last, { end }) => Math.max(last, end), 0);
+  if (foldsUnitForUnit(table, text.slice(0, lastEnd + 1))) {
+    return [...ranges];
+  }
   const starts: number[] = [];
   const ends: number[] = [];
-  const lastEnd = ranges.reduce((last, { end }) => Math.max(last, end), 0);
   let offset = 0;
   while (offset < text.length && ends.length <= lastEnd) {
     const start = offset;

@@ -41,16 +41,25 @@ function keyOfWord(word: string): string {
   );
 }
 
+export const isCommonHan = (unit: number): boolean =>
+  unit >= 0x3400 && unit < 0xa000;
+
 export function tokenize(folded: string): Token[] {
   const tokens: Token[] = [];
   let previousEnd = 0;
   let afterCharacter = false;
   let isJoined = false;
-  TOKEN.lastIndex = 0;
-  for (let found = TOKEN.exec(folded); found; found = TOKEN.exec(folded)) {
-    const text = found[0];
-    const start = found.index;
-    const isCharacter = found[1] !== undefined;
+  while (previousEnd < folded.length) {
+    // Most tokens are a common Chinese character, which needs no pattern.
+    const isHan = isCommonHan(folded.charCodeAt(previousEnd));
+    TOKEN.lastIndex = previousEnd;
+    const found = isHan ? undefined : TOKEN.exec(folded);
+    if (found === null) {
+      break;
+    }
+    const text = found?.[0] ?? folded.charAt(previousEnd);
+    const start = found?.index ?? previousEnd;
+    const isCharacter = !found || found[1] !== undefined;
     if (start > previousEnd) {
       isJoined &&=
         !(isCharacter && afterCharacter) &&
@@ -62,7 +71,7 @@ export function tokenize(folded: string): Token[] {
       tokens.push({
         key: isCharacter
           ? text
-          : (found[2]?.replace(/,/g, '').slice(0, MAX_WORD_LENGTH) ??
+          : (found?.[2]?.replace(/,/g, '').slice(0, MAX_WORD_LENGTH) ??
             keyOfWord(text)),
         start,
         end: previousEnd,

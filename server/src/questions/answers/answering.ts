@@ -123,8 +123,8 @@ export function answerQuestion(
         ...content,
         shadowed: question.askerBlocksViewer,
       };
-      await insertAnswer(tx.db, answer);
       await together(
+        insertAnswer(tx.db, answer),
         publish(tx, question, answer),
         answer.shadowed || makeItCount(tx, question, answer),
       );
