@@ -76,6 +76,7 @@ describe('as an operator sets it up', () => {
     SMS_WEBHOOK_TOKEN: 'gateway-token',
     SMS_COUNTRY_CODES: '852, +853',
     SMS_DAILY_CAP: '3',
+    SENTRY_DSN: 'https://key@crashes.example/1',
     IOS_APP_ID: 'TEAM123456.hk.lifeq.app',
     ANDROID_CERT_SHA256: FINGERPRINT,
   }));
@@ -99,6 +100,13 @@ describe('as an operator sets it up', () => {
       '429 texts_used_up',
     ]);
     expect(gatewayTokens).toEqual(Array(3).fill('Bearer gateway-token'));
+  });
+
+  test('the browser may send crash reports to that host', async () => {
+    const { headers } = await server.guest.call('GET /app/');
+    expect(headers.get('content-security-policy')).toMatch(
+      /connect-src [^;]* https:\/\/crashes\.example;/,
+    );
   });
 
   test('both phone systems are told that the app opens the links', async () => {

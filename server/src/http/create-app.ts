@@ -41,6 +41,23 @@ function sendFailure(
   reply.status(failure.status).type('application/json').send(failure.reply);
 }
 
+type RouteSchema = { schema: z.ZodType; httpPart?: string };
+
+function compileValidator({
+  schema,
+  httpPart = 'body',
+}: RouteSchema): (value: unknown) => object {
+  return value => ({ value: validate(schema, value ?? undefined, httpPart) });
+}
+
+/** Parsing drops any field that the contract does not list. */
+function compileSerializer({
+  schema,
+}: RouteSchema): (value: unknown) => string {
+  let compiled: z.ZodType | undefined;
+  return value => JSON.stringify((compiled ??= z.compile(schema)).parse(value));
+}
+
 /** Everything about HTTP that is the same for every route. */
 export async function createApp({
   settings,
@@ -57,18 +74,15 @@ export async function createApp({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendFailure,
+    // Given here, they keep Fastify from loading its own. Its types know only those.
+    schemaController: {
+      compilersFactory: {
+        buildValidator: (() => compileValidator) as never,
+        buildSerializer: (() => compileSerializer) as never,
+      },
+    },
   });
 
-  app.setValidatorCompiler<z.ZodType>(
-    ({ schema, httpPart = 'body' }) =>
-      value => ({ value: validate(schema, value ?? undefined, httpPart) }),
-  );
-  // Parsing drops any field that the contract does not list.
-  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
-    let compiled: z.ZodType | undefined;
-    return value =>
-      JSON.stringify((compiled ??= z.compile(schema)).parse(value));
-  });
   app.setErrorHandler(sendFailure);
   app.setNotFoundHandler((request, reply) =>
     sendFailure(new Refusal(404, 'not_found'), request, reply),
@@ -97,13 +111,16 @@ export async function createApp({
     done();
   });
 
+  const crashReports = settings.SENTRY_DSN
+    ? [new URL(settings.SENTRY_DSN).origin]
+    : [];
   const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         // The browser's voice encoder is WebAssembly in a worker, and private media is shown from blobs.
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         workerSrc: ["'self'", 'blob:'],
-        connectSrc: ["'self'", 'blob:', 'data:'],
+        connectSrc: ["'self'", 'blob:', 'data:', ...crashReports],
         imgSrc: ["'self'", 'blob:', 'data:'],
         mediaSrc: ["'self'", 'blob:'],
         styleSrc: ["'self'", "'unsafe-inline'"],
