@@ -9,11 +9,15 @@ type Page = {
   links: { label: string; href: string }[];
 };
 
-// System colours follow light and dark with no theme of their own.
-const STYLE = `:root{color-scheme:light dark}
-body{font:1.0625rem/1.6 system-ui,sans-serif;max-width:24rem;margin:15vh auto;padding:0 1.25rem}
-a{display:block;margin-top:.75rem;padding:.75rem;border:1px solid;border-radius:.5rem;color:inherit;font-weight:600;text-align:center;text-decoration:none}
-a:first-of-type{background:CanvasText;color:Canvas}`;
+// The app's default palette, written out, since the page runs none of its code.
+const STYLE = `:root{color-scheme:light dark;--ground:hsl(152 25% 98%);--text:hsl(152 12% 12%);--muted:hsl(152 8% 37%);--primary:hsl(152 46% 31%);--on-primary:#fff}
+@media(prefers-color-scheme:dark){:root{--ground:hsl(152 10% 8%);--text:hsl(152 18% 96%);--muted:hsl(152 8% 68%);--primary:hsl(152 46% 52%);--on-primary:var(--ground)}}
+body{font:1rem/1.6 system-ui,sans-serif;max-width:24rem;margin:14vh auto;padding:0 1.25rem;background:var(--ground);color:var(--text);text-align:center}
+h1{margin:.75rem 0 .5rem;font-size:1.5rem;font-weight:600;line-height:1.4;text-wrap:balance}
+p{margin:0 0 1.75rem;color:var(--muted);text-wrap:balance}
+a{display:block;margin-top:.75rem;padding:.7rem;border:1px solid var(--primary);border-radius:.5rem;color:var(--primary);font-weight:600;text-decoration:none}
+a:first-of-type{background:var(--primary);color:var(--on-primary)}
+a:active{opacity:.8}`;
 
 /** One of the few pages that stand outside the app. */
 export function sendPage(
@@ -29,7 +33,8 @@ export function sendPage(
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="robots" content="noindex">
 <title>${escapeHtml(title)}</title>
+<link rel="icon" href="/app/icon.svg">
 <style>${STYLE}</style>
-<main><h1>${escapeHtml(title)}</h1><p>${escapeHtml(text)}</p>${anchors.join('')}</main>
+<main><img src="/app/icon.svg" alt="" width="64" height="64"><h1>${escapeHtml(title)}</h1><p>${escapeHtml(text)}</p>${anchors.join('')}</main>
 </html>`);
 }

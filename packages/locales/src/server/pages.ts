@@ -3,7 +3,7 @@ import { defineMessages } from '../define-messages';
 export const pages = defineMessages({
   en: {
     signIn: {
-      title: 'Sign in to Hong Kong Life Q',
+      title: 'Sign in to Hong\u00a0Kong Life\u00a0Q',
       text: 'Choose where to sign in. You will be asked to confirm.',
       openInApp: 'Open in the app',
       openInBrowser: 'Continue in this browser',
