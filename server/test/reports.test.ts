@@ -285,6 +285,20 @@ test('an edit files another report only for a new term, or once the first was ha
   expect(await reportsAfter('招聘刷單，日賺過千')).toHaveLength(3);
 });
 
+test('restoring says when what it hangs under is still out of sight', async () => {
+  const asker = await server.member();
+  const question = await ask(asker);
+  const { id } = await answer(await server.writer(), question);
+  const restore = () =>
+    admin.ok(`PUT /admin/content/answer/${id}/visibility`, {
+      visibility: 'public',
+    });
+  await server.setVisibility('answer', id, 'hidden');
+  expect(await restore()).toEqual({ underHidden: false });
+  await asker.ok(`POST /questions/${question.id}/withdrawal`);
+  expect(await restore()).toEqual({ underHidden: true });
+});
+
 test('an author never learns who reported them', async () => {
   const [author, reporter] = [
     await server.member(),

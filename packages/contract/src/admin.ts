@@ -209,6 +209,9 @@ export const adminRoutes = defineRoutes({
     access: 'admin',
     params: z.object({ targetType: z.enum(CONTENT_TYPES), targetId: Id }),
     body: z.object({ visibility: VisibilityChoice, reason: Reason }),
-    reply: Done,
+    reply: z.object({
+      /** Something above it is hidden or withdrawn, so restoring it shows it to nobody. */
+      underHidden: z.boolean(),
+    }),
   },
 });

@@ -3,7 +3,7 @@ import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
 
 import { takeTurn } from '../db/database';
 import { NOW, reports } from '../db/schema';
-import { recordNotice } from '../writing/record-notice';
+import { notifyReporters } from '../writing/record-notice';
 import type { Write } from '../writing/write';
 
 type Target = { targetType: ReportTargetType; targetId: string };
@@ -41,25 +41,18 @@ export async function closeReports(
   which: SQL | undefined,
   status: 'actioned' | 'dismissed',
   adminId: string,
-): Promise<number> {
+): Promise<void> {
   const closed = await tx.db
     .update(reports)
     .set({ status, handledBy: adminId, handledAt: NOW })
     .where(and(which, eq(reports.status, 'open')))
-    .returning({ id: reports.id, reporterId: reports.reporterId });
-  for (const { id, reporterId } of closed) {
-    if (reporterId) {
-      await recordNotice(tx, {
-        type: 'report_result',
-        userId: reporterId,
-        targetType: 'report',
-        targetId: id,
-      });
-    }
-  }
+    .returning({ id: reports.id });
+  await notifyReporters(
+    tx,
+    closed.map(({ id }) => id),
+  );
   await forgetHandled(tx, {
     byAuthor: and(which, isNull(reports.targetAuthorId)),
     byReporter: and(which, isNull(reports.reporterId)),
   });
-  return closed.length;
 }

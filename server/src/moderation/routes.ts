@@ -50,17 +50,15 @@ export function moderationRoutes(route: Route, services: Services): void {
   route('GET /admin/hidden', ({ query }) => listHidden(services, query));
   route(
     'PUT /admin/content/:targetType/:targetId/visibility',
-    async ({ viewer, params, body }) => {
-      await write(services, tx =>
+    ({ viewer, params, body }) =>
+      write(services, tx =>
         setVisibility(
           tx,
           { adminId: viewer.id, reason: body.reason },
           params,
           body.visibility,
         ),
-      );
-      return DONE;
-    },
+      ),
   );
 
   route('GET /admin/users', ({ query }) => findUsers(services, query));

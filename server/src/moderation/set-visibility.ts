@@ -27,10 +27,12 @@ export async function setVisibility(
   mandate: Mandate,
   target: Target,
   visibility: Visibility,
-): Promise<void> {
+): Promise<{ underHidden: boolean }> {
   const { targetType, targetId } = target;
   await lockTarget(tx, target);
-  const root = found((await listChain(tx.db, targetType, targetId)).at(-1));
+  const chain = await listChain(tx.db, targetType, targetId);
+  const root = found(chain.at(-1));
+  const underHidden = chain.slice(1).some(line => line.visibility === 'hidden');
   const question =
     root.targetType === 'question'
       ? await lockQuestion(tx, CONSOLE_SIGHT, root.id)
@@ -50,7 +52,7 @@ export async function setVisibility(
     .where(and(eq(table.id, targetId), ne(table.visibility, visibility)))
     .returning({ authorId: table.authorId });
   if (!changed) {
-    return;
+    return { underHidden };
   }
   await logAct(tx, mandate, {
     act: visibility === 'hidden' ? 'hide' : 'restore',
@@ -70,6 +72,7 @@ export async function setVisibility(
       .where(eq(messages.id, targetId));
     await announceMessage(tx, found(message));
   }
+  return { underHidden };
 }
 
 export async function listHidden(

@@ -1,0 +1,220 @@
+import { randomUUID } from 'node:crypto';
+
+import { CATEGORIES } from '@hk-life-q/rules';
+import { expect, test, vi } from 'vitest';
+
+import { countStatements } from './support/count-statements';
+import { operationsOf } from './support/openapi';
+import {
+  answer,
+  aPicture,
+  ask,
+  comment,
+  followUp,
+  pick,
+  post,
+  report,
+  roomsOf,
+  say,
+} from './support/samples';
+import { useServer } from './support/test-server';
+
+// Their statements would be counted as the route's.
+vi.mock('../src/chores', () => ({ startChores: () => async () => {} }));
+
+const server = useServer();
+const WORDS = '業主唔肯退按金';
+const SAME_FOR_ANY_ROWS = [
+  'GET /about',
+  'GET /health',
+  'GET /health/live',
+  'GET /links/questions/:id',
+  'GET /links/sign-in',
+  'GET /me',
+  'GET /media/:id',
+  'GET /media/:id/thumbnail',
+];
+
+async function anImage(owner, parentType = 'question') {
+  return (await owner.upload(await aPicture().png().toBuffer(), { parentType }))
+    .body;
+}
+
+function addArticle(admin, changes) {
+  return admin.ok('POST /admin/articles', {
+    id: randomUUID(),
+    title: WORDS,
+    body: WORDS.repeat(4),
+    type: 'tip',
+    category: 'housing',
+    language: 'zh-Hant',
+    visibility: 'public',
+    sources: [],
+    ...changes,
+  });
+}
+
+/** The records whose pages are read, with a way to add a row to every list on them and around them. */
+async function buildWorld() {
+  const [admin, member, writer] = [
+    await server.admin(),
+    await server.member(),
+    await server.writer(CATEGORIES),
+  ];
+  const image = await anImage(member);
+  const question = await ask(member, { images: [image] });
+  const reply = await answer(writer, question);
+  const article = await addArticle(admin, { authorId: writer.id });
+  const posted = await post(member);
+  const filed = await report(writer, 'post', posted);
+  const rooms = await roomsOf(member);
+  const articleIds = [article.id];
+  const otherLanguages = ['en', 'zh-Hans'];
+  let round = 0;
+
+  async function grow() {
+    const other = await server.writer(['housing', CATEGORIES[++round]], WORDS);
+    const language = otherLanguages.pop();
+    const translation = language && { language, translationOf: article.id };
+    articleIds.push(
+      (await addArticle(admin, { authorId: writer.id, ...translation })).id,
+    );
+    await addArticle(admin, { authorId: writer.id });
+
+    const linked = { linkedArticleIds: articleIds.slice(-2) };
+    await followUp(member, await answer(other, question, linked));
+    await member.ok(`PATCH /questions/${question.id}`, {
+      title: `${WORDS} ${round}`,
+    });
+    await writer.ok(`PATCH /answers/${reply.id}`, {
+      body: `${WORDS.repeat(4)} ${round}`,
+    });
+    const asked = await ask(member, { images: [await anImage(member)] });
+    await pick(member, asked, await answer(writer, asked, linked));
+    await Promise.all([
+      ask(other),
+      ask(other, { category: CATEGORIES[round] }),
+    ]);
+    await member.ok(`PUT /drafts/${randomUUID()}`, {
+      title: WORDS,
+      body: '',
+      images: [await anImage(member)],
+      version: 0,
+    });
+
+    await comment(other, posted);
+    await post(other, { body: WORDS, images: [await anImage(other, 'post')] });
+    const socket = await other.connect();
+    for (const roomId of [rooms[0], rooms[round]]) {
+      await say(socket, roomId, undefined, {
+        kind: 'image',
+        mediaId: (await anImage(other, 'message')).id,
+      });
+    }
+
+    const unwanted = await post(other);
+    await report(other, 'post', posted);
+    await report(member, 'post', unwanted);
+    await server.setVisibility('post', unwanted.id, 'hidden');
+    await member.ok(`PUT /blocks/${(await server.member()).id}`);
+    await admin.ok(`PUT /admin/terms/${randomUUID()}`, {
+      term: `term${round}`,
+      action: 'report',
+    });
+  }
+
+  function requestFor({ name, parameters }) {
+    const [, area] = name.match(/(\w+)\/:id/) ?? [];
+    const { id } =
+      {
+        questions: question,
+        answers: reply,
+        articles: article,
+        posts: posted,
+        reports: filed,
+        rooms: { id: rooms[0] },
+        writers: writer,
+        media: image,
+      }[area] ?? {};
+    const values = { limit: 100, ids: articleIds.join() };
+    const query = parameters
+      .filter(
+        field =>
+          field.in === 'query' && (field.required || field.name === 'limit'),
+      )
+      .map(field => [field.name, values[field.name] ?? WORDS]);
+    const person = name.includes('/admin/')
+      ? admin
+      : /queue|answers\/:id\/versions/.test(name)
+        ? writer
+        : member;
+    return () =>
+      person.call(`${name.replace(':id', id)}?${new URLSearchParams(query)}`);
+  }
+
+  return { grow, requestFor };
+}
+
+test('no GET route makes more statements for more rows', async () => {
+  const { grow, requestFor } = await buildWorld();
+  const reads = (await operationsOf(server)).filter(({ name }) =>
+    name.startsWith('GET '),
+  );
+
+  async function readAll() {
+    const [statements, replies] = [{}, {}];
+    for (const read of reads) {
+      statements[read.name] = await countStatements(async () => {
+        const { status, bytes } = await requestFor(read)();
+        expect(status, read.name).toBeLessThan(400);
+        replies[read.name] = bytes.toString();
+      });
+    }
+    return { statements, replies };
+  }
+
+  await grow();
+  const few = await readAll();
+  for (let round = 0; round < 5; round++) {
+    await grow();
+  }
+  const many = await readAll();
+
+  expect(few.statements['GET /questions']).toBeGreaterThan(0);
+  expect(
+    Object.keys(few.statements).filter(
+      name => many.statements[name] > few.statements[name],
+    ),
+  ).toEqual([]);
+  // Every other route really read the new rows.
+  expect(
+    Object.keys(few.replies)
+      .filter(name => many.replies[name] === few.replies[name])
+      .sort(),
+  ).toEqual(SAME_FOR_ANY_ROWS);
+});
+
+test('nor does picking among answers, marking notices read or closing reports', async () => {
+  async function countsWith(rows: number) {
+    const asker = await server.member();
+    const [question, posted] = [await ask(asker), await post(asker)];
+    let given;
+    for (let row = 0; row < rows; row++) {
+      const writer = await server.writer();
+      given = await answer(writer, question);
+      await comment(writer, posted);
+      await report(writer, 'post', posted);
+    }
+    return {
+      pick: await countStatements(() => pick(asker, question, given)),
+      readAll: await countStatements(() => asker.ok('PUT /inbox/read')),
+      hide: await countStatements(() =>
+        server.setVisibility('post', posted.id, 'hidden'),
+      ),
+    };
+  }
+
+  const few = await countsWith(1);
+  expect(few.hide).toBeGreaterThan(few.readAll);
+  expect(await countsWith(6)).toEqual(few);
+});
