@@ -1,4 +1,4 @@
-import { aPicture, roomsOf, say } from '../server/test/support/samples';
+import { aPicture, post, roomsOf, say } from '../server/test/support/samples';
 import { button, card, field, sheet, tab, text } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
@@ -114,6 +114,46 @@ test('two people exchange text, a photo and voice, each once and in order across
 
   await server.setVisibility('message', items.at(-1).id, 'hidden');
   await expect(text(bens, 'line 1')).toBeHidden();
+});
+
+test("the list of rooms follows each room's last message, also after a visit to it", async ({
+  open,
+  server,
+}) => {
+  const [reader, speaker] = [await server.member(), await server.member('Cat')];
+  const roomId = (await roomsOf(reader))[3];
+  const socket = await speaker.connect();
+  const page = await open(reader, 'community?section=rooms');
+  await expect(card(page, 'General')).toBeVisible();
+  await say(socket, roomId, 'first');
+  await card(page, 'Cat: first').click();
+  await field(page, 'Message').waitFor();
+  await say(socket, roomId, 'second');
+  await expect(text(page, /^second$/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(card(page, 'Cat: second')).toBeVisible();
+
+  const third = await say(socket, roomId, 'third');
+  await expect(card(page, 'Cat: third')).toBeVisible();
+  await server.setVisibility('message', third.id, 'hidden');
+  await expect(card(page, 'Cat: second')).toBeVisible();
+});
+
+test('a post that failed to load comes with its comments at one more try', async ({
+  open,
+  server,
+}) => {
+  const member = await server.member();
+  const posted = await post(member, { body: '停水通知' });
+  const page = await open(member, 'more');
+  const isPost = url => url.pathname.startsWith('/posts/');
+  await page.route(isPost, route => route.fulfill({ status: 500 }));
+  await page.goto(`./posts/${posted.id}`);
+  await button(page, 'Try again').waitFor();
+  await page.unroute(isPost);
+  await button(page, 'Try again').click();
+  await expect(text(page, posted.body)).toBeVisible();
+  await expect(text(page, 'No comments yet')).toBeVisible();
 });
 
 test('acceptance check 9: a denied microphone is explained, and nothing is sent', async ({

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SendRow } from '@/components/ui/send-row';
 import { Sheet } from '@/components/ui/sheet';
 import { newId } from '@/device/ids';
+import { discardFile } from '@/device/local-files';
 import { openSystemSettings } from '@/device/system-settings';
 import { useRecorder } from '@/hooks/chat/use-recorder';
 import {
@@ -63,7 +64,10 @@ export function MessageComposer(destination: Destination) {
               variant="quiet"
               size="sm"
               label={t('common.delete')}
-              onPress={voice.reset}
+              onPress={() => {
+                void discardFile(voice.variables.file);
+                voice.reset();
+              }}
             />
             <Button
               variant="outline"

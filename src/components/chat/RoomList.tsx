@@ -8,7 +8,7 @@ import { PagedList } from '@/components/states/PagedList';
 import { Card } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useRooms } from '@/hooks/chat/use-room';
+import { useLiveRooms } from '@/hooks/chat/use-rooms';
 import { useDates } from '@/lib/i18n/dates';
 import { CATEGORY_LOOK } from '@/lib/theme/category-look';
 
@@ -57,7 +57,7 @@ export function RoomList() {
   const { t } = useTranslation();
   return (
     <PagedList
-      query={useRooms()}
+      query={useLiveRooms()}
       empty={{ title: t('chat.quiet') }}
       renderItem={room => <RoomCard room={room} />}
     />

@@ -24,20 +24,26 @@ export function VoicePlayer({ voice }: VoicePlayerProps) {
   const seconds = voice.durationSec ?? 1;
   const isPlaying = playedSec !== undefined;
 
-  const play = useMutation({
-    mutationFn: async () => {
-      const uri = await loadPrivateMedia(
-        voice.url,
-        mediaAccessOf(currentAccountId()),
-      );
-      playback.current = playVoice(uri, {
-        onProgress: ({ positionMs }) => setPlayedSec(positionMs / 1000),
-        onEnd: () => setPlayedSec(undefined),
-      });
-      await playback.current;
-    },
-    onError: () => showToast(t('chat.cannotPlay'), { kind: 'error' }),
+  const complain = (): void =>
+    showToast(t('chat.cannotPlay'), { kind: 'error' });
+  const download = useMutation({
+    mutationFn: () =>
+      loadPrivateMedia(voice.url, mediaAccessOf(currentAccountId())),
+    onError: complain,
   });
+
+  function play(): void {
+    // Given here, it is not called if the message has left the screen meanwhile.
+    download.mutate(undefined, {
+      onSuccess: uri => {
+        playback.current = playVoice(uri, {
+          onProgress: ({ positionMs }) => setPlayedSec(positionMs / 1000),
+          onEnd: () => setPlayedSec(undefined),
+        });
+        playback.current.catch(complain);
+      },
+    });
+  }
 
   function stop(): void {
     playback.current?.then(playing => playing.stop()).catch(() => {});
@@ -50,8 +56,8 @@ export function VoicePlayer({ voice }: VoicePlayerProps) {
         icon={isPlaying ? Square : Play}
         variant="primary"
         label={isPlaying ? t('chat.stop') : t('chat.play', { seconds })}
-        pending={play.isPending}
-        onPress={isPlaying ? stop : () => play.mutate()}
+        pending={download.isPending}
+        onPress={isPlaying ? stop : play}
       />
       <View
         role="progressbar"

@@ -1,26 +1,16 @@
-import type { ChatRoom, Message, Page } from '@hk-life-q/contract';
+import type { Message, Page } from '@hk-life-q/contract';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
-import {
-  usePagedQuery,
-  type PagedQuery,
-} from '@/hooks/queries/use-paged-query';
-import { useCatchUp } from '@/hooks/realtime/use-catch-up';
+import type { PagedQuery } from '@/hooks/queries/use-paged-query';
 import { useLiveEvent } from '@/hooks/realtime/use-live-event';
 import { api } from '@/lib/api';
 import { heardSince, mergeTimeline, type Heard } from '@/lib/chat/timeline';
 import { itemsOf, refetchChanged } from '@/lib/queries';
-import { emit } from '@/lib/realtime';
+
+import { useJoinedRooms } from './use-joined-rooms';
 
 const PAGE_SIZE = 50;
-
-export function useRooms(): PagedQuery<Page<ChatRoom>> {
-  return usePagedQuery('GET /rooms', {
-    queryKey: ['rooms', 'list'],
-    staleTime: 0,
-  });
-}
 
 type Room = {
   history: PagedQuery<Page<Message>>;
@@ -55,13 +45,7 @@ export function useRoom(roomId: string): Room {
   );
 
   const fetchAgain = (): Promise<void> => refetchChanged(queryKey);
-  useCatchUp(() => emit('room:join', { roomId }).then(fetchAgain), roomId);
-  useEffect(
-    () => () => {
-      emit('room:leave', { roomId }).catch(() => {});
-    },
-    [roomId],
-  );
+  useJoinedRooms([roomId], fetchAgain);
 
   function note(id: string, message: Message | null): void {
     setHeard(known => ({ ...known, [id]: { message, at: Date.now() } }));

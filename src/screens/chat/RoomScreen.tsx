@@ -12,14 +12,26 @@ import { NoDataState } from '@/components/states/NoDataState';
 import { ReconnectingBar } from '@/components/states/ReconnectingBar';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FixedScreen, Screen } from '@/components/ui/screen';
+import { Skeleton } from '@/components/ui/skeleton';
 import { useMember } from '@/hooks/auth/use-me';
-import { useRoom, useRooms } from '@/hooks/chat/use-room';
+import { useRoom } from '@/hooks/chat/use-room';
+import { useRooms } from '@/hooks/chat/use-rooms';
 import { useHeader } from '@/hooks/ui/use-header';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { itemsOf } from '@/lib/queries';
 
 // Within this share of a screen from the end, the list follows new messages.
 const FOLLOW_THRESHOLD = 0.3;
+
+function BubbleSkeletons() {
+  return (
+    <>
+      <Skeleton className="h-12 w-3/5 rounded-card" />
+      <Skeleton className="h-12 w-2/5 self-end rounded-card" />
+      <Skeleton className="h-16 w-3/4 rounded-card" />
+    </>
+  );
+}
 
 type RoomProps = { roomId: string };
 
@@ -77,7 +89,7 @@ function Room({ roomId }: RoomProps) {
               hint={t('chat.quietHint')}
             />
           ) : (
-            <NoDataState query={history} />
+            <NoDataState query={history} skeleton={<BubbleSkeletons />} />
           )}
         </Screen>
       )}

@@ -21,13 +21,15 @@ export function CommunityScreen({ route, navigation }: TabProps<'Community'>) {
   const section = route.params?.section === 'rooms' ? 'rooms' : 'feed';
   const actions = (
     <>
-      <Button
-        size="sm"
-        icon={Plus}
-        label={t('community.write')}
-        className="rounded-full px-4"
-        onPress={() => requireSignIn(() => navigation.navigate('NewPost'))}
-      />
+      {section === 'feed' && (
+        <Button
+          size="sm"
+          icon={Plus}
+          label={t('community.write')}
+          className="rounded-full px-4"
+          onPress={() => requireSignIn(() => navigation.navigate('NewPost'))}
+        />
+      )}
       <InboxButton />
     </>
   );

@@ -9,9 +9,10 @@ import { MembersOnly } from '@/components/auth/MembersOnly';
 import { RemarkCard } from '@/components/community/RemarkCard';
 import { ImageGallery } from '@/components/images/ImageGallery';
 import { FormError } from '@/components/states/FormError';
+import { NoDataState } from '@/components/states/NoDataState';
 import { PagedList } from '@/components/states/PagedList';
 import { isGone } from '@/components/states/query-state';
-import { FixedScreen } from '@/components/ui/screen';
+import { FixedScreen, Screen } from '@/components/ui/screen';
 import { SendRow } from '@/components/ui/send-row';
 import {
   useCommentComposer,
@@ -25,21 +26,30 @@ type PostWithCommentsProps = { postId: string };
 function PostWithComments({ postId }: PostWithCommentsProps) {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<Comment>>(null);
-  const { data, error } = usePost(postId);
+  const query = usePost(postId);
   const comments = useComments(postId);
   const { form, isSending, submit } = useCommentComposer(postId, () =>
     list.current?.scrollToEnd(),
   );
-  const post = isGone(error) ? undefined : data;
+  const post = isGone(query.error) ? undefined : query.data;
+  if (!post) {
+    const refetch = (): Promise<unknown> =>
+      Promise.all([query.refetch(), comments.refetch()]);
+    return (
+      <Screen>
+        <NoDataState query={{ ...query, refetch }} />
+      </Screen>
+    );
+  }
 
-  const header = post && (
+  const header = (
     <View className="px-4 pt-2">
       <RemarkCard type="post" remark={post}>
         <ImageGallery images={post.images} />
       </RemarkCard>
     </View>
   );
-  const footer = post?.visibility === 'public' && (
+  const footer = post.visibility === 'public' && (
     <>
       <FormError control={form.control} />
       <SendRow
@@ -59,7 +69,10 @@ function PostWithComments({ postId }: PostWithCommentsProps) {
         listRef={list}
         query={comments}
         header={header}
-        empty={{ title: t('community.noComments') }}
+        empty={{
+          title: t('community.noComments'),
+          hint: footer ? t('community.noCommentsHint') : undefined,
+        }}
         renderItem={comment => <RemarkCard type="comment" remark={comment} />}
       />
     </FixedScreen>

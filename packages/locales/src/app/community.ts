@@ -14,6 +14,7 @@ export const community = defineMessages({
     publish: 'Publish',
     comments: 'Comments ({{number}})',
     commentLabel: 'Write a comment',
+    noCommentsHint: 'Write the first one below.',
     noComments: 'No comments yet',
   },
   'zh-Hant': {
@@ -23,12 +24,13 @@ export const community = defineMessages({
     write: '發帖',
     writeFirst: '發表第一篇帖文',
     emptyTitle: '暫時未有帖文',
-    emptyHint: '分享一個生活貼士，或者你區的新鮮事。',
+    emptyHint: '分享一個生活貼士，或者區內的新鮮事。',
     postLabel: '帖文內容',
     postHint: '所有會員都會看到。',
     publish: '發表',
     comments: '留言（{{number}}）',
     commentLabel: '寫留言',
+    noCommentsHint: '在下面寫第一個留言吧。',
     noComments: '暫時未有留言',
   },
   'zh-Hans': {
@@ -44,6 +46,7 @@ export const community = defineMessages({
     publish: '发表',
     comments: '评论（{{number}}）',
     commentLabel: '写评论',
+    noCommentsHint: '在下面写第一条评论吧。',
     noComments: '暂时还没有评论',
   },
 });
