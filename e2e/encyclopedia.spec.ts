@@ -123,10 +123,10 @@ test("an administrator previews and publishes an article, and its author's follo
   await tab(page, 'Preview').click();
   await expect(heading(page, 'Water')).toBeVisible();
 
-  await button(page, 'Save').click();
+  await button(page, 'Publish').click();
   await expect(text(page, 'Enter a link that starts with http')).toBeVisible();
   await field(page, 'Source 1: link').fill('https://example.com/guide');
-  await button(page, 'Save').click();
+  await button(page, 'Publish').click();
   await expect(card(page, 'Viewing a flat')).toBeVisible();
 
   const inbox = await open(follower, 'inbox');

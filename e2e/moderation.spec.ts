@@ -12,6 +12,7 @@ import {
   button,
   card,
   field,
+  heading,
   radio,
   sheet,
   signInByEmail,
@@ -57,12 +58,16 @@ test('acceptance check 6: a reported post is hidden from the feed and from searc
   await post(author, { body: 'wombat 幣保證回報' });
   const page = await open(reporter, 'search?q=wombat');
   await expect(card(page, '保證回報')).toBeVisible();
+  await radio(page, 'Housing').click();
+  await radio(page, 'Posts').click();
+  await expect(radio(page, 'Housing')).toBeHidden();
+  await expect(card(page, '保證回報')).toBeVisible();
   await page.goto('./community');
   await fileReport(page, 'Post', author, '叫人過數');
 
   const admin = await open(await server.admin(), 'more');
   await button(admin, 'Admin console').click();
-  await button(admin, 'Reports').click();
+  await button(admin, /^Reports.*1 open/).click();
   await card(admin, '保證回報').click();
   await expect(text(admin, '叫人過數')).toBeVisible();
   await button(admin, 'Hide').click();
@@ -96,6 +101,9 @@ test('acceptance check 6: a reported answer leaves an open question at once, and
 
   const admin = await open(await server.admin(), 'admin/reports');
   await card(admin, body).click();
+  await button(admin, 'Open').click();
+  await expect(heading(admin, question.title)).toBeVisible();
+  await button(admin, 'Back').click();
   await expect(text(admin, question.title)).toBeVisible();
   await button(admin, 'Disable account').click();
   await button(sheet(admin), 'Disable account').click();
@@ -108,7 +116,10 @@ test('acceptance check 6: a reported answer leaves an open question at once, and
 
   await admin.goto('./admin/hidden');
   await button(admin, 'Restore').first().click();
+  await server.setVisibility('question', question.id, 'hidden');
   await button(sheet(admin), 'Restore').click();
+  await expect(text(admin, 'it stays out of sight')).toBeVisible();
+  await server.setVisibility('question', question.id, 'public');
   await expect(text(page, body)).toBeVisible();
 });
 
@@ -158,7 +169,7 @@ test("acceptance check 7: a blocked person's messages, posts, questions and answ
   await blocker.goto('./more');
   await button(blocker, 'Blocked users').click();
   await button(blocker, 'Unblock 阿乙').click();
-  await expect(text(blocker, 'You block nobody')).toBeVisible();
+  await expect(text(blocker, 'You have not blocked anyone')).toBeVisible();
   await button(blocker, 'Back').click();
   await tab(blocker, 'Community').click();
   await expect(text(blocker, '乙的帖文')).toBeVisible();
@@ -183,15 +194,21 @@ test('the console grants the writer role, disables and re-enables, and logs each
 }) => {
   const person = await server.member('黃小姐');
   const theirs = await open(person, 'more');
-  const page = await open(await server.admin(), 'admin/users');
+  const page = await open(await server.admin(), 'admin');
+  await expect(text(page, /^Health$/)).toBeVisible();
+  await card(page, 'Users and roles').click();
   await openUser(page, person);
   await radio(sheet(page), 'Writer').click();
-  await sheet(page).getByText('Housing', { exact: true }).click();
+  await sheet(page).getByText('Health', { exact: true }).click();
   await save(page);
   expect(await person.ok('GET /me')).toMatchObject({
     role: 'writer',
-    expertise: ['housing'],
+    expertise: ['health'],
   });
+  await button(page, 'Back').click();
+  await expect(text(page, 'These categories have no writer')).toBeVisible();
+  await expect(text(page, /^Health$/)).toBeHidden();
+  await card(page, 'Users and roles').click();
 
   await openUser(page, person);
   await disabledSwitch(page).click();

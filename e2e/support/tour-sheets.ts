@@ -78,7 +78,12 @@ const SHEETS = {
       button(page, t('safety.blockNamed', { name: 'Maria Santos' })).click(),
     ),
   },
-  room: { image: opens(press('chat.sendImage')) },
+  room: {
+    image: opens(press('chat.sendImage')),
+    microphone: inTurn(press('chat.record'), (page, t) =>
+      page.getByText(t('chat.problems.denied')).waitFor(),
+    ),
+  },
   calculators: {
     rent: async page => {
       await page.getByRole('textbox').nth(0).fill('30000');
@@ -97,6 +102,7 @@ const SHEETS = {
   },
   'admin-hidden': { restore: opens(press('admin.acts.restore')) },
   'admin-article': { author: opens(press('articles.author')) },
+  'admin-report': { disable: opens(press('admin.acts.disable')) },
 };
 
 /** After each screen, a stop named `screen+sheet` for each thing that it reveals. */

@@ -8,8 +8,11 @@ export type SafetyTarget = {
   author: Person;
 };
 
+export type SafetyStep = 'choose' | 'report' | 'block' | 'hide' | 'restore';
+
 /** The sheet stands above the screens, since blocking or hiding removes the row that opened it. */
 export const useSafetyStore = create<{
   target?: SafetyTarget;
   isOpen: boolean;
-}>(() => ({ isOpen: false }));
+  step: SafetyStep;
+}>(() => ({ isOpen: false, step: 'choose' }));

@@ -3,7 +3,6 @@ import type {
   ManagedUser,
   ReportDetail,
 } from '@hk-life-q/contract';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { VoicePlayer } from '@/components/chat/VoicePlayer';
@@ -14,6 +13,8 @@ import { Card } from '@/components/ui/card';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
+import { useChosen } from '@/hooks/admin/use-chosen';
+import { useOpenTarget } from '@/hooks/admin/use-open-target';
 
 import { UserSheet } from './UserSheet';
 import { UserSummary } from './UserSummary';
@@ -39,41 +40,49 @@ type ReportViewProps = { report: ReportDetail };
 export function ReportView({ report }: ReportViewProps) {
   const { t } = useTranslation();
   const { copy, context, author, reports, visibility } = report;
-  const [managed, setManaged] = useState<ManagedUser>();
+  const managed = useChosen<ManagedUser>();
+  const open = useOpenTarget(report);
   return (
     <>
       <ReportBadges report={report} />
       {visibility === 'hidden' && <Banner message={t('admin.nowHidden')} />}
-      {context.length > 0 && (
-        <RowGroup title={t('admin.context')}>
-          {context.map(({ id, authorName, text }) => (
-            <Row key={id} label={authorName} hint={text} />
-          ))}
-        </RowGroup>
-      )}
-      <Section title={t('admin.asReported')}>
+      <Section
+        title={t('admin.asReported')}
+        action={open && { label: t('admin.openTarget'), onPress: open }}
+      >
         {copy ? (
           <CopyView copy={copy} />
         ) : (
           <Text variant="muted">{t('admin.copyGone')}</Text>
         )}
       </Section>
-      <RowGroup title={t('admin.complaints')}>
-        {reports.map(({ id, reason, note, reporterName, watchedTerms }) => (
-          <Row
-            key={id}
-            label={
-              watchedTerms.length > 0
-                ? t('admin.byTerms', { terms: watchedTerms.join(', ') })
-                : `${reporterName ?? t('admin.deletedAccount')} · ${t(`safety.reasons.${reason}`)}`
-            }
-            hint={note || undefined}
-          />
-        ))}
-      </RowGroup>
+      <Section title={t('admin.complaints')}>
+        <RowGroup>
+          {reports.map(({ id, reason, note, reporterName, watchedTerms }) => (
+            <Row
+              key={id}
+              label={
+                watchedTerms.length > 0
+                  ? t('admin.byTerms', { terms: watchedTerms.join(', ') })
+                  : `${reporterName ?? t('admin.deletedAccount')} · ${t(`safety.reasons.${reason}`)}`
+              }
+              hint={note || undefined}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+      {context.length > 0 && (
+        <Section title={t('admin.context')}>
+          <RowGroup>
+            {context.map(({ id, authorName, text }) => (
+              <Row key={id} label={authorName} hint={text} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
       {author && (
         <Section title={t('admin.author')}>
-          <Card onPress={() => setManaged(author)}>
+          <Card onPress={() => managed.choose(author)}>
             <UserSummary user={author} />
             <Text variant="muted">
               {t('admin.record', {
@@ -84,7 +93,7 @@ export function ReportView({ report }: ReportViewProps) {
           </Card>
         </Section>
       )}
-      <UserSheet user={managed} onClose={() => setManaged(undefined)} />
+      <UserSheet chosen={managed} />
     </>
   );
 }

@@ -6,12 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Chip, ChipRow } from '@/components/ui/chip';
+import { Chip } from '@/components/ui/chip';
 import { RowGroup, SwitchRow } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { useUserChange } from '@/hooks/admin/use-console';
 import { CATEGORY_LOOK } from '@/lib/theme/category-look';
 
+import { LabelledChips } from './LabelledChips';
 import { ReasonField } from './ReasonField';
 
 type UserFormProps = { user: ManagedUser; onDone: () => void };
@@ -48,9 +49,9 @@ export function UserForm({ user, onDone }: UserFormProps) {
 
   return (
     <View className="gap-3">
-      <ChipRow
-        wrap
+      <LabelledChips
         label={t('admin.role')}
+        hint={t(`admin.roleHints.${role}`)}
         options={ROLES.map(value => ({
           value,
           label: t(`admin.roles.${value}`),

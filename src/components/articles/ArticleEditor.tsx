@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,8 +10,10 @@ import { Disclaimer } from '@/components/ui/disclaimer';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedTabs } from '@/components/ui/segmented-tabs';
 import { useSaveArticle } from '@/hooks/articles/use-articles';
+import { useHeader } from '@/hooks/ui/use-header';
 import { useUnsentText } from '@/hooks/ui/use-unsent-text';
 import { showErrorOnForm } from '@/lib/api';
+import { confirm } from '@/lib/ui/confirm';
 import { showToast } from '@/lib/ui/toast';
 
 import { contentOf, type ArticleValues } from './article-form';
@@ -41,6 +43,30 @@ export function ArticleEditor({
     ArticleValues & { updatedAt: string }
   >();
 
+  const isHidden =
+    useWatch({ control: form.control, name: 'visibility' }) === 'hidden';
+  const isPublishing =
+    !isHidden && (!articleId || start.visibility === 'hidden');
+  useHeader({
+    title: t(
+      `articles.editor.${articleId ? 'edit' : translationOf ? 'translate' : 'add'}`,
+    ),
+  });
+
+  async function askToDiscard(): Promise<void> {
+    const label = t('articles.editor.discard');
+    if (
+      await confirm({
+        title: label,
+        message: t('articles.editor.discardHint'),
+        confirmLabel: label,
+        destructive: true,
+      })
+    ) {
+      unsent.discard();
+    }
+  }
+
   const submit = form.handleSubmit(
     async values => {
       try {
@@ -52,7 +78,7 @@ export function ArticleEditor({
             content: contentOf(values),
           }),
         );
-        showToast(t('articles.editor.saved'));
+        showToast(t(`articles.editor.${isPublishing ? 'published' : 'saved'}`));
         navigation.goBack();
       } catch (error) {
         setPreview(undefined);
@@ -66,7 +92,7 @@ export function ArticleEditor({
     <>
       <FormError control={form.control} />
       <Button
-        label={t('common.save')}
+        label={t(isPublishing ? 'articles.editor.publish' : 'common.save')}
         pending={save.isPending}
         onPress={submit}
       />
@@ -95,7 +121,7 @@ export function ArticleEditor({
           <Button
             variant="quiet"
             label={t('articles.editor.discard')}
-            onPress={unsent.discard}
+            onPress={askToDiscard}
           />
         )}
       </View>

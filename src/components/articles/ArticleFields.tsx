@@ -6,11 +6,10 @@ import {
 } from '@hk-life-q/rules';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { ChipRow, type ChipOption } from '@/components/ui/chip';
+import { LabelledChips } from '@/components/admin/LabelledChips';
+import type { ChipOption } from '@/components/ui/chip';
 import { RowGroup, SwitchRow } from '@/components/ui/rows';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { CATEGORY_LOOK } from '@/lib/theme/category-look';
 
@@ -28,20 +27,13 @@ type ChoiceFieldProps = ArticleFieldsProps & {
 function ChoiceField({ control, name, options }: ChoiceFieldProps) {
   const { t } = useTranslation();
   const { field } = useController({ control, name });
-  const label = t(`articles.editor.${name}`);
   return (
-    <View>
-      <Text variant="label" aria-hidden>
-        {label}
-      </Text>
-      <ChipRow<string>
-        wrap
-        label={label}
-        options={options}
-        value={field.value}
-        onChange={field.onChange}
-      />
-    </View>
+    <LabelledChips
+      label={t(`articles.editor.${name}`)}
+      options={options}
+      value={field.value}
+      onChange={field.onChange}
+    />
   );
 }
 
@@ -55,6 +47,15 @@ export function ArticleFields({ control }: ArticleFieldsProps) {
         name="title"
         label={t('articles.editor.title')}
         limit={TEXT_LIMITS.articleTitle}
+      />
+      <ChoiceField
+        control={control}
+        name="category"
+        options={CATEGORIES.map(value => ({
+          value,
+          label: t(`categories.short.${value}`),
+          ...CATEGORY_LOOK[value],
+        }))}
       />
       <TextField
         control={control}
@@ -72,15 +73,6 @@ export function ArticleFields({ control }: ArticleFieldsProps) {
         options={ARTICLE_TYPES.map(value => ({
           value,
           label: t(`articles.types.${value}`),
-        }))}
-      />
-      <ChoiceField
-        control={control}
-        name="category"
-        options={CATEGORIES.map(value => ({
-          value,
-          label: t(`categories.short.${value}`),
-          ...CATEGORY_LOOK[value],
         }))}
       />
       <ChoiceField

@@ -5,8 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SearchField } from '@/components/search/SearchField';
+import { ScreenStates } from '@/components/states/ScreenStates';
+import { Button } from '@/components/ui/button';
 import { LinkRow, Row, RowGroup } from '@/components/ui/rows';
 import { Sheet } from '@/components/ui/sheet';
+import { Skeleton } from '@/components/ui/skeleton';
 import { useSearch, useSearchWords } from '@/hooks/search/use-search';
 
 import type { ArticleValues } from './article-form';
@@ -18,26 +21,40 @@ type AuthorChoicesProps = { onChoose: (author: Person | null) => void };
 function AuthorChoices({ onChoose }: AuthorChoicesProps) {
   const { t } = useTranslation();
   const { control } = useForm({ defaultValues: { q: '' } });
-  const { data } = useSearch(
-    { q: useSearchWords(control, 'q'), type: 'writers' },
-    SHOWN,
-  );
+  const q = useSearchWords(control, 'q');
+  const query = useSearch({ q, type: 'writers' }, SHOWN);
   return (
     <View className="gap-3">
       <SearchField control={control} label={t('articles.editor.findWriter')} />
-      <RowGroup>
-        {data?.writers.items.map(({ id, displayName, role }) => (
-          <Row
-            key={id}
-            label={displayName}
-            onPress={() => onChoose({ id, displayName, role })}
-          />
-        ))}
-        <Row
-          label={t('articles.editor.noAuthor')}
-          onPress={() => onChoose(null)}
-        />
-      </RowGroup>
+      {q !== '' && (
+        <ScreenStates
+          query={query}
+          compact
+          skeleton={<Skeleton className="h-[52px]" />}
+          empty={{
+            when: ({ writers }) => writers.items.length === 0,
+            title: t('articles.editor.noWriter'),
+            className: 'py-3',
+          }}
+        >
+          {({ writers }) => (
+            <RowGroup>
+              {writers.items.map(({ id, displayName, role }) => (
+                <Row
+                  key={id}
+                  label={displayName}
+                  onPress={() => onChoose({ id, displayName, role })}
+                />
+              ))}
+            </RowGroup>
+          )}
+        </ScreenStates>
+      )}
+      <Button
+        variant="outline"
+        label={t('articles.editor.noAuthor')}
+        onPress={() => onChoose(null)}
+      />
     </View>
   );
 }

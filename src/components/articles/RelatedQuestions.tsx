@@ -20,7 +20,11 @@ export function RelatedQuestions({
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   return (
-    <Section title={t('articles.related')}>
+    <Section
+      title={t(
+        questions.length > 0 ? 'articles.related' : 'articles.stillUnsure',
+      )}
+    >
       {questions.map(question => (
         <QuestionCard key={question.id} question={question} />
       ))}

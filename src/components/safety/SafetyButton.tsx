@@ -26,7 +26,9 @@ export function SafetyButton({ className, ...target }: SafetyButtonProps) {
         })}
         className={className}
         onPress={() =>
-          requireSignIn(() => useSafetyStore.setState({ target, isOpen: true }))
+          requireSignIn(() =>
+            useSafetyStore.setState({ target, isOpen: true, step: 'choose' }),
+          )
         }
       />
     )

@@ -7,7 +7,7 @@ const SafetySheet = lazy(async () => ({
 }));
 
 export function SafetyOutlet() {
-  const { target, isOpen } = useSafetyStore();
+  const target = useSafetyStore(state => state.target);
   useEffect(
     () => () => useSafetyStore.setState({ target: undefined, isOpen: false }),
     [],
@@ -15,11 +15,7 @@ export function SafetyOutlet() {
   return (
     target && (
       <Suspense>
-        <SafetySheet
-          target={target}
-          open={isOpen}
-          onClose={() => useSafetyStore.setState({ isOpen: false })}
-        />
+        <SafetySheet target={target} />
       </Suspense>
     )
   );

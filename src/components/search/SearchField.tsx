@@ -14,6 +14,7 @@ export function SearchField(props: SearchFieldProps) {
       placeholder={props.label}
       limit={maximumOnly(TEXT_LIMITS.searchQuery)}
       counter="near-limit"
+      clearButtonMode="while-editing"
       enterKeyHint="search"
       autoCapitalize="none"
       {...props}

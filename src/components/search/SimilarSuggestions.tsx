@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import { useEffect } from 'react';
 import type { Control, FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,7 @@ import {
   useSimilarQuestions,
 } from '@/hooks/search/use-search';
 import { notePreview } from '@/lib/questions/preview';
+import { announce } from '@/lib/ui/host';
 
 const QUESTIONS_SHOWN = 3;
 const ARTICLES_SHOWN = 1;
@@ -31,7 +33,13 @@ export function SimilarSuggestions<Values extends { title: string }>({
   const articles =
     useSearch({ q: title, type: 'articles' }, ARTICLES_SHOWN).data?.articles
       .items ?? [];
-  if (title === '' || questions.length + articles.length === 0) {
+  const isShown = title !== '' && questions.length + articles.length > 0;
+  useEffect(() => {
+    if (isShown) {
+      announce(t('search.similar'));
+    }
+  }, [isShown, t]);
+  if (!isShown) {
     return null;
   }
   return (

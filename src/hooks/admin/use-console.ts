@@ -22,6 +22,7 @@ import {
   type PagedQuery,
 } from '@/hooks/queries/use-paged-query';
 import { api } from '@/lib/api';
+import { showToast } from '@/lib/ui/toast';
 
 type Action<Input> = UseMutationResult<unknown, Error, Input>;
 
@@ -101,12 +102,14 @@ type VisibilityChange = {
 export function useVisibilityChange(): Action<VisibilityChange> {
   const { t } = useTranslation();
   return useAction(
-    ({ visibility, reason, ...params }: VisibilityChange) =>
-      api('PUT /admin/content/:targetType/:targetId/visibility', {
-        params,
-        body: { visibility, reason },
-      }),
-    t('admin.saved'),
+    async ({ visibility, reason, ...params }: VisibilityChange) => {
+      const { underHidden } = await api(
+        'PUT /admin/content/:targetType/:targetId/visibility',
+        { params, body: { visibility, reason } },
+      );
+      const restored = underHidden ? 'restoredUnseen' : 'restored';
+      showToast(t(`admin.${visibility === 'hidden' ? 'nowHidden' : restored}`));
+    },
   );
 }
 

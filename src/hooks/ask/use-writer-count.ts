@@ -3,11 +3,15 @@ import { useQuery } from '@tanstack/react-query';
 
 import { api } from '@/lib/api';
 
-/** How many writers could answer; undefined while that is not known. */
-export function useWriterCount(category: Category | null): number | undefined {
-  const { data } = useQuery({
+/** How many writers each category has; undefined while that is not known. */
+export function useWriterCoverage(): Record<Category, number> | undefined {
+  return useQuery({
     queryKey: ['writer-coverage'],
     queryFn: ({ signal }) => api('GET /writers/coverage', { signal }),
-  });
-  return category ? data?.[category] : undefined;
+  }).data;
+}
+
+export function useWriterCount(category: Category | null): number | undefined {
+  const coverage = useWriterCoverage();
+  return category ? coverage?.[category] : undefined;
 }

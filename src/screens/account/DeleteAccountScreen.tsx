@@ -1,15 +1,30 @@
 import Download from 'lucide-react-native/icons/download';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MembersOnly } from '@/components/auth/MembersOnly';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useDeleteAccount, useExport } from '@/hooks/account/use-own-data';
 import { useMe } from '@/hooks/auth/use-me';
 import { describeError } from '@/lib/api';
 import { confirm } from '@/lib/ui/confirm';
+
+type WhatDeletionDoesProps = { children?: ReactNode };
+
+function WhatDeletionDoes({ children }: WhatDeletionDoesProps) {
+  const { t } = useTranslation();
+  return (
+    <Card className="gap-3">
+      <Text>{t('account.removed')}</Text>
+      <Text variant="muted">{t('account.kept')}</Text>
+      {children}
+    </Card>
+  );
+}
 
 function Choices() {
   const { t } = useTranslation();
@@ -31,35 +46,44 @@ function Choices() {
 
   return (
     <>
-      {deletion.error && (
-        <Banner kind="error" message={describeError(deletion.error)} />
-      )}
-      <Button
-        variant="secondary"
-        icon={Download}
-        label={t('account.export')}
-        pending={exporting.isPending}
-        onPress={() => exporting.mutate()}
-      />
-      <Button
-        variant="destructive"
-        label={t('account.delete')}
-        pending={deletion.isPending}
-        onPress={askToDelete}
-      />
+      <Card className="gap-3">
+        <Text>{t('account.exportHint')}</Text>
+        <Button
+          variant="secondary"
+          icon={Download}
+          label={t('account.export')}
+          pending={exporting.isPending}
+          onPress={() => exporting.mutate()}
+        />
+      </Card>
+      <WhatDeletionDoes>
+        {deletion.error && (
+          <Banner kind="error" message={describeError(deletion.error)} />
+        )}
+        <Button
+          variant="danger"
+          label={t('account.delete')}
+          pending={deletion.isPending}
+          onPress={askToDelete}
+        />
+      </WhatDeletionDoes>
     </>
   );
 }
 
 export function DeleteAccountScreen() {
-  const { t } = useTranslation();
   // Someone who never accepted the terms may leave without accepting them.
   const hasAccount = useMe() !== null;
   return (
     <Screen>
-      <Text>{t('account.removed')}</Text>
-      <Text>{t('account.kept')}</Text>
-      {hasAccount ? <Choices /> : <MembersOnly>{null}</MembersOnly>}
+      {hasAccount ? (
+        <Choices />
+      ) : (
+        <>
+          <WhatDeletionDoes />
+          <MembersOnly>{null}</MembersOnly>
+        </>
+      )}
     </Screen>
   );
 }

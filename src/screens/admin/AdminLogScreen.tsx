@@ -6,6 +6,7 @@ import type {
   Role,
 } from '@hk-life-q/rules';
 import type { TFunction } from 'i18next';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useTranslation } from 'react-i18next';
 
 import { adminsOnly } from '@/components/admin/admins-only';
@@ -49,7 +50,12 @@ function AdminLog() {
     <FixedScreen>
       <PagedList
         query={useAdminLog()}
-        empty={{ title: t('admin.noLog') }}
+        empty={{
+          icon: ScrollText,
+          tone: 'neutral',
+          title: t('admin.noLog'),
+          hint: t('admin.partHints.AdminLog'),
+        }}
         renderItem={entry => (
           <Card className="gap-0.5">
             <Text variant="strong">{t(`admin.acts.${entry.act}`)}</Text>

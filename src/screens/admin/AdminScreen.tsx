@@ -7,9 +7,13 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import { adminsOnly } from '@/components/admin/admins-only';
+import { MissingWriters } from '@/components/admin/MissingWriters';
 import { LinkRow, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
+import { useReportQueue } from '@/hooks/admin/use-console';
+import { useRefetchOnReturn } from '@/hooks/queries/use-refetch-on-return';
 import type { ScreenProps } from '@/lib/navigation/routes';
+import { itemsOf } from '@/lib/queries';
 
 const PARTS = [
   { name: 'AdminReports', icon: Flag, tone: 'red' },
@@ -22,6 +26,15 @@ const PARTS = [
 
 function Console({ navigation }: ScreenProps<'Admin'>) {
   const { t } = useTranslation();
+  const queue = useReportQueue({ status: 'open', urgent: 'false' });
+  useRefetchOnReturn(queue);
+  const waiting = itemsOf(queue.data).length;
+  const waitingLabel =
+    waiting > 0
+      ? t('admin.waiting', {
+          number: `${waiting}${queue.hasNextPage ? '+' : ''}`,
+        })
+      : undefined;
   return (
     <Screen>
       <RowGroup>
@@ -31,10 +44,13 @@ function Console({ navigation }: ScreenProps<'Admin'>) {
             icon={icon}
             tone={tone}
             label={t(`admin.parts.${name}`)}
+            hint={t(`admin.partHints.${name}`)}
+            value={name === 'AdminReports' ? waitingLabel : undefined}
             onPress={() => navigation.navigate(name)}
           />
         ))}
       </RowGroup>
+      <MissingWriters />
     </Screen>
   );
 }

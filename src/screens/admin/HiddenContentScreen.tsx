@@ -1,6 +1,5 @@
 import type { HiddenContent } from '@hk-life-q/contract';
 import Eye from 'lucide-react-native/icons/eye';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { adminsOnly } from '@/components/admin/admins-only';
@@ -11,6 +10,7 @@ import { Card } from '@/components/ui/card';
 import { FixedScreen } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { useChosen } from '@/hooks/admin/use-chosen';
 import { useHiddenContent } from '@/hooks/admin/use-console';
 import { useDates } from '@/lib/i18n/dates';
 
@@ -18,13 +18,17 @@ function HiddenList() {
   const { t } = useTranslation();
   const dates = useDates();
   const query = useHiddenContent();
-  const [chosen, setChosen] = useState<HiddenContent>();
-  const close = (): void => setChosen(undefined);
+  const { item: chosen, isOpen, choose, close } = useChosen<HiddenContent>();
   return (
     <FixedScreen>
       <PagedList
         query={query}
-        empty={{ icon: Eye, title: t('admin.nothingHidden') }}
+        empty={{
+          icon: Eye,
+          tone: 'indigo',
+          title: t('admin.nothingHidden'),
+          hint: t('admin.nothingHiddenHint'),
+        }}
         renderItem={item => (
           <Card>
             <Text variant="caption">
@@ -42,7 +46,7 @@ function HiddenList() {
                 icon={Eye}
                 className="self-end"
                 label={t('admin.acts.restore')}
-                onPress={() => setChosen(item)}
+                onPress={() => choose(item)}
               />
             ) : (
               <Text variant="muted">{t('admin.withdrawn')}</Text>
@@ -50,18 +54,21 @@ function HiddenList() {
           </Card>
         )}
       />
-      <Sheet
-        open={chosen !== undefined}
-        onClose={close}
-        title={t('admin.acts.restore')}
-      >
+      <Sheet open={isOpen} onClose={close} title={t('admin.acts.restore')}>
         {chosen && (
-          <VisibilityForm
-            targetType={chosen.targetType}
-            targetId={chosen.id}
-            visibility="public"
-            onDone={close}
-          />
+          <>
+            <Card>
+              <Text numberOfLines={3}>
+                {chosen.text || t('admin.mediaOnly')}
+              </Text>
+            </Card>
+            <VisibilityForm
+              targetType={chosen.targetType}
+              targetId={chosen.id}
+              act="restore"
+              onDone={close}
+            />
+          </>
         )}
       </Sheet>
     </FixedScreen>

@@ -47,7 +47,11 @@ function ReportQueue({ navigation }: ScreenProps<'AdminReports'>) {
     <FixedScreen header={header}>
       <PagedList
         query={query}
-        empty={{ icon: ShieldCheck, title: t('admin.noReports') }}
+        empty={{
+          icon: ShieldCheck,
+          title: t('admin.noReports'),
+          hint: t('admin.noReportsHint'),
+        }}
         renderItem={report => (
           <Card
             onPress={() =>

@@ -10,6 +10,7 @@ import { VisibilityForm } from '@/components/admin/VisibilityForm';
 import { ScreenStates } from '@/components/states/ScreenStates';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
 import { useReport, useResolution } from '@/hooks/admin/use-console';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { confirm } from '@/lib/ui/confirm';
@@ -74,12 +75,14 @@ function Report({ route, navigation }: ScreenProps<'AdminReport'>) {
             {report.status !== 'open' &&
               report.visibility === 'public' &&
               report.targetType !== 'user' && (
-                <VisibilityForm
-                  targetType={report.targetType}
-                  targetId={report.targetId}
-                  visibility="hidden"
-                  onDone={() => navigation.goBack()}
-                />
+                <Section title={t('admin.stillPublic')}>
+                  <VisibilityForm
+                    targetType={report.targetType}
+                    targetId={report.targetId}
+                    act="hide"
+                    onDone={() => navigation.goBack()}
+                  />
+                </Section>
               )}
           </>
         )}

@@ -1,5 +1,5 @@
 import type { ManagedUser } from '@hk-life-q/contract';
-import { useState } from 'react';
+import UserSearch from 'lucide-react-native/icons/user-search';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,7 @@ import { SearchField } from '@/components/search/SearchField';
 import { PagedList } from '@/components/states/PagedList';
 import { Card } from '@/components/ui/card';
 import { FixedScreen } from '@/components/ui/screen';
+import { useChosen } from '@/hooks/admin/use-chosen';
 import { useUsers } from '@/hooks/admin/use-console';
 import { useSearchWords } from '@/hooks/search/use-search';
 
@@ -17,7 +18,7 @@ function Users() {
   const { t } = useTranslation();
   const { control } = useForm({ defaultValues: { q: '' } });
   const query = useUsers(useSearchWords(control, 'q'));
-  const [chosen, setChosen] = useState<ManagedUser>();
+  const chosen = useChosen<ManagedUser>();
   return (
     <FixedScreen
       header={
@@ -30,14 +31,19 @@ function Users() {
     >
       <PagedList
         query={query}
-        empty={{ title: t('admin.noUsers'), hint: t('admin.noUsersHint') }}
+        empty={{
+          icon: UserSearch,
+          tone: 'blue',
+          title: t('admin.noUsers'),
+          hint: t('admin.noUsersHint'),
+        }}
         renderItem={user => (
-          <Card onPress={() => setChosen(user)}>
+          <Card onPress={() => chosen.choose(user)}>
             <UserSummary user={user} />
           </Card>
         )}
       />
-      <UserSheet user={chosen} onClose={() => setChosen(undefined)} />
+      <UserSheet chosen={chosen} />
     </FixedScreen>
   );
 }

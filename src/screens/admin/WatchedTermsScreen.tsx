@@ -3,6 +3,7 @@ import {
   WATCHED_TERM_ACTIONS,
   type WatchedTermAction,
 } from '@hk-life-q/rules';
+import ScanText from 'lucide-react-native/icons/scan-text';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,9 +11,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { adminsOnly } from '@/components/admin/admins-only';
+import { LabelledChips } from '@/components/admin/LabelledChips';
 import { PagedList } from '@/components/states/PagedList';
 import { Button } from '@/components/ui/button';
-import { ChipRow } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row, RowGroup } from '@/components/ui/rows';
 import { FixedScreen } from '@/components/ui/screen';
@@ -32,7 +33,7 @@ function NewTermForm() {
   const [action, setAction] = useState<WatchedTermAction>('report');
   const watch = useWatchTerm();
   return (
-    <View className="gap-2 px-4 pt-2">
+    <View className="gap-3 px-4 pb-3 pt-2">
       <TextField
         control={control}
         name="term"
@@ -41,8 +42,7 @@ function NewTermForm() {
         limit={TEXT_LIMITS.watchedTerm}
         counter="near-limit"
       />
-      <ChipRow
-        wrap
+      <LabelledChips
         label={t('admin.termAction')}
         options={WATCHED_TERM_ACTIONS.map(value => ({
           value,
@@ -74,13 +74,19 @@ function WatchedTerms() {
       <PagedList
         query={query}
         header={<NewTermForm />}
-        empty={{ title: t('admin.noTerms') }}
+        empty={{
+          icon: ScanText,
+          tone: 'amber',
+          title: t('admin.noTerms'),
+          hint: t('admin.noTermsHint'),
+        }}
         renderItem={({ id, term, action }) => (
           <RowGroup>
             <Row label={term} hint={t(`admin.termActions.${action}`)}>
               <IconButton
                 icon={X}
                 label={`${t('admin.acts.unwatch_term')}: ${term}`}
+                pending={unwatch.isPending && unwatch.variables === id}
                 onPress={() => unwatch.mutate(id)}
               />
             </Row>

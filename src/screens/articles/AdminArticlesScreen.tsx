@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +26,11 @@ function AllArticles() {
     >
       <PagedList
         query={query}
-        empty={{ title: t('articles.emptyTitle') }}
+        empty={{
+          icon: BookOpen,
+          tone: 'teal',
+          title: t('articles.emptyTitle'),
+        }}
         renderItem={article => <ArticleCard article={article} />}
       />
     </FixedScreen>

@@ -7,11 +7,25 @@ import { ScreenStates } from '@/components/states/ScreenStates';
 import { Disclaimer } from '@/components/ui/disclaimer';
 import { LinkRow, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
+import { Skeleton } from '@/components/ui/skeleton';
 import { useArticle } from '@/hooks/articles/use-articles';
 import { useRelatedQuestions } from '@/hooks/search/use-search';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
 const RELATED_SHOWN = 3;
+
+function PageSkeleton() {
+  return (
+    <>
+      <Skeleton className="h-6 w-2/5" />
+      <Skeleton className="mb-4 h-8 w-11/12" />
+      <Skeleton />
+      <Skeleton />
+      <Skeleton />
+      <Skeleton className="w-3/5" />
+    </>
+  );
+}
 
 export function ArticleScreen({ route, navigation }: ScreenProps<'Article'>) {
   const { t } = useTranslation();
@@ -20,7 +34,10 @@ export function ArticleScreen({ route, navigation }: ScreenProps<'Article'>) {
   const related = useRelatedQuestions(articleId, RELATED_SHOWN);
   return (
     <Screen>
-      <ScreenStates query={{ ...query, data: query.data ?? query.cached }}>
+      <ScreenStates
+        query={{ ...query, data: query.data ?? query.cached }}
+        skeleton={<PageSkeleton />}
+      >
         {article => (
           <>
             {article.can.edit && (
@@ -44,11 +61,11 @@ export function ArticleScreen({ route, navigation }: ScreenProps<'Article'>) {
               </RowGroup>
             )}
             <ArticleView article={article} />
+            <Disclaimer />
             <RelatedQuestions
               questions={related.data?.items ?? []}
               category={article.category}
             />
-            <Disclaimer />
           </>
         )}
       </ScreenStates>

@@ -1,5 +1,5 @@
 import { ARTICLE_TYPES, type ArticleType } from '@hk-life-q/rules';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { PagedList } from '@/components/states/PagedList';
 import { ChipRow } from '@/components/ui/chip';
 import { FixedScreen } from '@/components/ui/screen';
 import { useArticles } from '@/hooks/articles/use-articles';
+import { useHeader } from '@/hooks/ui/use-header';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { CATEGORY_LOOK } from '@/lib/theme/category-look';
 
@@ -19,10 +20,7 @@ export function ArticlesScreen({ route, navigation }: ScreenProps<'Articles'>) {
   const query = useArticles({ category, type });
   const cannotLoad =
     query.data === undefined && (query.isPaused || query.isError);
-  useEffect(
-    () => navigation.setOptions({ title: t(`categories.name.${category}`) }),
-    [navigation, t, category],
-  );
+  useHeader({ title: t(`categories.name.${category}`) });
 
   const header = (
     <>

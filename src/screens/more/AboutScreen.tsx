@@ -6,6 +6,7 @@ import { ScreenStates } from '@/components/states/ScreenStates';
 import { Disclaimer } from '@/components/ui/disclaimer';
 import { LinkRow, Row, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
+import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { copyText } from '@/device/clipboard';
 import { useAbout } from '@/hooks/auth/use-about';
@@ -30,7 +31,11 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
         <Text variant="caption">{t('account.version', { version })}</Text>
         <Text className="pt-2">{t('account.about')}</Text>
       </View>
-      <ScreenStates query={query} compact>
+      <ScreenStates
+        query={query}
+        compact
+        skeleton={<Skeleton className="h-28" />}
+      >
         {({ contactEmail }) => (
           <RowGroup title={t('account.operator')}>
             <Row

@@ -30,6 +30,7 @@ function BlockedUsers() {
               size="sm"
               label={t('safety.unblock')}
               aria-label={`${t('safety.unblock')} ${displayName}`}
+              pending={unblock.isPending && unblock.variables === id}
               onPress={() => unblock.mutate(id)}
             />
           </Row>

@@ -32,7 +32,10 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
   });
   const q = useSearchWords(control, 'q');
   const [type, setType] = useState<SearchGroup>();
-  const [category, setCategory] = useState<Category>();
+  const [chosenCategory, setCategory] = useState<Category>();
+  // Posts have no category, so one left chosen would find none of them.
+  const hasCategories = type !== 'posts' || !isOnline;
+  const category = hasCategories ? chosenCategory : undefined;
   const groups = SEARCH_GROUPS.filter(group => group !== 'posts' || !isGuest);
 
   function results(): ReactElement {
@@ -80,12 +83,14 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
           ]}
         />
       )}
-      <ChipRow
-        label={t('search.category')}
-        value={category}
-        onChange={setCategory}
-        options={categoryOptions(t, CATEGORIES)}
-      />
+      {hasCategories && (
+        <ChipRow
+          label={t('search.category')}
+          value={category}
+          onChange={setCategory}
+          options={categoryOptions(t, CATEGORIES)}
+        />
+      )}
     </View>
   );
   return <FixedScreen header={header}>{results()}</FixedScreen>;

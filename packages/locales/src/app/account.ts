@@ -10,6 +10,8 @@ export const account = defineMessages({
     copied: 'Address copied',
     ownData: 'Export or delete my account',
     export: 'Export my data',
+    exportHint:
+      'Keep a copy of your account details and what you have written, as one JSON file.',
     exported: 'Saved to your downloads',
     removed:
       'Deleting your account removes your email or phone number, your name, your drafts, and every question, answer, post, message, photo and recording of yours.',
@@ -22,13 +24,14 @@ export const account = defineMessages({
   },
   'zh-Hant': {
     about:
-      '香港生活大小事，都可以在這裡發問，由具名負責的答主回答。所有文章一律免費。',
+      '香港生活大小事，都可以在這裏發問，由具名負責的答主回答。所有文章一律免費。',
     version: '版本 {{version}}',
     operator: '聯絡營運者',
     contactHint: '查詢個人資料或帳戶事宜。按一下即可複製。',
     copied: '已複製電郵地址',
     ownData: '匯出資料或刪除帳戶',
     export: '匯出我的資料',
+    exportHint: '把你的帳戶資料和寫過的內容儲存為一個 JSON 檔案。',
     exported: '已儲存至下載項目',
     removed:
       '刪除帳戶後，你的電郵或電話號碼、名稱、草稿，以及所有問題、回答、帖文、訊息、相片和錄音都會一併移除。',
@@ -48,9 +51,10 @@ export const account = defineMessages({
     copied: '已复制邮箱地址',
     ownData: '导出数据或删除账户',
     export: '导出我的数据',
+    exportHint: '把你的账户资料和写过的内容保存为一个 JSON 文件。',
     exported: '已保存至下载内容',
     removed:
-      '删除账户后，你的邮箱或电话号码、名称、草稿，以及所有问题、回答、帖子、消息、图片和录音都会一并移除。',
+      '删除账户后，你的邮箱或电话号码、名称、草稿，以及所有问题、回答、帖子、消息、照片和录音都会一并移除。',
     kept: '答主就你的问题所写的回答会保留，但只有他们自己能看到。如有针对你的举报，相关副本会保留至管理员处理为止。',
     delete: '删除我的账户',
     sure: '确定删除账户？',

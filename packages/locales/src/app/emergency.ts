@@ -73,8 +73,8 @@ export const emergency = defineMessages({
     buttonLabel: '緊急求助',
     call: '致電 {{line}}',
     sms: '傳短訊至 {{line}}',
-    copied: '此裝置無法撥號，已複製 {{number}}。',
-    unreachable: '此裝置無法撥號或複製，請用電話聯絡 {{number}}。',
+    copied: '這部裝置無法撥號，已複製 {{number}}。',
+    unreachable: '這部裝置無法撥號或複製，請用電話聯絡 {{number}}。',
     footnote:
       '此名單可離線使用。電話號碼及服務時間或有更改；如有生命危險，請即致電 999。',
     hours: {
@@ -136,8 +136,8 @@ export const emergency = defineMessages({
     buttonLabel: '紧急求助',
     call: '致电 {{line}}',
     sms: '发短信至 {{line}}',
-    copied: '此设备无法拨号，已复制 {{number}}。',
-    unreachable: '此设备无法拨号或复制，请用电话联系 {{number}}。',
+    copied: '这台设备无法拨号，已复制 {{number}}。',
+    unreachable: '这台设备无法拨号或复制，请用电话联系 {{number}}。',
     footnote:
       '此名单可离线使用。电话号码及服务时间可能有变；如有生命危险，请立即致电 999。',
     hours: {
