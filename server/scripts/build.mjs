@@ -1,6 +1,6 @@
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { dirname } from 'node:path';
+import { basename, dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { build, stop } from 'esbuild';
@@ -23,7 +23,9 @@ export async function buildServer() {
     write: false,
   });
   await stop();
-  // Renamed into place, since another server may be starting from the same files.
+  // Renamed into place, the entry last, since another server may be starting from the same files.
+  const isEntry = ({ path }) => Number(basename(path) === 'cli.js');
+  outputFiles.sort((a, b) => isEntry(a) - isEntry(b));
   for (const { path, contents } of outputFiles) {
     await mkdir(dirname(path), { recursive: true });
     await writeFile(`${path}.${process.pid}`, contents, { mode: 0o755 });
