@@ -4,6 +4,7 @@ import { forgetExpiredTokens } from './accounts/sessions';
 import { forgetOldCodes } from './accounts/sign-in-codes';
 import { tellFollowers } from './inbox/tell-followers';
 import { sweepUploads } from './media/sweep-uploads';
+import { mergeNewEntries } from './search/merge-index';
 import { rewriteStaleEntries } from './search/rewrite-entries';
 import { countNewTerms } from './search/term-counts';
 import type { Services } from './services';
@@ -19,6 +20,7 @@ type Chore = {
 const CHORES: Record<string, Chore> = {
   tellFollowers: { everyMs: 400, run: tellFollowers },
   countNewTerms: { everyMs: 500, run: countNewTerms },
+  mergeNewEntries: { everyMs: 200, run: mergeNewEntries },
   rewriteStaleEntries: { everyMs: 1000, run: rewriteStaleEntries },
   sweepUploads: { everyMs: 10 * MINUTE_MS, run: sweepUploads },
   forgetOldCodes: { everyMs: 10 * MINUTE_MS, run: forgetOldCodes },

@@ -14,13 +14,21 @@ export const ERA_KEYS = sql.raw(
 
 const MOST_ERAS_AT_ONCE = 12;
 
-/** How many eras to read besides the current one, and how long they are. */
-export type Reach = { eraShift: number; eraCount: number };
+/**
+ * A search reads `eraCount` eras before the current one, first at `firstShift` and then at each
+ * longer one up to `lastShift`. At the longest shift it reads everything.
+ */
+export type Reach = { eraCount: number; firstShift: number; lastShift: number };
 
-export function reachOf(span: number): Reach {
-  const eraShift =
-    ERA_SHIFTS.find(shift => span / 2 ** shift <= MOST_ERAS_AT_ONCE) ??
-    LONGEST_ERA_SHIFT;
-  const eraCount = Math.min(Math.ceil(span / 2 ** eraShift), MOST_ERAS_AT_ONCE);
-  return { eraShift, eraCount };
+/** Both spans count back from the newest entry, in the row order. */
+export function reachOf(firstSpan: number, lastSpan: number): Reach {
+  const shiftToCover = (span: number, eras: number): number =>
+    ERA_SHIFTS.find(shift => eras * 2 ** shift >= span) ?? LONGEST_ERA_SHIFT;
+  const firstShift = shiftToCover(firstSpan, MOST_ERAS_AT_ONCE);
+  const eraCount = Math.min(
+    Math.ceil(firstSpan / 2 ** firstShift),
+    MOST_ERAS_AT_ONCE,
+  );
+  const lastShift = Math.max(firstShift, shiftToCover(lastSpan, eraCount));
+  return { eraCount, firstShift, lastShift };
 }

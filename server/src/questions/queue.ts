@@ -15,9 +15,10 @@ import { allow } from '../refusal';
 import type { Services, Viewer } from '../services';
 import { presentSummary, selectSummaries } from './summaries';
 
+// Awaiting comes first, so a count that stops at its cap has every unanswered one that fits.
 const OPEN_STATUSES: SubmittedStatus[] = ['awaiting', 'replied'];
 // Shared among the writer's categories. A badge gains nothing from counting a longer backlog.
-const MOST_COUNTED = 1600;
+const MOST_COUNTED = 800;
 
 type Queue = Paging & {
   viewerId: string;
@@ -25,8 +26,8 @@ type Queue = Paging & {
   statuses: SubmittedStatus[];
 };
 
-/** The oldest rows of each category and status, each read straight from the index. */
-function oldestInEachLane(slots: Slots<Queue>): SQL {
+/** The oldest rows of each status in `lane_category`, each read straight from the index. */
+function oldestOfEachStatus(slots: Slots<Queue>): SQL {
   const inQueue = and(
     sql`${questions.category} = lane_category and ${questions.status} = lane_status and ${questions.status} <> 'resolved'`,
     visible('question', slots),
@@ -38,15 +39,17 @@ function oldestInEachLane(slots: Slots<Queue>): SQL {
     ),
     after(questions.seq, slots.cursor),
   );
-  return sql`unnest(${slots.categories}::text[]) lane_category
-    cross join unnest(${slots.statuses}::text[]) lane_status
+  return sql`unnest(${slots.statuses}::text[]) lane_status
     cross join lateral (select id, seq from ${questions} where ${inQueue} order by seq limit ${slots.rowLimit}) waiting`;
 }
+
+const eachCategory = (slots: Slots<Queue>): SQL =>
+  sql`unnest(${slots.categories}::text[]) lane_category`;
 
 const selectPage = prepared((db, slots: Slots<Queue>) =>
   selectSummaries(db, slots)
     .where(
-      sql`${questions.id} = any(array(select waiting.id from ${oldestInEachLane(slots)} order by waiting.seq limit ${slots.rowLimit}))`,
+      sql`${questions.id} = any(array(select waiting.id from ${eachCategory(slots)} cross join ${oldestOfEachStatus(slots)} order by waiting.seq limit ${slots.rowLimit}))`,
     )
     .orderBy(questions.seq)
     .limit(asLimit(slots.rowLimit)),
@@ -56,10 +59,12 @@ const selectCounts = prepared((db, slots: Slots<Queue>) =>
   db
     .select({
       category: sql<Category>`lane_category`,
-      open: sql<number>`least(count(*), ${slots.rowLimit})::int`,
+      open: sql<number>`count(*)::int`,
       unanswered: sql<number>`(count(*) filter (where lane_status = 'awaiting'))::int`,
     })
-    .from(oldestInEachLane(slots))
+    .from(
+      sql`${eachCategory(slots)} cross join lateral (select lane_status from ${oldestOfEachStatus(slots)} limit ${slots.rowLimit}) counted`,
+    )
     .groupBy(sql`lane_category`),
 );
 

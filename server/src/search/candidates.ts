@@ -25,7 +25,7 @@ import {
   visibleById,
   type Sight,
 } from '../db/visibility';
-import type { Pass } from './passes';
+import { MAX_MATCHES_AT_ONCE, type Pass } from './passes';
 
 export type Audience = Sight & {
   category?: Category;
@@ -44,8 +44,6 @@ export type CandidateRow = [
 ];
 
 const MAX_PASSES = 24;
-/** The index gives matches in no useful order, so all that it gives must be sorted. */
-const MAX_MATCHES_AT_ONCE = 1000;
 
 const entry = (column: string): SQL => sql.raw(`entry.${column}`);
 
@@ -82,27 +80,30 @@ function standingOf(audience: Slots<Audience>): SQL {
 
 const literal = (value: number): SQL => sql.raw(String(value));
 
-/**
- * A pass's matches, newest first. It reads its first few eras, then as many of each longer
- * kind, and stops as soon as its reader has had enough.
- */
+const STEP = literal(ERA_SHIFT_STEP);
+
+const matchesWhere = (inReach: SQL): SQL => sql`
+  select target_id, target_type, result_id, result_group, seq, title_length, title_terms, body_terms
+  from ${searchEntries}
+  where (title_terms || body_terms) @@ pass.condition and read_from > 0 and seq + 0 < read_from and ${inReach}`;
+
+/** A pass's matches, newest first. It reaches further back only while its reader wants more. */
 const NEWEST_MATCHES = sql`
   select matches.* from
     (select max(seq) as seq from ${searchEntries} where result_group = pass."group" offset 0) newest,
     lateral (
       select shift, newest.seq >> shift as last_era,
         case when shift = ${literal(LONGEST_ERA_SHIFT)} then 0
-          else greatest(0, (newest.seq >> shift) - pass."eraCount") end as first_era,
-        case when shift = pass."eraShift" then newest.seq + 1
-          else ((newest.seq >> (shift - ${literal(ERA_SHIFT_STEP)})) - pass."eraCount") << (shift - ${literal(ERA_SHIFT_STEP)}) end as read_from
-      from generate_series(pass."eraShift", ${literal(LONGEST_ERA_SHIFT)}, ${literal(ERA_SHIFT_STEP)}) shift offset 0
+          else (newest.seq >> shift) - pass."eraCount" end as first_era,
+        case when shift = pass."firstShift" then newest.seq + 1
+          else ((newest.seq >> (shift - ${STEP})) - pass."eraCount") << (shift - ${STEP}) end as read_from
+      from generate_series(pass."firstShift", pass."lastShift", ${STEP}) shift offset 0
     ) reach,
     lateral (
       select * from (
-        select target_id, target_type, result_id, result_group, seq, title_length, title_terms, body_terms
-        from ${searchEntries}
-        where read_from > 0 and seq + 0 < read_from and (title_terms || body_terms) @@ pass.condition
-          and ${ERA_KEYS} && array(select generate_series(first_era, last_era) * ${literal(ERA_KEY_BASE)} + shift)
+        ${matchesWhere(sql`first_era <= 0`)}
+        union all
+        ${matchesWhere(sql`first_era > 0 and ${ERA_KEYS} && array(select generate_series(first_era, last_era) * ${literal(ERA_KEY_BASE)} + shift)`)}
         limit ${literal(MAX_MATCHES_AT_ONCE)}
       ) unordered order by seq desc
     ) matches`;
@@ -118,7 +119,7 @@ const selectCandidates = prepared(
     db.select({ rows: sql<string | null>`found.rows` }).from(sql`
     (select * from rows from (json_to_recordset(${slots.passes}::text::json) as (
       "group" text, condition tsquery, lexemes text[], "titleOnly" boolean,
-      "eraShift" int, "eraCount" int, "rowLimit" int
+      "eraCount" int, "firstShift" int, "lastShift" int, "rowLimit" int
     )) limit ${literal(MAX_PASSES)}) pass,
     lateral (
       select string_agg(concat_ws(E'\\t',

@@ -25,10 +25,14 @@ export type Scope = {
   counts: TermCounts;
 };
 
+/** The index gives matches in no useful order, so all that it gives must be read and sorted. */
+export const MAX_MATCHES_AT_ONCE = 1000;
 const ROW_LIMIT = 60;
 const WIDE_ROW_LIMIT = 150;
 /** A pass first reaches back for a few more rows than it needs, since shares are only estimates. */
 const SPARE_ROWS = 1.2;
+/** Past this part of the index, picking out its eras costs more than reading every match. */
+const MOST_WORTH_PICKING = 0.4;
 const LEAST_PARTS_ASKED = 3;
 const NEXT_TO_NO_ROWS = 0.5;
 const MAX_PARTS_TOGETHER = 3;
@@ -38,7 +42,7 @@ const MAX_PARTS_TOGETHER = 3;
 const LOOSE_IN_TITLE = { parts: 8, expectedRows: 60, rowLimit: 150 };
 const LOOSE_ANYWHERE = { parts: 4, expectedRows: 25, rowLimit: ROW_LIMIT };
 /** The index walks every entry of the rarest part in each combination. */
-const MAX_ENTRIES_WALKED = 6000;
+const MAX_ENTRIES_WALKED = 4000;
 
 type Clause = { condition: string; share: number };
 
@@ -71,23 +75,30 @@ function clausesOf(
     .sort((one, other) => one.share - other.share);
 }
 
-function rowsHoldingAll(clauses: Clause[], { counts }: Scope): number {
-  return clauses.reduce((rows, { share }) => rows * share, counts.size);
+function shareHoldingAll(clauses: Clause[]): number {
+  return clauses.reduce((all, { share }) => all * share, 1);
 }
 
-/** `share` is the most that the condition could match. */
+function rowsHoldingAll(clauses: Clause[], { counts }: Scope): number {
+  return shareHoldingAll(clauses) * counts.size;
+}
+
+/** `share` is the most of the entries that the condition could match, and `likelyShare` the best guess. */
 function passOf(
   { group, category, counts }: Scope,
   { condition, share }: Clause,
   titleOnly: boolean,
   rowLimit: number,
+  likelyShare = share,
 ): Pass {
   const within = category && termOfCategory(category);
-  const mostRows =
-    share *
-    counts.size *
-    (within ? shareOfTerm(counts, group, within, true) : 1);
-  const partNeeded = (SPARE_ROWS * rowLimit) / mostRows;
+  const size =
+    counts.size * (within ? shareOfTerm(counts, group, within, true) : 1);
+  const spanOf = (part: number): number =>
+    part < MOST_WORTH_PICKING ? part * counts.lastSeq : Infinity;
+  const partToFill = (SPARE_ROWS * rowLimit) / (likelyShare * size);
+  const partToOverflow = MAX_MATCHES_AT_ONCE / (share * size);
+  const partAffordable = MAX_ENTRIES_WALKED / (share * size);
   return {
     group,
     condition: within
@@ -95,7 +106,10 @@ function passOf(
       : condition,
     titleOnly,
     rowLimit,
-    ...reachOf(partNeeded < 1 ? partNeeded * counts.lastSeq : Infinity),
+    ...reachOf(
+      spanOf(Math.min(partToFill, partToOverflow * MOST_WORTH_PICKING)),
+      spanOf(partAffordable),
+    ),
   };
 }
 
@@ -119,7 +133,13 @@ function strictPass(clauses: Clause[], scope: Scope, titleOnly: boolean): Pass {
   );
   const condition = allOf(needed.map(clause => clause.condition));
   const share = clauses[0]?.share ?? 0;
-  return passOf(scope, { condition, share }, titleOnly, ROW_LIMIT);
+  return passOf(
+    scope,
+    { condition, share },
+    titleOnly,
+    ROW_LIMIT,
+    shareHoldingAll(needed),
+  );
 }
 
 /** The least summed weight that only about `expectedRows` entries reach. */
@@ -194,7 +214,15 @@ function loosePasses(
   const isCrowded = rowsHoldingAll(combined, scope) > expectedRows;
   return (isCrowded ? [lone, together] : [[...lone, ...together]])
     .filter(ways => ways.length > 0)
-    .map(ways => passOf(scope, eitherOf(ways), titleOnly, rowLimit));
+    .map(ways =>
+      passOf(
+        scope,
+        eitherOf(ways),
+        titleOnly,
+        rowLimit,
+        Math.max(expectedRows / size, shareHoldingAll(combined)),
+      ),
+    );
 }
 
 /** What the last step found. `isFull` means that one of its passes reached its limit. */

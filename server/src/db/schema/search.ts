@@ -16,6 +16,8 @@ import { orderColumn } from './columns';
 export type SearchableType =
   'question' | 'answer' | 'post' | 'article' | 'user';
 
+export const TERMS_INDEX = 'search_entries_terms_index';
+
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
 /** One row for each searchable text. `db/search-terms.ts` says how its terms are spelled. */
@@ -40,9 +42,6 @@ export const searchEntries = pgTable(
     index().on(table.resultGroup, table.seq),
     index().on(table.ownerId),
     index().on(table.termsVersion),
-    // Every search reads the whole pending list, so it is kept short (in kB).
-    index('search_entries_terms_index')
-      .using('gin', sql`(title_terms || body_terms)`, ERA_KEYS)
-      .with({ gin_pending_list_limit: 128 }),
+    index(TERMS_INDEX).using('gin', sql`(title_terms || body_terms)`, ERA_KEYS),
   ],
 );
