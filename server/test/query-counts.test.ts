@@ -194,7 +194,7 @@ test('no GET route makes more statements for more rows', async () => {
   ).toEqual(SAME_FOR_ANY_ROWS);
 });
 
-test('nor does picking among answers, marking notices read or closing reports', async () => {
+test('nor does picking among answers, withdrawing, marking notices read or closing reports', async () => {
   async function countsWith(rows: number) {
     const asker = await server.member();
     const [question, posted] = [await ask(asker), await post(asker)];
@@ -210,6 +210,9 @@ test('nor does picking among answers, marking notices read or closing reports', 
       readAll: await countStatements(() => asker.ok('PUT /inbox/read')),
       hide: await countStatements(() =>
         server.setVisibility('post', posted.id, 'hidden'),
+      ),
+      withdraw: await countStatements(() =>
+        asker.ok(`POST /questions/${question.id}/withdrawal`),
       ),
     };
   }

@@ -59,25 +59,39 @@ const WORTH: Record<AnswerCredit, { answers: number; best: number }> = {
 type CreditChange = {
   id: string;
   credit: AnswerCredit;
-} & typeof writerTotals.$inferInsert;
+  writerId: string;
+  answersGained: number;
+  bestGained: number;
+};
 
-const changeCredit = prepared(
-  (db, { id, credit, ...change }: Slots<CreditChange>) =>
-    db
-      .with(
-        db
-          .$with('credited')
-          .as(db.update(answers).set({ credit }).where(eq(answers.id, id))),
-      )
-      .insert(writerTotals)
-      .values(change)
-      .onConflictDoUpdate({
-        target: [writerTotals.writerId, writerTotals.slot],
-        set: {
-          answerCount: sql`${writerTotals.answerCount} + excluded.answer_count`,
-          bestAnswerCount: sql`${writerTotals.bestAnswerCount} + excluded.best_answer_count`,
-        },
-      }),
+/** `changes` is JSON, so that one statement serves any number of answers. */
+const changeCredits = prepared(
+  (db, { changes, slot }: Slots<{ changes: string; slot: number }>) => {
+    const change = sql`json_to_recordset(${changes}::text::json)
+      as change(id uuid, credit text, "writerId" uuid, "answersGained" int, "bestGained" int)`;
+    const credited = db
+      .update(answers)
+      .set({
+        credit: sql`(select change.credit from ${change} where change.id = ${answers.id})`,
+      })
+      .where(sql`${answers.id} = any(array(select change.id from ${change}))`);
+    return (
+      db
+        .with(db.$with('credited').as(credited))
+        .insert(writerTotals)
+        // In one order everywhere, so that two questions never wait for each other's writers.
+        .select(
+          sql`select "writerId", ${slot}::smallint, sum("answersGained"), sum("bestGained") from ${change} group by 1 order by 1`,
+        )
+        .onConflictDoUpdate({
+          target: [writerTotals.writerId, writerTotals.slot],
+          set: {
+            answerCount: sql`${writerTotals.answerCount} + excluded.answer_count`,
+            bestAnswerCount: sql`${writerTotals.bestAnswerCount} + excluded.best_answer_count`,
+          },
+        })
+    );
+  },
 );
 
 /**
@@ -95,7 +109,24 @@ export async function settleQuestion(
     standing.map(answer => answer.id),
     question.bestAnswerId,
   );
-  const writes: Promise<unknown>[] = [
+  const changes = all.flatMap((answer): CreditChange[] => {
+    const earned = answer.id === bestAnswerId ? 'best' : 'answer';
+    const credit =
+      answer.isPublic && question.visibility === 'public' ? earned : 'none';
+    const [now, before] = [WORTH[credit], WORTH[answer.credit]];
+    return credit === answer.credit
+      ? []
+      : [
+          {
+            id: answer.id,
+            credit,
+            writerId: answer.writerId,
+            answersGained: now.answers - before.answers,
+            bestGained: now.best - before.best,
+          },
+        ];
+  });
+  await together(
     updateStanding(tx.db, {
       id,
       status,
@@ -103,28 +134,10 @@ export async function settleQuestion(
       answerCount: standing.length,
       answeredAt: standing[0]?.createdAt ?? null,
     }),
-  ];
-
-  const slot = parseInt(id.slice(-1), 16);
-  // In one order everywhere, so that two questions never wait for each other's writers.
-  for (const answer of all.toSorted((a, b) =>
-    a.writerId.localeCompare(b.writerId),
-  )) {
-    const earned = answer.id === bestAnswerId ? 'best' : 'answer';
-    const credit =
-      answer.isPublic && question.visibility === 'public' ? earned : 'none';
-    if (credit !== answer.credit) {
-      writes.push(
-        changeCredit(tx.db, {
-          id: answer.id,
-          credit,
-          writerId: answer.writerId,
-          slot,
-          answerCount: WORTH[credit].answers - WORTH[answer.credit].answers,
-          bestAnswerCount: WORTH[credit].best - WORTH[answer.credit].best,
-        }),
-      );
-    }
-  }
-  await together(...writes);
+    changes.length > 0 &&
+      changeCredits(tx.db, {
+        changes: JSON.stringify(changes),
+        slot: parseInt(id.slice(-1), 16),
+      }),
+  );
 }
