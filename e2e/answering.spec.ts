@@ -5,6 +5,7 @@ import {
   field,
   heading,
   radio,
+  sheet,
   tab,
   text,
 } from './support/controls';
@@ -138,6 +139,25 @@ test('a question is resolved, then hidden, while the writer types', async ({
   await page.reload();
   await expect(field(page, 'Your answer')).toHaveValue(ADVICE);
   await expect(button(page, 'Copy my text')).toBeVisible();
+
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(page, 'Back').click();
+  await tab(page, 'More').click();
+  await button(page, 'Unsent texts 1').click();
+  const kept = sheet(page).getByRole('group');
+  await expect(kept).toContainText('This question was hidden or withdrawn');
+  await expect(kept).not.toContainText(question.title);
+  await expect(button(kept, 'Continue')).toBeHidden();
+  await button(kept, 'Copy my text').click();
+  await expect(text(page, 'Text copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    ADVICE,
+  );
+
+  await button(kept, /^Delete/).click();
+  await expect(kept).toBeHidden();
+  await button(page, 'Undo').click();
+  await expect(kept).toContainText(ADVICE);
 });
 
 test('an answer that is sent offline, or whose reply is lost, is posted once', async ({

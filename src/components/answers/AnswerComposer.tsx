@@ -9,11 +9,10 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
-import { copyText } from '@/device/clipboard';
 import { useAnswerForm } from '@/hooks/answers/use-answer-form';
 import { useDeskKeys } from '@/hooks/answers/use-desk-keys';
 import type { Obstacle } from '@/lib/answers/obstacle';
-import { showToast } from '@/lib/ui/toast';
+import { copyWords } from '@/lib/unsent/copy-words';
 
 import { QuestionPane } from './QuestionPane';
 
@@ -49,11 +48,7 @@ export function AnswerComposer({
     ? 'answers.deskHint'
     : 'answers.saving.empty';
   const firstHint = correctedId ? 'answers.correctionHint' : newHint;
-
-  async function copy(): Promise<void> {
-    await copyText(form.getValues('body'));
-    showToast(t('answers.copied'));
-  }
+  const copy = (): Promise<void> => copyWords(form.getValues('body'));
 
   // In the footer, which the keyboard never covers.
   const footer = obstacle ? (
@@ -61,7 +56,7 @@ export function AnswerComposer({
       kind="warning"
       title={hasText ? t('answers.textKept') : undefined}
       message={t(`answers.obstacles.${obstacle}`)}
-      action={hasText ? { label: t('answers.copy'), onPress: copy } : undefined}
+      action={hasText ? { label: t('unsent.copy'), onPress: copy } : undefined}
     />
   ) : (
     <>

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/avatar';
 import { LinkRow, RowGroup } from '@/components/ui/rows';
-import { useMe } from '@/hooks/auth/use-me';
+import { UnsentTextsRow } from '@/components/unsent/UnsentTextsRow';
+import { MemberContext, useMe } from '@/hooks/auth/use-me';
 import { useRequireSignIn } from '@/hooks/auth/use-require-sign-in';
 
 export function AccountRows() {
@@ -27,21 +28,25 @@ export function AccountRows() {
     );
   }
   return (
-    <RowGroup>
-      <LinkRow
-        leading={<Avatar name={me.displayName} size={44} />}
-        label={me.displayName}
-        hint={t('common.screens.profile')}
-        onPress={() => navigate('Profile')}
-      />
-      {isAdmin(me) && (
+    <MemberContext value={me}>
+      {' '}
+      <RowGroup>
         <LinkRow
-          icon={ShieldCheck}
-          tone="indigo"
-          label={t('common.screens.admin')}
-          onPress={() => navigate('Admin')}
+          leading={<Avatar name={me.displayName} size={44} />}
+          label={me.displayName}
+          hint={t('common.screens.profile')}
+          onPress={() => navigate('Profile')}
         />
-      )}
-    </RowGroup>
+        {isAdmin(me) && (
+          <LinkRow
+            icon={ShieldCheck}
+            tone="indigo"
+            label={t('common.screens.admin')}
+            onPress={() => navigate('Admin')}
+          />
+        )}
+      </RowGroup>
+      <UnsentTextsRow />
+    </MemberContext>
   );
 }

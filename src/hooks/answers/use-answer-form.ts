@@ -14,8 +14,6 @@ import { changeCachedQuestion } from '@/lib/questions/cache';
 import { questionKeys } from '@/lib/questions/keys';
 import { withAnswer } from '@/lib/questions/thread';
 
-export const UNSENT_ANSWER_PREFIX = 'answer/';
-
 export type AnswerValues = { body: string; articles: ArticleSummary[] };
 
 export type AnswerForm = {
@@ -50,9 +48,7 @@ export function useAnswerForm(
   });
   const { isSubmitting } = useFormState({ control: form.control });
   const unsent = useUnsentText(
-    correctedId
-      ? `correction/${correctedId}`
-      : UNSENT_ANSWER_PREFIX + questionId,
+    correctedId ? `correction/${correctedId}` : `answer/${questionId}`,
     form,
   );
 

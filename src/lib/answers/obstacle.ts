@@ -5,7 +5,7 @@ export type Obstacle = 'gone' | 'resolved' | 'notAllowed' | 'answerLocked';
 /** Names, for the writer, why the server says that this cannot be sent. */
 export function findObstacle(
   question: Question | undefined,
-  correctedId: string | undefined,
+  correctedId?: string,
 ): Obstacle | undefined {
   if (question?.visibility !== 'public') {
     return 'gone';

@@ -45,10 +45,10 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>) {
       message: t('auth.expired.leaveHint'),
       confirmLabel: t('auth.expired.leaveConfirm'),
     };
-    // With only the tabs underneath, no composer is open.
-    const mayLoseText =
+    // With only the tabs underneath, nothing would close.
+    const closesScreen =
       lapse === 'expired' && navigation.getState().routes.length > 2;
-    if (!mayLoseText || (await confirm(warning))) {
+    if (!closesScreen || (await confirm(warning))) {
       await abandonLapsedSession();
     }
   });

@@ -36,9 +36,7 @@ export const answers = defineMessages({
       kept: 'Saved on this device',
       failed: 'This device could not save it. Post it before you leave.',
     },
-    textKept: 'Your text is kept',
-    copy: 'Copy my text',
-    copied: 'Text copied',
+    textKept: 'Your text is kept in More, under Unsent texts',
     obstacles: {
       gone: 'This question was hidden or withdrawn, so nothing more can be posted under it.',
       resolved:
@@ -94,9 +92,7 @@ export const answers = defineMessages({
       kept: '已儲存在這部裝置',
       failed: '這部裝置未能儲存，離開前請先發表。',
     },
-    textKept: '你寫的內容仍然保留',
-    copy: '複製我的文字',
-    copied: '已複製文字',
+    textKept: '內容已保留在「更多」的「未送出的文字」',
     obstacles: {
       gone: '這條問題已被隱藏或撤回，不能再發表內容。',
       resolved: '發問者已選出最佳回答，這條問題不再接受回答。',
@@ -150,9 +146,7 @@ export const answers = defineMessages({
       kept: '已保存在这台设备',
       failed: '这台设备未能保存，离开前请先发表。',
     },
-    textKept: '你写的内容仍然保留',
-    copy: '复制我的文字',
-    copied: '已复制文字',
+    textKept: '内容已保留在“更多”的“未发送的文字”中',
     obstacles: {
       gone: '这个问题已被隐藏或撤回，不能再发表内容。',
       resolved: '提问者已选出最佳回答，这个问题不再接受回答。',

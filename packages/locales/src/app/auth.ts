@@ -49,7 +49,7 @@ export const auth = defineMessages({
       hint: 'Sign in again to carry on. Your drafts and what you were typing are still here.',
       leave: 'Leave without signing in?',
       leaveHint:
-        'Your drafts stay on this device for your next sign-in. Any other text that you have not sent will be lost.',
+        'The screen that you were on will close. Your drafts and unsent texts stay on this device for your next sign-in.',
       leaveConfirm: 'Leave',
     },
     disabled: {
@@ -81,7 +81,7 @@ export const auth = defineMessages({
       hint: 'Everything private is removed from this device. What is saved to your account will be there when you sign in again.',
       unsynced: 'Some drafts or unsent texts are only here',
       unsyncedHint:
-        'They exist only on this device, and signing out deletes them for good. To keep them, stay signed in until they are synced or sent.',
+        'They exist only on this device, and signing out deletes them for good. To keep them, stay signed in until they are synced or sent. They are in your drafts, or in More under Unsent texts.',
       anyway: 'Delete them and sign out',
       done: 'Signed out',
     },
@@ -133,7 +133,7 @@ export const auth = defineMessages({
       hint: '重新登入即可繼續，你的草稿及正在輸入的內容仍然保留。',
       leave: '不登入便離開？',
       leaveHint:
-        '草稿會留在此裝置，下次登入便可取回；其他未送出的文字將會遺失。',
+        '剛才的頁面將會關閉。草稿及未送出的文字會留在這部裝置，下次登入便可取回。',
       leaveConfirm: '離開',
     },
     disabled: {
@@ -164,7 +164,7 @@ export const auth = defineMessages({
       hint: '此裝置上的私人資料會全部清除。已儲存至帳戶的內容，再次登入後仍可查看。',
       unsynced: '有草稿未同步或文字未送出',
       unsyncedHint:
-        '這些內容只存於此裝置，登出後會永久刪除。如要保留，請先同步或送出，然後才登出。',
+        '這些內容只存於這部裝置，登出後會永久刪除。如要保留，請先到「草稿」或「更多」的「未送出的文字」查看，同步或送出後才登出。',
       anyway: '刪除並登出',
       done: '已登出',
     },
@@ -216,7 +216,7 @@ export const auth = defineMessages({
       hint: '重新登录即可继续，你的草稿和正在输入的内容仍然保留。',
       leave: '不登录就离开？',
       leaveHint:
-        '草稿会留在此设备，下次登录即可取回；其他未发送的文字将会丢失。',
+        '刚才的页面将会关闭。草稿和未发送的文字会留在这台设备上，下次登录即可取回。',
       leaveConfirm: '离开',
     },
     disabled: {
@@ -247,7 +247,7 @@ export const auth = defineMessages({
       hint: '此设备上的私人数据会全部清除。已保存至账户的内容，再次登录后仍可查看。',
       unsynced: '有草稿未同步或文字未发送',
       unsyncedHint:
-        '这些内容只保存在此设备，退出后会永久删除。如要保留，请先同步或发送，再退出。',
+        '这些内容只保存在此设备，退出后会永久删除。如要保留，请先到“草稿”或“更多”的“未发送的文字”中查看，同步或发送后再退出。',
       anyway: '删除并退出',
       done: '已退出登录',
     },

@@ -9,7 +9,6 @@ import { categories } from './categories';
 import { chat } from './chat';
 import { common } from './common';
 import { community } from './community';
-import { device } from './device';
 import { drafts } from './drafts';
 import { emergency } from './emergency';
 import { home } from './home';
@@ -21,6 +20,7 @@ import { safety } from './safety';
 import { search } from './search';
 import { states } from './states';
 import { terms } from './terms';
+import { unsent } from './unsent';
 import { writers } from './writers';
 import { fields } from '../fields';
 
@@ -36,7 +36,6 @@ export const appMessages = {
   chat,
   common,
   community,
-  device,
   drafts,
   emergency,
   home,
@@ -48,6 +47,7 @@ export const appMessages = {
   search,
   states,
   terms,
+  unsent,
   writers,
   fields,
 };

@@ -1,7 +1,0 @@
-import { defineMessages } from '../define-messages';
-
-export const device = defineMessages({
-  en: {},
-  'zh-Hant': {},
-  'zh-Hans': {},
-});

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { isGone } from '@/components/states/query-state';
+import { Text } from '@/components/ui/text';
+import { useQuestion } from '@/hooks/questions/use-question';
+import { findObstacle } from '@/lib/answers/obstacle';
+
+import { UnsentCard, type UnsentCardProps } from './UnsentCard';
+
+/** Names the question, and says so if it takes no more answers. */
+export function UnsentAnswerCard({ onContinue, ...props }: UnsentCardProps) {
+  const { t } = useTranslation();
+  const { data, error } = useQuestion(props.entry.subjectId);
+  const question = isGone(error) ? undefined : data;
+  const obstacle = isGone(error) ? 'gone' : question && findObstacle(question);
+  return (
+    <UnsentCard {...props} onContinue={obstacle ? undefined : onContinue}>
+      {question && <Text variant="strong">{question.title}</Text>}
+      {obstacle && (
+        <Text variant="caption" color="amber">
+          {t(`answers.obstacles.${obstacle}`)}
+        </Text>
+      )}
+    </UnsentCard>
+  );
+}
