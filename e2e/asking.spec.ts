@@ -200,7 +200,7 @@ test('by keyboard alone: errors, images, hotlines, the last look and the viewer'
 
   await press(button(page, 'Submit'));
   await expect(radio(page, /^Housing/)).toBeFocused();
-  await press(radio(page, /^Digital fraud/));
+  await press(radio(page, /^Scams/));
   await expect(text(page, /No writer covers this category/)).toBeVisible();
   await press(field(page, 'Title'));
   await expect(field(page, 'Details')).toBeFocused();
@@ -212,6 +212,7 @@ test('by keyboard alone: errors, images, hotlines, the last look and the viewer'
   await keyboard.insertText('轉咗錢畀騙徒點算');
 
   await attach(page, await photos(61, 62), press);
+  await expect(description(page, 1, 2)).toBeFocused();
   await expect(
     page.locator('[aria-live]', { hasText: 'Image 2 uploaded' }),
   ).toBeAttached();

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { CategoryChip } from '@/components/ui/category-chip';
 import { Text } from '@/components/ui/text';
-import { useWriterCoverage } from '@/hooks/ask/use-writer-count';
+import { useWriterCoverage } from '@/hooks/ask/use-writer-coverage';
 
 /** The categories in which a question would wait for ever. */
 export function MissingWriters() {

@@ -1,5 +1,6 @@
 import type { Answer, Question } from '@hk-life-q/contract';
 import { TEXT_LIMITS } from '@hk-life-q/rules';
+import Copy from 'lucide-react-native/icons/copy';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -48,16 +49,13 @@ export function AnswerComposer({
     ? 'answers.deskHint'
     : 'answers.saving.empty';
   const firstHint = correctedId ? 'answers.correctionHint' : newHint;
-  const copy = (): Promise<void> => copyWords(form.getValues('body'));
 
   // In the footer, which the keyboard never covers.
   const footer = obstacle ? (
-    <Banner
-      kind="warning"
-      title={hasText ? t('answers.textKept') : undefined}
-      message={t(`answers.obstacles.${obstacle}`)}
-      action={hasText ? { label: t('unsent.copy'), onPress: copy } : undefined}
-    />
+<>
+<Banner kind="warning" message={t(`answers.obstacles.${obstacle}`)} title={unsent.state === 'kept' ? t('answers.textKept') : undefined} />
+{hasText && <Button variant="outline" icon={Copy} label={t('unsent.copy')} onPress={() => copyWords(form.getValues('body'))} />}
+</>
   ) : (
     <>
       <FormError control={form.control} />

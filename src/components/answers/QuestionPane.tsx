@@ -31,7 +31,11 @@ export function QuestionPane({ question, correctedId }: QuestionPaneProps) {
         maxHeight: height * WINDOW_SHARE[isTyping ? 'typing' : 'reading'],
       }}
     >
-      <ScrollView persistentScrollbar keyboardShouldPersistTaps="handled">
+      <ScrollView
+        tabIndex={0}
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+      >
         <View className="gap-3 p-3.5">
           <QuestionBody question={question} compact />
           {others.slice(0, ANSWERS_SHOWN).map(({ id, writer, body }) => (

@@ -1,64 +1,17 @@
 import { CATEGORIES, type Category } from '@hk-life-q/rules';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useLayoutEffect, useRef, useState, type Ref } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
-import { Icon, IconDisc } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { useWriterCount } from '@/hooks/ask/use-writer-count';
+import { useWriterCoverage } from '@/hooks/ask/use-writer-coverage';
 import type { DraftContent } from '@/lib/drafts/draft';
-import { CATEGORY_LOOK } from '@/lib/theme/category-look';
-import { useColors } from '@/lib/theme/theme';
+import { announce } from '@/lib/ui/host';
 
-type CategoryTileProps = {
-  category: Category;
-  isChosen: boolean;
-  isAlone: boolean;
-  disabled: boolean;
-  onPress: () => void;
-  ref?: Ref<View>;
-};
-
-function CategoryTile({
-  category,
-  isChosen,
-  isAlone,
-  ...props
-}: CategoryTileProps) {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const { icon, tone } = CATEGORY_LOOK[category];
-  const name = t(`categories.name.${category}`);
-  const example = t(`ask.examples.${category}`);
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isChosen}
-      aria-label={`${name}: ${example}`}
-      className="grow basis-2/5 flex-row items-center gap-2 rounded-tile border-2 p-2"
-      style={{
-        backgroundColor: colors[`${tone}-soft`],
-        borderColor:
-          colors[isChosen && !isAlone ? tone : (`${tone}-soft` as const)],
-      }}
-      {...props}
-    >
-      <IconDisc icon={icon} tone={tone} />
-      <View className="flex-1">
-        <Text variant="label" color={tone}>
-          {isAlone ? name : t(`categories.short.${category}`)}
-        </Text>
-        <Text className="text-xs">{example}</Text>
-      </View>
-      {isAlone && <Icon as={CircleCheck} color={tone} />}
-    </Touchable>
-  );
-}
+import { CategoryTile } from './CategoryTile';
 
 type CategoryFieldProps = {
   control: Control<DraftContent>;
@@ -80,11 +33,26 @@ export function CategoryField({
     rules: { required: t('ask.category.required') },
   });
   const { value: chosen, ref: register, onChange } = field;
-  const writers = useWriterCount(chosen);
+  const writerCounts = useWriterCoverage();
+  const writers = chosen ? writerCounts?.[chosen] : undefined;
   const firstTile = useRef<View>(null);
   const [isChanging, setIsChanging] = useState(false);
   const shown = chosen && !isChanging ? [chosen] : CATEGORIES;
   const isFolded = shown.length === 1;
+
+  function coverageOf(count: number): string {
+    return count === 0
+      ? t('ask.category.noWriters')
+      : t('ask.category.writers', { count });
+  }
+
+  function choose(category: Category): void {
+    onChange(category);
+    setIsChanging(isFolded);
+    if (writerCounts && !isFolded) {
+      announce(coverageOf(writerCounts[category]));
+    }
+  }
 
   useLayoutEffect(() => {
     register({
@@ -125,23 +93,14 @@ export function CategoryField({
             isChosen={category === chosen}
             isAlone={isFolded}
             disabled={isFixed}
-            onPress={() => {
-              onChange(category);
-              setIsChanging(isFolded);
-            }}
+            onPress={() => choose(category)}
           />
         ))}
       </View>
       {isFixed && <Text variant="caption">{t('ask.category.fixed')}</Text>}
       {!isFixed && writers !== undefined && (
-        <Text
-          variant="caption"
-          aria-live="polite"
-          color={writers === 0 ? 'amber' : undefined}
-        >
-          {writers === 0
-            ? t('ask.category.noWriters')
-            : t('ask.category.writers', { count: writers })}
+        <Text variant="caption" color={writers === 0 ? 'amber' : undefined}>
+          {coverageOf(writers)}
         </Text>
       )}
     </View>

@@ -60,9 +60,12 @@ export function QuestionForm({
         label={t('ask.title.label')}
         placeholder={t('ask.title.placeholder')}
         limit={TEXT_LIMITS.questionTitle}
+        // It wraps so that all of it can be read, yet Enter goes on to the details.
+        multiline
+        minLines={1}
         returnKeyType="next"
         submitBehavior="submit"
-        blurOnSubmit={false}
+        blurOnSubmit
         onSubmitEditing={() => form.setFocus('body')}
       />
       {suggestions}

@@ -1,6 +1,7 @@
 import { SIGN_IN_CODE_LIFE_MIN } from '@hk-life-q/rules';
 import { useMutation } from '@tanstack/react-query';
 import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useEffect } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +17,7 @@ import {
   type Proof,
 } from '@/hooks/auth/use-sign-in';
 import { isRefusal, showErrorOnForm } from '@/lib/api';
+import { announce } from '@/lib/ui/host';
 import { showToast } from '@/lib/ui/toast';
 
 import { AuthHeading } from './AuthHeading';
@@ -48,15 +50,19 @@ export function CodeForm({ contact, signIn, onChangeContact }: CodeFormProps) {
     'email' in contact
       ? (['email', contact.email] as const)
       : (['phone', contact.phone] as const);
+  const whereSent = t(`auth.code.${channel}`, {
+    address: address.trim(),
+    minutes: SIGN_IN_CODE_LIFE_MIN,
+  });
+  // The focus goes straight to the field, past these words.
+  useEffect(() => announce(whereSent), [whereSent]);
+
   return (
     <>
       <AuthHeading
         icon={MailCheck}
         title={t('auth.code.title')}
-        hint={t(`auth.code.${channel}`, {
-          address: address.trim(),
-          minutes: SIGN_IN_CODE_LIFE_MIN,
-        })}
+        hint={whereSent}
       />
       {codesAreLocal && <Banner message={t('auth.code.local')} />}
       <TextField

@@ -22,9 +22,10 @@ type ContactFormProps = { start?: Contact; onSent: (contact: Contact) => void };
 export function ContactForm({ start, onSent }: ContactFormProps) {
   const { t } = useTranslation();
   const offersPhone = useAbout().data?.phoneSignIn !== false;
-  const [channel, setChannel] = useState<(typeof CHANNELS)[number]>(
+  const [chosen, setChosen] = useState<(typeof CHANNELS)[number]>(
     start && 'phone' in start ? 'phone' : 'email',
   );
+  const channel = offersPhone ? chosen : 'email';
   const form = useForm({ defaultValues: { email: '', phone: '', ...start } });
   const { isSubmitting } = useFormState({ control: form.control });
 
@@ -50,7 +51,7 @@ export function ContactForm({ start, onSent }: ContactFormProps) {
             label: t(`auth.start.${value}`),
           }))}
           value={channel}
-          onChange={setChannel}
+          onChange={setChosen}
         />
       )}
       <TextField

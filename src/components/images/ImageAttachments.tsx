@@ -50,7 +50,12 @@ export function ImageAttachments<Values extends WithImages>({
   async function add(source: ImageSource): Promise<void> {
     // An undo while the picker is open would take the room that it was promised.
     dismissToast();
-    append(await picker.pick(source, limit - total), { shouldFocus: false });
+    const images = await picker.pick(source, limit - total);
+    // The focus asks for a description, and brings the new photo into view.
+    append(images, {
+      shouldFocus: images.length > 0,
+      focusName: `images.${total}.altText`,
+    });
   }
 
   function removeWithUndo(index: number): void {

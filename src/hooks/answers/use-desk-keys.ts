@@ -12,6 +12,7 @@ type KeyPress = {
   ctrlKey?: boolean;
   metaKey?: boolean;
   isComposing?: boolean;
+  repeat?: boolean;
 };
 
 /**
@@ -25,11 +26,14 @@ export function useDeskKeys(
   return {
     autoFocus: Platform.OS === 'web' && width >= DESK_MIN_WIDTH_PT,
     onKeyPress: event => {
-      const { key, ctrlKey, metaKey, isComposing }: KeyPress =
+      const { key, ctrlKey, metaKey, isComposing, repeat }: KeyPress =
         event.nativeEvent;
       if (key === 'Enter' && (ctrlKey || metaKey) && !isComposing) {
         event.preventDefault();
-        post();
+        // Held down, it would go on to post the next question's half-written answer.
+        if (!repeat) {
+          post();
+        }
       }
     },
   };

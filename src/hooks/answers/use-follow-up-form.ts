@@ -1,13 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
 import { useComposer, type Composer } from '@/hooks/ui/use-composer';
 import { api } from '@/lib/api';
 import { changeCachedQuestion } from '@/lib/questions/cache';
 import { withFollowUp } from '@/lib/questions/thread';
+import { announce } from '@/lib/ui/host';
 
 export function useFollowUpForm(
   questionId: string,
   answerId: string,
   onSent: (followUpId: string) => void,
 ): Composer<{ body: string }> {
+  const { t } = useTranslation();
   return useComposer(
     `follow-up/${answerId}`,
     { body: '' },
@@ -18,6 +22,7 @@ export function useFollowUpForm(
       }),
     followUp => {
       changeCachedQuestion(questionId, known => withFollowUp(known, followUp));
+      announce(t('answers.followUp.sent'));
       onSent(followUp.id);
     },
   );

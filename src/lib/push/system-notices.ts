@@ -8,6 +8,7 @@ import {
 import { api } from '@/lib/api';
 import { i18n } from '@/lib/i18n/i18n';
 import { rememberMe } from '@/lib/session';
+import { announce } from '@/lib/ui/host';
 import { useSessionStore } from '@/stores/session-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
@@ -29,14 +30,21 @@ export async function savePushToken(): Promise<void> {
 /** The same words for every notice: even its kind could tell on someone from a lock screen. */
 export async function showNotice(notice: NoticeSignal): Promise<void> {
   const { mutedNotices } = useSettingsStore.getState();
-  if (!mutedNotices.includes(notice.type) && (await mayNotify())) {
+  if (mutedNotices.includes(notice.type)) {
+    return;
+  }
+  const body = i18n.t('inbox.push.body');
+  if (await mayNotify()) {
     await showNotification({
       id: notice.id,
       title: i18n.t('common.appName'),
-      body: i18n.t('inbox.push.body'),
+      body,
       channelName: i18n.t('common.screens.inbox'),
       data: { notice: JSON.stringify(notice) },
     });
+  } else {
+    // Others see the bell's count change.
+    announce(body);
   }
 }
 

@@ -15,6 +15,7 @@ import { useLatest } from '@/hooks/use-latest';
 import { findObstacle } from '@/lib/answers/obstacle';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { findPreview, notePreview } from '@/lib/questions/preview';
+import { announce } from '@/lib/ui/host';
 import { showToast } from '@/lib/ui/toast';
 
 function Answering({ route, navigation }: ScreenProps<'Answer'>) {
@@ -29,6 +30,8 @@ function Answering({ route, navigation }: ScreenProps<'Answer'>) {
   function stepTo(following: QuestionSummary): void {
     notePreview(following);
     navigation.setParams({ questionId: following.id });
+    // The screen stays the same, so nothing else tells a screen reader.
+    announce(t('answers.nextQuestion', { title: following.title }));
   }
 
   // The writer may have skipped on, or left, while the answer was on its way.
@@ -40,7 +43,10 @@ function Answering({ route, navigation }: ScreenProps<'Answer'>) {
     if (next) {
       stepTo(next);
     } else if (queue) {
-      navigation.goBack();
+      navigation.popTo('Tabs', {
+        screen: 'Questions',
+        params: { section: 'queue' },
+      });
     } else {
       navigation.popTo('Question', { questionId, answerId: answer.id });
     }

@@ -12,6 +12,7 @@ import { FormError } from '@/components/states/FormError';
 import { Button } from '@/components/ui/button';
 import { LinkRow, Row, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useCarryOn } from '@/hooks/auth/use-carry-on';
 import { useMe } from '@/hooks/auth/use-me';
@@ -43,6 +44,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const footer = (
     <>
       <FormError control={form.control} />
+      <Text variant="caption" className="text-center">
+        {t('auth.welcome.consent')}
+      </Text>
       <Button
         label={t('auth.welcome.accept')}
         pending={accept.isPending}
@@ -59,11 +63,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         label={t('auth.welcome.name')}
         hint={t('auth.welcome.nameHint')}
         limit={TEXT_LIMITS.displayName}
+        autoComplete="nickname"
       />
-      <RowGroup
-        title={t('auth.welcome.points')}
-        note={t('auth.welcome.consent')}
-      >
+      <RowGroup title={t('auth.welcome.points')}>
         {POINTS.map(({ name, icon, tone }) => (
           <Row
             key={name}

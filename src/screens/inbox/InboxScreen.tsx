@@ -17,6 +17,7 @@ import {
 import { useHeader } from '@/hooks/ui/use-header';
 import { describeError } from '@/lib/api';
 import type { ScreenProps } from '@/lib/navigation/routes';
+import { announce } from '@/lib/ui/host';
 import { showToast } from '@/lib/ui/toast';
 
 function MarkAllReadButton() {
@@ -34,6 +35,7 @@ function MarkAllReadButton() {
       className="-mr-2 shrink"
       onPress={() =>
         mutate(null, {
+          onSuccess: () => announce(t('inbox.allRead')),
           onError: error => showToast(describeError(error), { kind: 'error' }),
         })
       }

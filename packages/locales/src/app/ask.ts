@@ -24,7 +24,7 @@ export const ask = defineMessages({
       transport: 'Fares, driving, tickets',
       relationships: 'Family, neighbours, gifts',
       documents: 'ID cards, passports, visas',
-      fraud: 'Odd calls, texts and links',
+      fraud: 'Suspicious calls and texts',
     },
     title: {
       label: 'Title',
@@ -36,7 +36,7 @@ export const ask = defineMessages({
         'What happened, and when? What have you tried? Write in Chinese, English or both.',
     },
     submit: 'Submit',
-    published: 'Your question is published.',
+    published: 'Question published',
     alreadyAsked:
       'An earlier version of this question was already published; see My questions. What you see here is not published.',
     lastLook: {
@@ -52,7 +52,8 @@ export const ask = defineMessages({
     },
     private: {
       title: 'This looks private',
-      message: 'Writers do not need these to answer. Photos are not checked.',
+      message:
+        'Writers do not need these to answer. Photos are not checked, so look at them yourself.',
       hkid: 'HKID number',
       card: 'Card number',
       phone: 'Phone number',
@@ -79,7 +80,7 @@ export const ask = defineMessages({
     },
     edit: {
       save: 'Save changes',
-      saved: 'Your question is updated.',
+      saved: 'Question updated',
       note: 'Readers will see that it was edited, but not the earlier words.',
       unpublished:
         'Your changes are kept on this device, and not yet published.',
@@ -122,7 +123,7 @@ export const ask = defineMessages({
         '發生了甚麼事？何時發生？你試過甚麼方法？用廣東話、書面語或英文都可以。',
     },
     submit: '提交',
-    published: '問題已發布。',
+    published: '問題已發布',
     alreadyAsked:
       '這條問題較早的版本已經發布，請到「我的問題」查看。這裏的內容尚未發布。',
     lastLook: {
@@ -137,7 +138,7 @@ export const ask = defineMessages({
     },
     private: {
       title: '似乎包含個人資料',
-      message: '答主毋須這些資料也能回答。相片內容不在檢查之列。',
+      message: '答主毋須這些資料也能回答。相片內容不會檢查，請自行留意。',
       hkid: '身份證號碼',
       card: '銀行卡號碼',
       phone: '電話號碼',
@@ -164,7 +165,7 @@ export const ask = defineMessages({
     },
     edit: {
       save: '儲存修改',
-      saved: '問題已更新。',
+      saved: '問題已更新',
       note: '讀者會看到問題曾經修改，但看不到舊內容。',
       unpublished: '修改已保留在這部裝置，尚未發布。',
       discardTitle: '放棄修改？',
@@ -206,7 +207,7 @@ export const ask = defineMessages({
         '发生了什么事？什么时候发生的？你试过哪些方法？用中文或英文都可以。',
     },
     submit: '提交',
-    published: '问题已发布。',
+    published: '问题已发布',
     alreadyAsked:
       '这个问题较早的版本已经发布，请到“我的问题”查看。这里的内容尚未发布。',
     lastLook: {
@@ -221,7 +222,7 @@ export const ask = defineMessages({
     },
     private: {
       title: '似乎包含个人信息',
-      message: '答主不需要这些信息也能回答。照片内容不在检查范围内。',
+      message: '答主不需要这些信息也能回答。照片内容不会检查，请自行留意。',
       hkid: '身份证号码',
       card: '银行卡号',
       phone: '电话号码',
@@ -248,7 +249,7 @@ export const ask = defineMessages({
     },
     edit: {
       save: '保存修改',
-      saved: '问题已更新。',
+      saved: '问题已更新',
       note: '读者会看到问题曾被修改，但看不到旧内容。',
       unpublished: '修改已保留在这台设备上，尚未发布。',
       discardTitle: '放弃修改？',

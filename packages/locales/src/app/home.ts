@@ -63,7 +63,7 @@ export const home = defineMessages({
   },
   'zh-Hans': {
     headline: '生活大小事，有问有答',
-    tagline: '由具名答主解答你的香港生活疑难。',
+    tagline: '由署名答主解答你的香港生活疑难。',
     tiles: {
       ask: {
         title: '提问',

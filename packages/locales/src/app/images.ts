@@ -43,10 +43,10 @@ export const images = defineMessages({
     },
   },
   'zh-Hant': {
-    title: '相片（可選）',
+    title: '相片（選填）',
     hint: '請先遮蓋姓名、地址及證件號碼。相片的位置資料會自動移除。',
     add: '加入相片',
-    take: '拍照',
+    take: '拍攝相片',
     place: '第 {{number}} 張相片，共 {{total}} 張',
     described: '第 {{number}} 張相片，共 {{total}} 張：{{altText}}',
     description: '第 {{number}} 張相片（共 {{total}} 張）的描述',
@@ -80,7 +80,7 @@ export const images = defineMessages({
     },
   },
   'zh-Hans': {
-    title: '照片（可选）',
+    title: '照片（选填）',
     hint: '请先遮住姓名、地址和证件号码。照片的位置信息会自动移除。',
     add: '添加照片',
     take: '拍照',

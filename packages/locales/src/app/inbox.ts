@@ -7,6 +7,7 @@ export const inbox = defineMessages({
     bellUnread_other: 'Notices, {{count}} unread',
     unread: 'Unread',
     markAllRead: 'Mark all read',
+    allRead: 'All notices marked read',
     gone: 'It was hidden or deleted, so it cannot be opened.',
     signIn: 'Sign in to see your inbox',
     empty: {
@@ -41,9 +42,9 @@ export const inbox = defineMessages({
         'Get a notification when a reply arrives while the app is running. It never shows what the reply is about.',
       notNow: 'Not now',
       turnOn: 'Turn on notifications',
-      off: 'Notifications are off on this device. Your inbox still fills.',
+      off: 'Notifications are off on this device. Notices still reach your inbox.',
       denied:
-        'Permission was not given. You can allow notifications in your device’s settings; your inbox fills either way.',
+        'Permission was not given. You can allow notifications in your device’s settings; notices reach your inbox either way.',
       openSettings: 'Open settings',
       inBrowser:
         'Allow notifications in this site’s settings, beside the browser’s address bar.',
@@ -61,6 +62,7 @@ export const inbox = defineMessages({
     bellUnread_other: '通知，{{count}} 則未讀',
     unread: '未讀',
     markAllRead: '全部標為已讀',
+    allRead: '所有通知已標為已讀',
     gone: '相關內容已被隱藏或刪除，無法開啟。',
     signIn: '登入以查看收件箱',
     empty: {
@@ -91,7 +93,8 @@ export const inbox = defineMessages({
     },
     push: {
       body: '你有一則新通知。',
-      offer: '應用程式運行期間有新回覆，就即時通知你。通知不會顯示任何內容。',
+      offer:
+        '開啟通知後，程式運行期間一有新回覆便會通知你，而且不會顯示回覆內容。',
       notNow: '暫時不用',
       turnOn: '開啟通知',
       off: '這部裝置未開啟通知，但收件箱仍會照常收到。',
@@ -112,6 +115,7 @@ export const inbox = defineMessages({
     bellUnread_other: '通知，{{count}} 条未读',
     unread: '未读',
     markAllRead: '全部标为已读',
+    allRead: '所有通知已标为已读',
     gone: '相关内容已被隐藏或删除，无法打开。',
     signIn: '登录以查看收件箱',
     empty: {
@@ -142,7 +146,8 @@ export const inbox = defineMessages({
     },
     push: {
       body: '你有一条新通知。',
-      offer: '应用运行期间有新回复，就立即通知你。通知不会显示任何内容。',
+      offer:
+        '开启通知后，应用运行期间一有新回复就会通知你，而且不会显示回复内容。',
       notNow: '暂时不用',
       turnOn: '开启通知',
       off: '这台设备未开启通知，但收件箱仍会照常收到。',
