@@ -52,10 +52,21 @@ export function AnswerComposer({
 
   // In the footer, which the keyboard never covers.
   const footer = obstacle ? (
-<>
-<Banner kind="warning" message={t(`answers.obstacles.${obstacle}`)} title={unsent.state === 'kept' ? t('answers.textKept') : undefined} />
-{hasText && <Button variant="outline" icon={Copy} label={t('unsent.copy')} onPress={() => copyWords(form.getValues('body'))} />}
-</>
+    <>
+      <Banner
+        kind="warning"
+        message={t(`answers.obstacles.${obstacle}`)}
+        title={unsent.state === 'kept' ? t('answers.textKept') : undefined}
+      />
+      {hasText && (
+        <Button
+          variant="outline"
+          icon={Copy}
+          label={t('unsent.copy')}
+          onPress={() => copyWords(form.getValues('body'))}
+        />
+      )}
+    </>
   ) : (
     <>
       <FormError control={form.control} />

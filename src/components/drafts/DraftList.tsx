@@ -1,13 +1,10 @@
 import { MAX_DRAFTS } from '@hk-life-q/rules';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { EmptyState } from '@/components/ui/empty-state';
-import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useAccountDrafts } from '@/hooks/drafts/use-drafts';
 import { useBottomRoom } from '@/hooks/ui/use-bottom-room';
@@ -17,15 +14,13 @@ import { deleteDraft, saveDraft } from '@/lib/drafts/draft-actions';
 import { showToast } from '@/lib/ui/toast';
 
 import { DraftCard } from './DraftCard';
-
-type DraftListProps = { extraBottomRoom?: number };
+import { NoDrafts } from './NoDrafts';
 
 /** The member's drafts, read from the device, so the list is there offline too. */
-export function DraftList({ extraBottomRoom = 0 }: DraftListProps) {
+export function DraftList() {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
   const { ports, store, syncNow } = useAccountDrafts();
-  const { drafts, hasTriedServer } = useStore(store);
+  const { drafts, lastSync } = useStore(store);
   const bottomRoom = useBottomRoom();
   const pull = usePullToRefresh({ isPaused: false, refetch: syncNow });
 
@@ -55,7 +50,7 @@ export function DraftList({ extraBottomRoom = 0 }: DraftListProps) {
       refreshControl={<RefreshControl {...pull} />}
       contentContainerStyle={{
         flexGrow: 1,
-        paddingBottom: bottomRoom + extraBottomRoom,
+        paddingBottom: bottomRoom,
       }}
     >
       <View className="grow gap-3 px-4 pt-3">
@@ -70,18 +65,8 @@ export function DraftList({ extraBottomRoom = 0 }: DraftListProps) {
           <Text variant="caption" className="text-center">
             {t('drafts.tally', { held: drafts.length, limit: MAX_DRAFTS })}
           </Text>
-        ) : hasTriedServer ? (
-          <EmptyState
-            icon={PencilLine}
-            title={t('drafts.empty.title')}
-            hint={t('drafts.empty.hint')}
-            action={{
-              label: t('common.screens.ask'),
-              onPress: () => navigate('Ask'),
-            }}
-          />
         ) : (
-          <Skeleton className="h-32 rounded-card" />
+          <NoDrafts lastSync={lastSync} onRetry={syncNow} />
         )}
       </View>
     </ScrollView>

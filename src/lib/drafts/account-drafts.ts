@@ -19,8 +19,10 @@ const SYNC_AFTER_MS = 2000;
 const FIRST_RETRY_MS = 5000;
 const LAST_RETRY_MS = 5 * 60 * 1000;
 
-/** `drafts` is undefined until storage has been read. */
-type DraftsState = { drafts?: LocalDraft[]; hasTriedServer: boolean };
+export type SyncOutcome = 'done' | 'failed';
+
+/** `drafts` is undefined until storage has been read, and `lastSync` until a sync has ended. */
+type DraftsState = { drafts?: LocalDraft[]; lastSync?: SyncOutcome };
 
 export type AccountDrafts = {
   ports: DraftPorts;
@@ -42,7 +44,7 @@ function imageIdsOf(drafts: LocalDraft[]): string[] {
 }
 
 function openDrafts(accountId: string): AccountDrafts {
-  const store = createStore<DraftsState>(() => ({ hasTriedServer: false }));
+  const store = createStore<DraftsState>(() => ({}));
   const shelf = createDraftShelf(accountStorage(accountId), show);
   const ports = { shelf, server: draftServerOf(api, accountId), newId };
   let running = Promise.resolve();
@@ -84,11 +86,17 @@ function openDrafts(accountId: string): AccountDrafts {
     cancelNextSync();
     // Another tab may have written meanwhile.
     show();
-    await syncDrafts(ports).then(() => {
-      // A slow photo must not hold up the next words.
-      uploadImages().then(() => (retryMs = FIRST_RETRY_MS), retryLater);
-    }, retryLater);
-    store.setState({ hasTriedServer: true });
+    await syncDrafts(ports).then(
+      () => {
+        // A slow photo must not hold up the next words.
+        uploadImages().then(() => (retryMs = FIRST_RETRY_MS), retryLater);
+        store.setState({ lastSync: 'done' });
+      },
+      () => {
+        retryLater();
+        store.setState({ lastSync: 'failed' });
+      },
+    );
   }
 
   function syncNow(): Promise<void> {

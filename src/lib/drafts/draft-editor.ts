@@ -1,6 +1,8 @@
 import type { Question } from '@hk-life-q/contract';
 import { createStore, type StoreApi } from 'zustand';
 
+import { takingTurns } from '@/lib/taking-turns';
+
 import type { AccountDrafts } from './account-drafts';
 import {
   type DraftContent,
@@ -12,7 +14,6 @@ import {
   withContent,
 } from './draft';
 import { deleteDraft, saveDraft, submitDraft } from './draft-actions';
-import { takingTurns } from './taking-turns';
 
 const SAVE_AFTER_MS = 400;
 

@@ -1,7 +1,7 @@
 import type { AccountStorage } from '@/lib/session';
+import { takingTurns } from '@/lib/taking-turns';
 
 import { DRAFT_FORMAT, type LocalDraft } from './draft';
-import { takingTurns } from './taking-turns';
 
 const PREFIX = 'drafts/';
 

@@ -8,6 +8,7 @@ import {
   withSecretLock,
   writeSecret,
 } from '@/device/secrets';
+import { takingTurns } from '@/lib/taking-turns';
 import { type Lapse, useSessionStore } from '@/stores/session-store';
 
 import { closeAccountStorage, reopenAccountStorage } from './account-storage';
@@ -25,7 +26,7 @@ export type SignIn =
 let held: SignIn | null = null;
 /** The secret as this copy of the app last read or wrote it. Any other text is another tab's. */
 let lastSeenSecret: string | null = null;
-let lastTurn: Promise<unknown> = Promise.resolve();
+const inTurn = takingTurns();
 
 export function heldSignIn(): SignIn | null {
   return held;
@@ -74,7 +75,7 @@ async function store(next: SignIn | null): Promise<void> {
 export function changeSignIn(
   change: (current: SignIn | null) => SignIn | null | Promise<SignIn | null>,
 ): Promise<void> {
-  const turn = lastTurn.then(() =>
+  return inTurn(() =>
     withSecretLock(async () => {
       // A keychain that fails leaves the sign-in good for this run.
       await adoptStored().catch(reportCrash);
@@ -84,6 +85,4 @@ export function changeSignIn(
       }
     }),
   );
-  lastTurn = turn.catch(() => {});
-  return turn;
 }

@@ -30,6 +30,10 @@ export const drafts = defineMessages({
         'This draft was also changed elsewhere. Both versions are kept in Drafts.',
       gone: 'The original was already submitted or deleted. Your later words are kept as this new draft.',
     },
+    unreached: {
+      title: 'No drafts on this device',
+      hint: 'Any that you saved elsewhere could not be fetched. You can still start a new one.',
+    },
     empty: {
       title: 'No drafts',
       hint: 'A question that you have not finished is kept here, even offline.',
@@ -61,6 +65,10 @@ export const drafts = defineMessages({
       conflict: '這份草稿也曾在別處修改，兩個版本都已保留在草稿中。',
       gone: '原來的草稿已提交或刪除，你其後寫的內容已另存為這份新草稿。',
     },
+    unreached: {
+      title: '這部裝置沒有草稿',
+      hint: '暫時未能取得你在其他裝置儲存的草稿，但你仍可以寫新的問題。',
+    },
     empty: {
       title: '沒有草稿',
       hint: '未寫完的問題會保留在這裏，離線也不會遺失。',
@@ -91,6 +99,10 @@ export const drafts = defineMessages({
     split: {
       conflict: '这份草稿也曾在别处修改，两个版本都已保留在草稿中。',
       gone: '原来的草稿已提交或删除，你之后写的内容已另存为这份新草稿。',
+    },
+    unreached: {
+      title: '这台设备上没有草稿',
+      hint: '暂时无法获取你在其他设备保存的草稿，但你仍可以写新的问题。',
     },
     empty: {
       title: '没有草稿',
