@@ -37,13 +37,13 @@ beforeEach(async () => {
 
 test('acceptance check 5: a fifth image and a 251-character alt text are refused', async () => {
   await addPhotos(5);
-  await screen.findByText(/You can attach up to 4 images/);
-  await type('Image 4 of 4, description', '𨋢'.repeat(251));
+  await screen.findByText(/You can attach up to 4 photos/);
+  await type('Photo 4 of 4, description', '𨋢'.repeat(251));
   await press('Submit');
   await screen.findByRole('alert', { name: /250/ });
   expect(screen.queryByRole('button', { name: 'Publish' })).toBeNull();
 
-  await type('Image 4 of 4, description', '𨋢'.repeat(250));
+  await type('Photo 4 of 4, description', '𨋢'.repeat(250));
   await press('Submit');
   await press('Publish');
   await screen.findByText('Awaiting');
@@ -59,7 +59,7 @@ test('acceptance check 5: a fifth image and a 251-character alt text are refused
 
 test('going to the background stores the text, the image and its alt text at once', async () => {
   await addPhotos(1);
-  await type('Image 1 of 1, description', '按金收據');
+  await type('Photo 1 of 1, description', '按金收據');
   // No timer fires in an app that the system has frozen.
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],

@@ -22,7 +22,7 @@ const { title: TITLE, body: BODY } = aQuestion();
 const DRAFTS = 'questions?section=mine&list=drafts';
 
 const description = (page, number, total) =>
-  field(page, `Image ${number} of ${total}, description`);
+  field(page, `Photo ${number} of ${total}, description`);
 const aFile = (buffer, name = 'photo.jpg') => ({
   name,
   mimeType: 'image/jpeg',
@@ -106,7 +106,7 @@ test('acceptance check 5: a fifth image and a 251-character alt text are refused
   ]);
   await expect(text(page, /not a photo that can be read/)).toBeVisible();
   await attach(page, await photos(61, 62, 63, 64, 65));
-  await expect(text(page, /You can attach up to 4 images/)).toBeVisible();
+  await expect(text(page, /You can attach up to 4 photos/)).toBeVisible();
 
   await description(page, 4, 4).fill('𨋢'.repeat(251));
   await button(page, 'Submit').click();
@@ -154,7 +154,7 @@ test('a draft with two images outlives being offline, a reload and a failed uplo
     await (passes ? route.continue() : route.abort());
   });
   await goOnline(page);
-  await expect(button(page, /^Retry image/)).toHaveCount(1);
+  await expect(button(page, /^Retry photo/)).toHaveCount(1);
   const other = await open(asker, DRAFTS);
   await expect(card(other, '2 photos')).toContainText(TITLE);
 
@@ -165,7 +165,7 @@ test('a draft with two images outlives being offline, a reload and a failed uplo
   await page.evaluate(() =>
     document.addEventListener('click', () => (window.hasRetried = true), true),
   );
-  await button(page, /^Retry image/).click();
+  await button(page, /^Retry photo/).click();
   await expect(page.getByText('Uploaded', { exact: true })).toHaveCount(2);
   await submit(page);
 
@@ -214,11 +214,11 @@ test('by keyboard alone: errors, images, hotlines, the last look and the viewer'
   await attach(page, await photos(61, 62), press);
   await expect(description(page, 1, 2)).toBeFocused();
   await expect(
-    page.locator('[aria-live]', { hasText: 'Image 2 uploaded' }),
+    page.locator('[aria-live]', { hasText: 'Photo 2 uploaded' }),
   ).toBeAttached();
   await press(description(page, 2, 2));
   await keyboard.insertText('對方電話 9123 4567');
-  await press(button(page, 'Move image 2 up'));
+  await press(button(page, 'Move photo 2 up'));
   await press(button(page, 'Submit'));
   await expect(
     text(sheet(page), /Anyone can read this question/),
@@ -232,10 +232,10 @@ test('by keyboard alone: errors, images, hotlines, the last look and the viewer'
     width: 62,
     altText: expect.stringMatching(/^對方電話 [* ]+$/),
   });
-  await press(button(page, /^Image 1 of 2, 對方電話/));
+  await press(button(page, /^Photo 1 of 2, 對方電話/));
   await press(button(sheet(page), 'Zoom in'));
-  await press(button(sheet(page), 'Next image'));
-  await expect(text(sheet(page), 'Image 2 of 2')).toBeVisible();
+  await press(button(sheet(page), 'Next photo'));
+  await expect(text(sheet(page), 'Photo 2 of 2')).toBeVisible();
   await keyboard.press('Escape');
   await expect(sheet(page)).toBeHidden();
 });
@@ -310,7 +310,7 @@ test('a draft whose image went out with another question gets a copy of its own'
   await card(page, '1 photo').click();
   await submit(page);
 
-  await expect(button(page, 'Image 1 of 1, 收據')).toBeVisible();
+  await expect(button(page, 'Photo 1 of 1, 收據')).toBeVisible();
   const second = await asker.ok(`GET /questions/${draftId}`);
   expect(second.images[0].id).not.toBe(id);
   expect((await asker.ok(`GET /questions/${first.id}`)).images[0].id).toBe(id);
@@ -327,7 +327,7 @@ test('an answered question keeps its category, and its words and images can be t
   await answer(await server.writer(), question);
   const page = await open(asker, `questions/${question.id}/edit`);
   await expect(radio(page, /^Housing/)).toBeDisabled();
-  await button(page, 'Remove image 1').click();
+  await button(page, 'Remove photo 1').click();
   await field(page, 'Title').fill('退租兩個月仍未收到按金');
   await button(page, 'Save changes').click();
   await button(sheet(page), 'Publish').click();

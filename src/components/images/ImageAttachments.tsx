@@ -66,7 +66,9 @@ export function ImageAttachments<Values extends WithImages>({
       if (getValues('images').length < limit) {
         insert(index, image, { shouldFocus: false });
       } else {
-        showToast(t('images.refused.surplus', { limit }), { kind: 'error' });
+        showToast(t('images.refused.surplus', { count: limit }), {
+          kind: 'error',
+        });
       }
     };
     showToast(t('images.removed'), {
@@ -77,10 +79,12 @@ export function ImageAttachments<Values extends WithImages>({
   return (
     <View className="gap-2">
       <View>
-        <View className="flex-row items-center justify-between gap-3">
-          <Text variant="label">{t('images.title')}</Text>
-          <Text variant="caption">{`${total} / ${limit}`}</Text>
-        </View>
+        {limit > 1 && (
+          <View className="flex-row items-center justify-between gap-3">
+            <Text variant="label">{t('images.title')}</Text>
+            <Text variant="caption">{`${total} / ${limit}`}</Text>
+          </View>
+        )}
         <Text variant="caption">{t('images.hint')}</Text>
       </View>
       {fields.map(({ key, id }, index) => (
@@ -103,7 +107,7 @@ export function ImageAttachments<Values extends WithImages>({
         <Banner
           key={problem}
           kind="warning"
-          message={t(`images.refused.${problem}`, { limit })}
+          message={t(`images.refused.${problem}`, { count: limit })}
           action={
             problem === 'denied'
               ? { label: t('images.openSettings'), onPress: openSystemSettings }
@@ -119,7 +123,7 @@ export function ImageAttachments<Values extends WithImages>({
             size="sm"
             className="grow"
             icon={icon}
-            label={t(label)}
+            label={t(label, { count: limit })}
             pending={picker.busyWith === source}
             disabled={picker.busyWith && picker.busyWith !== source}
             onPress={() => add(source)}
