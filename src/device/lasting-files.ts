@@ -2,7 +2,6 @@ import BlobUtil from 'react-native-blob-util';
 
 import type { LocalFile } from './file-types';
 import {
-  listFolder,
   makeFolder,
   pathOf,
   removePath,
@@ -10,15 +9,13 @@ import {
   uriOf,
 } from './phone-paths';
 
-const SUFFIX = '.jpg';
-
 // Callers store keys, never paths: iOS moves the app's folder at each update.
 function folderOf(accountId: string): string {
   return `${BlobUtil.fs.dirs.DocumentDir}/kept/${accountId}`;
 }
 
 function pathFor(accountId: string, key: string): string {
-  return `${folderOf(accountId)}/${key}${SUFFIX}`;
+  return `${folderOf(accountId)}/${key}.jpg`;
 }
 
 function keptAt(path: string): LocalFile {
@@ -47,11 +44,6 @@ export async function findKeptFile(
 ): Promise<LocalFile | null> {
   const path = pathFor(accountId, key);
   return (await BlobUtil.fs.exists(path)) ? keptAt(path) : null;
-}
-
-export async function listKeptFiles(accountId: string): Promise<string[]> {
-  const names = await listFolder(folderOf(accountId));
-  return names.map(name => name.slice(0, -SUFFIX.length));
 }
 
 export function removeKeptFile(accountId: string, key: string): Promise<void> {

@@ -47,7 +47,7 @@ export async function findKeptFile(
   return bytes ? open(name, bytes) : null;
 }
 
-export async function listKeptFiles(accountId: string): Promise<string[]> {
+async function listKeptFiles(accountId: string): Promise<string[]> {
   const prefix = `${accountId}/`;
   return (await keys<string>(store))
     .filter(name => name.startsWith(prefix))
