@@ -20,7 +20,7 @@ export function peopleOf(origin: () => string, dataDir: () => string) {
   async function newcomer(email = `${randomUUID()}@example.com`) {
     await guest.ok('POST /auth/email-link', { email });
     const { code } = await lastMessageTo(email);
-    const { accessToken, refreshToken, user } = await guest.ok(
+    const { accessToken, refreshToken, sessionId, user } = await guest.ok(
       'POST /auth/verify',
       { email, code },
     );
@@ -29,6 +29,7 @@ export function peopleOf(origin: () => string, dataDir: () => string) {
       id: user.id,
       email,
       refreshToken,
+      sessionId,
     };
   }
 

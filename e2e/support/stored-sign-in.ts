@@ -5,6 +5,7 @@ export async function storeSignIn(page: Page, origin: string, person) {
   const signedIn = {
     accessToken: person.token,
     refreshToken: person.refreshToken,
+    sessionId: person.sessionId,
     user: await person.ok('GET /me'),
   };
   await page.goto(`${origin}/health`);

@@ -172,16 +172,28 @@ describe('tokens', () => {
     ).toBe('200');
   });
 
-  test('signing out ends that sign-in and its socket, and no other', async () => {
-    const phone = await server.member();
-    const tablet = await server.newcomer(phone.email);
-    const socket = await phone.connect();
-    await guest.ok('POST /auth/sign-out', { refreshToken: phone.refreshToken });
+  test.each(['refreshToken', 'sessionId'])(
+    'signing out by %s ends that sign-in and its socket, and no other',
+    async name => {
+      const phone = await server.member();
+      const tablet = await server.newcomer(phone.email);
+      const socket = await phone.connect();
+      await guest.ok('POST /auth/sign-out', { [name]: phone[name] });
+      expect([
+        await phone.outcome('GET /me'),
+        await tablet.outcome('GET /me'),
+      ]).toEqual(['401 not_signed_in', '200']);
+      await expect.poll(() => socket.connected).toBe(false);
+    },
+  );
+
+  test('a session id outlasts a refresh, and opens nothing', async () => {
+    const { refreshToken, sessionId } = await server.member();
+    expect(await refresh(refreshToken)).toMatchObject({ sessionId });
     expect([
-      await phone.outcome('GET /me'),
-      await tablet.outcome('GET /me'),
-    ]).toEqual(['401 not_signed_in', '200']);
-    await expect.poll(() => socket.connected).toBe(false);
+      await server.as(sessionId).outcome('GET /me'),
+      await guest.outcome('POST /auth/refresh', { refreshToken: sessionId }),
+    ]).toEqual(['401 not_signed_in', '401 not_signed_in']);
   });
 
   test('the database holds no code or token as it was sent', async () => {

@@ -7,7 +7,7 @@ import {
 } from '@/lib/queries';
 import { onLiveEvent, startRealtime, useConnectionStore } from '@/lib/realtime';
 import { openSocketLink } from '@/lib/realtime/socket-link';
-import { refreshMe, restoreSession } from '@/lib/session';
+import { refreshMe, restoreSession, startEndingSessions } from '@/lib/session';
 import { useSessionStore } from '@/stores/session-store';
 
 function accountChanged(): void {
@@ -31,6 +31,7 @@ export function startServices(): () => void {
     startRefetchTriggers(),
     startDraftSync(),
     restoreSession(),
+    startEndingSessions(),
     startRealtime(openSocketLink),
     onLiveEvent('account:changed', accountChanged),
     useSessionStore.subscribe((state, before) => {

@@ -7,7 +7,7 @@ import {
 } from '@hk-life-q/rules';
 import { z } from 'zod';
 
-import { CategoryChoice, problem, typedText } from './inputs';
+import { CategoryChoice, Id, problem, typedText } from './inputs';
 import { Done, Person, Time } from './records';
 import { defineRoutes } from './route';
 
@@ -43,6 +43,8 @@ export type Me = z.output<typeof Me>;
 export const SignedIn = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
+  /** Can end this sign-in and do nothing else, so a device may keep it after signing out offline. */
+  sessionId: Id,
   user: Me,
 });
 export type SignedIn = z.output<typeof SignedIn>;
@@ -107,9 +109,12 @@ export const accountRoutes = defineRoutes({
     reply: SignedIn,
   },
   'POST /auth/sign-out': {
-    summary: 'End a sign-in',
+    summary: 'End a sign-in, named by its refresh token or its session id',
     access: 'open',
-    body: z.object({ refreshToken: Secret }),
+    body: z.union([
+      z.object({ refreshToken: Secret }),
+      z.object({ sessionId: Id }),
+    ]),
     reply: Done,
   },
   'GET /me': { summary: 'My account', access: 'account', reply: Me },

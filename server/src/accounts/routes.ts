@@ -43,7 +43,7 @@ export function accountRoutes(route: Route, services: Services): void {
   );
 
   route('POST /auth/sign-out', async ({ body }) => {
-    await endSession(services, body.refreshToken);
+    await endSession(services, body);
     return DONE;
   });
 

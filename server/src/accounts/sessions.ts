@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import type { SignedIn } from '@hk-life-q/contract';
+import type { Sent, SignedIn } from '@hk-life-q/contract';
 import DataLoader from 'dataloader';
 import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 
@@ -109,12 +109,16 @@ export async function issueTokens(
   user: UserRow,
   grant: Grant = {},
 ): Promise<SignedIn> {
-  const { accessToken = newSecret(), refreshToken = newSecret() } = grant;
+  const {
+    accessToken = newSecret(),
+    refreshToken = newSecret(),
+    sessionId = randomUUID(),
+  } = grant;
   await db
     .insert(tokenPairs)
     .values({
       userId: user.id,
-      sessionId: grant.sessionId ?? randomUUID(),
+      sessionId,
       generation: grant.generation ?? 0,
       accessHash: sha256(accessToken),
       refreshHash: sha256(refreshToken),
@@ -124,7 +128,7 @@ export async function issueTokens(
       refreshExpiresAt: minutesFromNow(REFRESH_TOKEN_LIFE_MIN),
     })
     .onConflictDoNothing();
-  return { accessToken, refreshToken, user: presentMe(user) };
+  return { accessToken, refreshToken, sessionId, user: presentMe(user) };
 }
 
 /** A token is retired only when its successor is used, so a lost reply signs nobody out. */
@@ -166,12 +170,16 @@ export function refreshSession(
 
 export async function endSession(
   { db, live }: Services,
-  refreshToken: string,
+  named: Sent<'POST /auth/sign-out', 'body'>,
 ): Promise<void> {
   const session = db
     .select({ id: tokenPairs.sessionId })
     .from(tokenPairs)
-    .where(eq(tokenPairs.refreshHash, sha256(refreshToken)));
+    .where(
+      'sessionId' in named
+        ? eq(tokenPairs.sessionId, named.sessionId)
+        : eq(tokenPairs.refreshHash, sha256(named.refreshToken)),
+    );
   const [ended] = await db
     .delete(tokenPairs)
     .where(inArray(tokenPairs.sessionId, session))

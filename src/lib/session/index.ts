@@ -4,6 +4,7 @@ export {
   accountStorage,
 } from './account-storage';
 export { currentAccountId, mediaAccessOf } from './credentials';
+export { startEndingSessions } from './ended-sessions';
 export { hasUnsyncedWork, joinSignOut } from './private-data';
 export {
   abandonLapsedSession,

@@ -15,6 +15,7 @@ beforeAll(async () => {
   server = await startServerProcess();
   process.env.SERVER_URL = server.origin();
   app = {
+    ...require('@/device/key-value'),
     ...require('@/device/private-media'),
     ...require('@/device/secrets'),
     ...require('@/lib/api'),
@@ -57,6 +58,7 @@ async function signIn(person, changes = {}) {
   await app.beginSession({
     accessToken: person.token,
     refreshToken: person.refreshToken,
+    sessionId: person.sessionId,
     user: await person.ok('GET /me'),
     ...changes,
   });
@@ -137,6 +139,26 @@ test('an expired sign-in keeps its drafts, and signing out wipes them', async ()
       expect(await person.outcome('GET /me')).toBe('401 not_signed_in'),
     SLOW,
   );
+});
+
+test('a sign-out made offline keeps no token, and reaches the server later', async () => {
+  const person = await server.member();
+  await signIn(person);
+  setConnected(false);
+  await app.signOut();
+
+  const left = async () => (await app.keyValue.getAllKeys()).join();
+  expect(await app.readSecret()).toBeNull();
+  expect(await left()).toContain(person.sessionId);
+  expect(await left()).not.toContain(person.id);
+  expect(await person.outcome('GET /me')).toBe('200');
+
+  setConnected(true);
+  await waitFor(
+    async () => expect(await left()).not.toContain(person.sessionId),
+    SLOW,
+  );
+  expect(await person.outcome('GET /me')).toBe('401 not_signed_in');
 });
 
 test('a tab that slept through a lapse does not take it for a sign-out', async () => {

@@ -5,6 +5,7 @@ import { api } from '@/lib/api';
 import { activeAccountId, useSessionStore } from '@/stores/session-store';
 
 import { currentAccountId } from './credentials';
+import { endSession } from './ended-sessions';
 import { wipeAccount } from './private-data';
 import { changeSignIn, type SignIn } from './stored-sign-in';
 
@@ -12,11 +13,9 @@ function readStoredSignIn(): Promise<void> {
   return changeSignIn(current => current);
 }
 
-/** The device has forgotten the token either way, so a failure changes nothing here. */
-function revoke(signIn: SignIn | null): void {
-  if (signIn?.refreshToken) {
-    const body = { refreshToken: signIn.refreshToken };
-    api('POST /auth/sign-out', { body }).catch(() => {});
+async function revoke(signIn: SignIn | null): Promise<void> {
+  if (signIn?.sessionId) {
+    await endSession(signIn.sessionId);
   }
 }
 
@@ -29,10 +28,10 @@ export function restoreSession(): () => void {
 }
 
 export function beginSession(signedIn: SignedIn): Promise<void> {
-  return changeSignIn(current => {
+  return changeSignIn(async current => {
     // A sample account's tokens are fixed, so the old one can be the new one.
     if (current?.refreshToken !== signedIn.refreshToken) {
-      revoke(current);
+      await revoke(current);
     }
     return signedIn;
   });
@@ -63,11 +62,11 @@ export async function signOut(): Promise<void> {
   if (!accountId) {
     return;
   }
-  await changeSignIn(current => {
+  await changeSignIn(async current => {
     if (current?.user.id !== accountId) {
       return current;
     }
-    revoke(current);
+    await revoke(current);
     return null;
   });
   await wipeAccount(accountId);

@@ -21,6 +21,7 @@ export type SignIn =
       lapse: Lapse;
       accessToken?: undefined;
       refreshToken?: undefined;
+      sessionId?: undefined;
     };
 
 let held: SignIn | null = null;
