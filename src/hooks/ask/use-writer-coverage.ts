@@ -4,7 +4,8 @@ import { useQuery } from '@tanstack/react-query';
 import { api } from '@/lib/api';
 
 /** How many writers could answer in each category; undefined while that is not known. */
-export function useWriterCoverage(): Reply<'GET /writers/coverage'> | undefined {
+export function useWriterCoverage():
+  Reply<'GET /writers/coverage'> | undefined {
   return useQuery({
     queryKey: ['writer-coverage'],
     queryFn: ({ signal }) => api('GET /writers/coverage', { signal }),
