@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { isGone } from '@/components/states/query-state';
 import { Text } from '@/components/ui/text';
 import { useQuestion } from '@/hooks/questions/use-question';
 import { findObstacle } from '@/lib/answers/obstacle';
+import { isRefusal } from '@/lib/api';
 
 import { UnsentCard, type UnsentCardProps } from './UnsentCard';
 
@@ -11,8 +11,9 @@ import { UnsentCard, type UnsentCardProps } from './UnsentCard';
 export function UnsentAnswerCard({ onContinue, ...props }: UnsentCardProps) {
   const { t } = useTranslation();
   const { data, error } = useQuestion(props.entry.subjectId);
-  const question = isGone(error) ? undefined : data;
-  const obstacle = isGone(error) ? 'gone' : question && findObstacle(question);
+  const isGone = isRefusal(error, 404);
+  const question = isGone ? undefined : data;
+  const obstacle = isGone ? 'gone' : question && findObstacle(question);
   return (
     <UnsentCard {...props} onContinue={obstacle ? undefined : onContinue}>
       {question && <Text variant="strong">{question.title}</Text>}
