@@ -42,6 +42,7 @@ export const searchEntries = pgTable(
     index().on(table.resultGroup, table.seq),
     index().on(table.ownerId),
     index().on(table.termsVersion),
-    index(TERMS_INDEX).using('gin', sql`(title_terms || body_terms)`, ERA_KEYS),
+    // The eras come first: the index skips ahead by a later column only once an earlier one has matched.
+    index(TERMS_INDEX).using('gin', ERA_KEYS, sql`(title_terms || body_terms)`),
   ],
 );
