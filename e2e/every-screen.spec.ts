@@ -1,28 +1,10 @@
-import { join } from 'node:path';
-
 import AxeBuilder from '@axe-core/playwright';
 
 import { startServerProcess } from '../test-support/server-process';
 import { expect, test } from './support/fixtures';
+import { doubleText, SMALL_PHONE, untilSettled } from './support/phone';
 import { prepareTour } from './support/tour';
-
-// SCREENSHOTS=folder keeps a picture of each screen; LOOK=zh-HK,dark chooses how they look.
-const { SCREENSHOTS, LOOK = 'en-HK,light' } = process.env;
-const [locale, colorScheme] = LOOK.split(',');
-
-/** As a phone's largest text does: the words grow, and the spacing does not. */
-function doubleText() {
-  const sizes = [
-    ...document.querySelectorAll('[dir=auto], input, textarea'),
-  ].map(element => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    return [element, parseFloat(fontSize), parseFloat(lineHeight)];
-  });
-  for (const [{ style }, fontSize, lineHeight] of sizes) {
-    style.setProperty('font-size', `${fontSize * 2}px`, 'important');
-    style.setProperty('line-height', `${lineHeight * 2}px`, 'important');
-  }
-}
+import { withSheets, wordsIn } from './support/tour-sheets';
 
 /** Words that run off the side of the screen, unless they are in a row that scrolls sideways. */
 function findClipped() {
@@ -54,36 +36,31 @@ function findSmallTargets() {
     .map(element => element.ariaLabel ?? element.textContent);
 }
 
-test('every screen passes axe, has 44-point targets, and clips nothing at 320 points with doubled text', async ({
+test('every screen and sheet passes axe, has 44-point targets, and clips nothing at 320 points with doubled text', async ({
   open,
 }) => {
   test.setTimeout(900_000);
   const server = await startServerProcess();
   const pages = new Map();
   try {
-    for (const { name, person, path } of await prepareTour(server)) {
+    for (const { name, person, path, reveal } of withSheets(
+      await prepareTour(server),
+    )) {
       const page =
         pages.get(person) ??
         (await open(person, '', {
           origin: server.origin(),
-          locale,
-          colorScheme,
           reducedMotion: 'reduce',
         }));
       pages.set(person, page);
       await page.setViewportSize({ width: 390, height: 844 });
       await page.goto(`./${path}`);
-      await expect(page.getByRole('heading').first()).toBeVisible();
-      await expect(
-        page.locator(
-          '[aria-busy=true]:visible, [aria-label][role=progressbar]:not([aria-valuenow]):visible',
-        ),
-      ).toHaveCount(0);
+      await untilSettled(page);
       expect.soft(decodeURI(page.url()), name).toContain(path.split('?')[0]);
-      const picture = suffix =>
-        SCREENSHOTS &&
-        page.screenshot({ path: join(SCREENSHOTS, `${name}${suffix}.png`) });
-      await picture('');
+      if (reveal) {
+        await reveal(page, wordsIn('en'));
+        await untilSettled(page);
+      }
 
       const { violations } = await new AxeBuilder({ page })
         .setLegacyMode()
@@ -101,7 +78,7 @@ test('every screen passes axe, has 44-point targets, and clips nothing at 320 po
         .toEqual([]);
       expect.soft(await page.evaluate(findSmallTargets), name).toEqual([]);
 
-      await page.setViewportSize({ width: 320, height: 640 });
+      await page.setViewportSize(SMALL_PHONE);
       await page.evaluate(doubleText);
       await expect
         .configure({ soft: true })
@@ -110,7 +87,6 @@ test('every screen passes axe, has 44-point targets, and clips nothing at 320 po
           timeout: 3000,
         })
         .toEqual([]);
-      await picture('-large');
     }
   } finally {
     await server.remove();

@@ -32,6 +32,7 @@ const CHOICES = {
   size: Object.keys(SIZES),
 };
 const PAINT_MS = 250;
+const SKELETON_MS = 1500;
 
 const { values: options } = parseArgs({
   options: {
@@ -70,7 +71,13 @@ async function arrive(page, { path, reveal }, state, language) {
   }
   await STATES[state](page, language);
   await (reveal ? reveal(page, wordsIn(language)) : page.goto(`./${path}`));
-  await (state === 'loading' ? page.waitForTimeout(1200) : untilSettled(page));
+  if (state === 'loading') {
+    await page.waitForTimeout(SKELETON_MS);
+  } else {
+    await untilSettled(page);
+    // Some parts of a screen arrive with no skeleton before them.
+    await page.waitForLoadState('networkidle');
+  }
 }
 
 async function* photograph(page) {

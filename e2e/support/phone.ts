@@ -33,7 +33,9 @@ export async function untilSettled(page: Page) {
 /** As a phone's largest text does: the words grow, and the spacing does not. */
 export function doubleText() {
   const sizes = [
-    ...document.querySelectorAll('[dir=auto], input, textarea'),
+    ...document.querySelectorAll(
+      '[dir=auto], [dir=auto] span, input, textarea',
+    ),
   ].map(element => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return [element, parseFloat(fontSize), parseFloat(lineHeight)];
