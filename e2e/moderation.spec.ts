@@ -67,7 +67,7 @@ test('acceptance check 6: a reported post is hidden from the feed and from searc
 
   const admin = await open(await server.admin(), 'more');
   await button(admin, 'Admin console').click();
-  await button(admin, /^Reports.*1 open/).click();
+  await button(admin, /^Reports.*1 waiting/).click();
   await card(admin, '保證回報').click();
   await expect(text(admin, '叫人過數')).toBeVisible();
   await button(admin, 'Hide').click();

@@ -56,6 +56,19 @@ export function ReportView({ report }: ReportViewProps) {
           <Text variant="muted">{t('admin.copyGone')}</Text>
         )}
       </Section>
+      {author && (
+        <Section title={t('admin.author')}>
+          <Card onPress={() => managed.choose(author)}>
+            <UserSummary user={author} />
+            <Text variant="muted">
+              {t('admin.record', {
+                reported: author.timesReported,
+                actioned: author.timesActioned,
+              })}
+            </Text>
+          </Card>
+        </Section>
+      )}
       <Section title={t('admin.complaints')}>
         <RowGroup>
           {reports.map(({ id, reason, note, reporterName, watchedTerms }) => (
@@ -78,19 +91,6 @@ export function ReportView({ report }: ReportViewProps) {
               <Row key={id} label={authorName} hint={text} />
             ))}
           </RowGroup>
-        </Section>
-      )}
-      {author && (
-        <Section title={t('admin.author')}>
-          <Card onPress={() => managed.choose(author)}>
-            <UserSummary user={author} />
-            <Text variant="muted">
-              {t('admin.record', {
-                reported: author.timesReported,
-                actioned: author.timesActioned,
-              })}
-            </Text>
-          </Card>
         </Section>
       )}
       <UserSheet chosen={managed} />

@@ -23,15 +23,17 @@ function FirstCall() {
   return (
     <Touchable
       aria-label={labelFor(number, name)}
-      className="flex-row items-center gap-4 rounded-card bg-destructive p-4"
+      className="flex-row items-center gap-4 rounded-card bg-destructive px-4 py-3"
       onPress={reach}
     >
-      <Text color="destructive-foreground" className="text-3xl font-bold">
-        {number}
-      </Text>
-      <Text variant="label" color="destructive-foreground" className="flex-1">
-        {name}
-      </Text>
+      <View className="flex-1">
+        <Text color="destructive-foreground" className="text-3xl font-bold">
+          {number}
+        </Text>
+        <Text variant="label" color="destructive-foreground">
+          {name}
+        </Text>
+      </View>
       <View className="h-11 w-11 items-center justify-center rounded-full bg-destructive-foreground">
         <Icon as={Phone} color="destructive" />
       </View>

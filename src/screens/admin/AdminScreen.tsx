@@ -44,8 +44,10 @@ function Console({ navigation }: ScreenProps<'Admin'>) {
             icon={icon}
             tone={tone}
             label={t(`admin.parts.${name}`)}
-            hint={t(`admin.partHints.${name}`)}
-            value={name === 'AdminReports' ? waitingLabel : undefined}
+            hint={
+              (name === 'AdminReports' && waitingLabel) ||
+              t(`admin.partHints.${name}`)
+            }
             onPress={() => navigation.navigate(name)}
           />
         ))}

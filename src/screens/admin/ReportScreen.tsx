@@ -29,13 +29,14 @@ function Report({ route, navigation }: ScreenProps<'AdminReport'>) {
   const actions = REPORT_ACTIONS.filter(action => query.data?.can[action]);
 
   async function act(action: ReportAction, reason: string): Promise<void> {
-    const label = t('admin.acts.disable');
     if (
       action !== 'disable' ||
       (await confirm({
-        title: label,
+        title: t('admin.disableTitle', {
+          name: query.data?.author?.displayName,
+        }),
         message: t('admin.disabledHint'),
-        confirmLabel: label,
+        confirmLabel: t('admin.acts.disable'),
         destructive: true,
       }))
     ) {

@@ -5,8 +5,9 @@ import { MembersOnly } from '@/components/auth/MembersOnly';
 import { PagedList } from '@/components/states/PagedList';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
-import { Row, RowGroup } from '@/components/ui/rows';
+import { Card } from '@/components/ui/card';
 import { FixedScreen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import { useBlockedUsers, useUnblock } from '@/hooks/safety/use-safety';
 
 function BlockedUsers() {
@@ -23,18 +24,18 @@ function BlockedUsers() {
         hint: t('safety.howTo'),
       }}
       renderItem={({ id, displayName }) => (
-        <RowGroup>
-          <Row label={displayName} leading={<Avatar name={displayName} />}>
-            <Button
-              variant="secondary"
-              size="sm"
-              label={t('safety.unblock')}
-              aria-label={`${t('safety.unblock')} ${displayName}`}
-              pending={unblock.isPending && unblock.variables === id}
-              onPress={() => unblock.mutate(id)}
-            />
-          </Row>
-        </RowGroup>
+        <Card className="flex-row flex-wrap items-center justify-end gap-3 py-3">
+          <Avatar name={displayName} />
+          <Text className="shrink grow basis-28">{displayName}</Text>
+          <Button
+            variant="secondary"
+            size="sm"
+            label={t('safety.unblock')}
+            aria-label={`${t('safety.unblock')} ${displayName}`}
+            pending={unblock.isPending && unblock.variables === id}
+            onPress={() => unblock.mutate(id)}
+          />
+        </Card>
       )}
     />
   );

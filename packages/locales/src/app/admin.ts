@@ -18,7 +18,7 @@ export const admin = defineMessages({
       AdminTerms: 'Refuse or report text automatically',
       AdminLog: 'Who did what, when and why',
     },
-    waiting: '{{number}} open',
+    waiting: '{{number}} waiting for you',
     noWriters: 'These categories have no writer',
     noWritersHint:
       'Nobody can answer their questions. Ask a writer to sign in once, then appoint them under Users and roles.',
@@ -81,6 +81,7 @@ export const admin = defineMessages({
     },
     expertise: 'Answers in (choose at least one)',
     disabled: 'Disabled',
+    disableTitle: 'Disable {{name}}’s account?',
     disabledHint:
       'They are signed out at once and cannot sign in. What they wrote stays unless you hide it.',
     nothingHidden: 'Nothing is hidden',
@@ -177,6 +178,7 @@ export const admin = defineMessages({
     },
     expertise: '負責的分類（最少選一個）',
     disabled: '已停用',
+    disableTitle: '停用 {{name}} 的帳戶？',
     disabledHint:
       '對方會即時被登出，亦不能再登入。已發表的內容會保留，除非你另行隱藏。',
     nothingHidden: '沒有已隱藏的內容',
@@ -272,8 +274,9 @@ export const admin = defineMessages({
     },
     expertise: '负责的分类（至少选一个）',
     disabled: '已停用',
+    disableTitle: '停用 {{name}} 的账户？',
     disabledHint:
-      '对方会立即被退出登录，也不能再登录。已发表的内容会保留，除非你另行隐藏。',
+      '对方会立即退出登录，且无法再登录。已发表的内容会保留，除非你另行隐藏。',
     nothingHidden: '没有已隐藏的内容',
     nothingHiddenHint: '如需隐藏未被举报的内容，请点它旁边的“⋯”。',
     withdrawn: '提问者已撤回，不能恢复。',
