@@ -64,7 +64,8 @@ function choice<const Choices extends [string, ...string[]]>(
 const WEB = /^https?$/;
 
 const Environment = z.object({
-  NODE_ENV: z.string().toLowerCase().optional(),
+  // A near miss such as `prod` would otherwise run on the local database.
+  NODE_ENV: choice('production', 'development', 'test').optional(),
   PORT: wholeNumber(65_535).default(3000),
   HOST: z
     .string()

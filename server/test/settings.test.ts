@@ -12,6 +12,7 @@ test('the defaults listen on loopback, with rate limits on', () => {
 });
 
 test.each([
+  ['NODE_ENV', 'prod'],
   ['PORT', 'eighty'],
   ['PORT', '70000'],
   ['DATABASE_URL', 'mysql://localhost/db'],

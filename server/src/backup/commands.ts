@@ -20,7 +20,10 @@ async function showingProgress<Result>(
     noTTYOutput: true,
   });
   return work({
-    start: (stage, total) => bar.start(total, 0, { stage }),
+    start(stage, total) {
+      bar.stop();
+      bar.start(total, 0, { stage });
+    },
     advance: amount => bar.increment(amount),
   }).finally(() => bar.stop());
 }
