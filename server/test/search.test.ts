@@ -165,8 +165,7 @@ describe('finding', () => {
     for (let count = 0; count < 260; count++) {
       await ask(asker, { title: `gecko ${count}`, body });
     }
-    await countNewTerms(server.services);
-    await countNewTerms(server.services);
+    while (await countNewTerms(server.services)) {}
     const fresh = await ask(asker, { title: 'gecko', body });
     expect((await questionsFound(asker, 'gecko'))[0]).toBe(fresh.id);
     expect(
@@ -201,7 +200,7 @@ describe('finding', () => {
         ).id,
       );
     }
-    await countNewTerms(server.services);
+    while (await countNewTerms(server.services)) {}
     for (const id of ids.splice(10, 5)) {
       await server.setVisibility('post', id, 'hidden');
     }

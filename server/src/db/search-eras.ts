@@ -29,6 +29,7 @@ export function reachOf(firstSpan: number, lastSpan: number): Reach {
     Math.ceil(firstSpan / 2 ** firstShift),
     MOST_ERAS_AT_ONCE,
   );
-  const lastShift = Math.max(firstShift, shiftToCover(lastSpan, eraCount));
+  // Each shift reaches four times as far as the last, so this is within twice of what was asked.
+  const lastShift = Math.max(firstShift, shiftToCover(lastSpan / 2, eraCount));
   return { eraCount, firstShift, lastShift };
 }

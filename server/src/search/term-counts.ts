@@ -12,7 +12,8 @@ import type { Services } from '../services';
 // shared counter and no search asks for one. Counts steer and weigh; they never exclude.
 
 const SAMPLE_SIZE = 8000;
-const BATCH_SIZE = 200;
+/** Small, since the local database answers no request meanwhile. */
+const BATCH_SIZE = 100;
 /** Counted by hash, so memory is fixed. A clash makes a rare term look a little less so. */
 const SLOTS = 2 ** 19;
 /** A term that the sample lacks is rare, not absent. */
