@@ -11,12 +11,7 @@ import {
   searchEntries,
   users,
 } from '../db/schema';
-import {
-  ERA_KEY_BASE,
-  ERA_KEYS,
-  ERA_SHIFT_STEP,
-  LONGEST_ERA_SHIFT,
-} from '../db/search-eras';
+import { ERA_KEY_BASE, ERA_KEYS, ERA_SHIFT_STEP } from '../db/search-eras';
 import { lexemeOf } from '../db/search-terms';
 import {
   notBlocked,
@@ -25,7 +20,7 @@ import {
   visibleById,
   type Sight,
 } from '../db/visibility';
-import { MAX_MATCHES_AT_ONCE, type Pass } from './passes';
+import { MAX_MATCHES_AT_ONCE, type Pass } from './pass';
 
 export type Audience = Sight & {
   category?: Category;
@@ -92,8 +87,8 @@ const NEWEST_MATCHES = sql`
   select matches.* from
     (select max(seq) as seq from ${searchEntries} where result_group = pass."group" offset 0) newest,
     lateral (
-      select shift, newest.seq >> shift as last_era,
-        case when shift = ${literal(LONGEST_ERA_SHIFT)} then 0
+      select shift,
+        case when shift = pass."lastShift" and pass."endsWhole" then 0
           else (newest.seq >> shift) - pass."eraCount" end as first_era,
         case when shift = pass."firstShift" then newest.seq + 1
           else ((newest.seq >> (shift - ${STEP})) - pass."eraCount") << (shift - ${STEP}) end as read_from
@@ -103,7 +98,7 @@ const NEWEST_MATCHES = sql`
       select * from (
         ${matchesWhere(sql`first_era <= 0`)}
         union all
-        ${matchesWhere(sql`first_era > 0 and ${ERA_KEYS} && array(select generate_series(first_era, last_era) * ${literal(ERA_KEY_BASE)} + shift)`)}
+        ${matchesWhere(sql`first_era > 0 and ${ERA_KEYS} && array(select generate_series(first_era, (read_from - 1) >> shift) * ${literal(ERA_KEY_BASE)} + shift)`)}
         limit ${literal(MAX_MATCHES_AT_ONCE)}
       ) unordered order by seq desc
     ) matches`;
@@ -119,7 +114,7 @@ const selectCandidates = prepared(
     db.select({ rows: sql<string | null>`found.rows` }).from(sql`
     (select * from rows from (json_to_recordset(${slots.passes}::text::json) as (
       "group" text, condition tsquery, lexemes text[], "titleOnly" boolean,
-      "eraCount" int, "firstShift" int, "lastShift" int, "rowLimit" int
+      "eraCount" int, "firstShift" int, "lastShift" int, "endsWhole" boolean, "rowLimit" int
     )) limit ${literal(MAX_PASSES)}) pass,
     lateral (
       select string_agg(concat_ws(E'\\t',

@@ -9,7 +9,7 @@ import {
 import type { Db } from '../db/database';
 import { readVector } from '../db/search-terms';
 import { readCandidates, type Audience, type CandidateRow } from './candidates';
-import { planPasses } from './passes';
+import { planPasses } from './plan-passes';
 import { shareOfTerm, termCountsOf } from './term-counts';
 
 /** `answerId` is the answer that holds most of the query, if any holds some. */
@@ -44,13 +44,13 @@ export async function rankResults(
   query: SearchQuery,
   audience: Audience,
   groups: SearchGroup[],
-  wanted: number,
+  { wanted, budget }: { wanted: number; budget: number },
 ): Promise<Partial<Record<SearchGroup, Ranked[]>>> {
   const searches = (query.parts.length > 0 ? groups : []).map(group => {
     const counts = termCountsOf(db, group);
     // A writer's categories are not in the index.
     const category = group === 'writers' ? undefined : audience.category;
-    const plan = planPasses(query, { group, category, counts }, wanted);
+    const plan = planPasses(query, { group, category, counts, budget }, wanted);
     return {
       group,
       counts,

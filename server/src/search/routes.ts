@@ -14,6 +14,7 @@ import type { Route } from '../http/route';
 import { found } from '../refusal';
 import type { Services, Viewer } from '../services';
 import { showArticles, showPosts, showQuestions, showWriters } from './hits';
+import { BUDGETS } from './pass';
 import { rankResults } from './rank';
 
 const resultsWanted = ({ cursor = 0, limit }: PageQuery): number =>
@@ -34,7 +35,7 @@ export function searchRoutes(route: Route, { db }: Services): void {
       query,
       { ...sight, category },
       groups,
-      resultsWanted(paging),
+      { wanted: resultsWanted(paging), budget: BUDGETS.thorough },
     );
     const showing = { db, query, sight, paging };
     const [articleHits, questions, writers, posts] = await Promise.all([
@@ -54,13 +55,10 @@ export function searchRoutes(route: Route, { db }: Services): void {
     const query = parseQuery(title);
     const sight = sightOf(viewer);
     const audience = { ...sight, category, publicOnly: true } as const;
-    const ranked = await rankResults(
-      db,
-      query,
-      audience,
-      ['questions'],
-      resultsWanted(paging),
-    );
+    const ranked = await rankResults(db, query, audience, ['questions'], {
+      wanted: resultsWanted(paging),
+      budget: BUDGETS.quick,
+    });
     return showQuestions({ db, query, sight, paging }, ranked.questions);
   }
 
