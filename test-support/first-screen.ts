@@ -1,4 +1,5 @@
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
 
 export const FIRST_SCREEN_LIMIT_KB = 600;
 
@@ -15,7 +16,9 @@ export function firstScreenKb(): number {
   return Math.round(
     [...chunks].reduce(
       (bytes, chunk) =>
-        bytes + statSync(`web/dist/${manifest[chunk].file}.gz`).size,
+        bytes +
+        gzipSync(readFileSync(`web/dist/${manifest[chunk].file}`), { level: 9 })
+          .length,
       0,
     ) / 1000,
   );
