@@ -30,11 +30,12 @@ textarea {
 
 /*
  * The navigator covers a screen with display: none, which loses its scroll
- * position and makes a list of no height mount every row.
+ * position and makes a list of no height mount every row. `visibility` would
+ * be inherited, so that every element of the screen is styled again.
  */
 [aria-hidden='true']:has(main) {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 /* Focus lands in a sheet while it is still sliding in, and must not scroll its frame. */

@@ -41,8 +41,8 @@ type QuestionCardProps = {
 
 export function QuestionCard({
   question,
-  title = question.title,
-  excerpt = question.excerpt,
+  title,
+  excerpt,
   when,
   onPress,
   children,
@@ -69,10 +69,10 @@ export function QuestionCard({
       </View>
       <View className="gap-0.5">
         <Text variant="strong" numberOfLines={3}>
-          {title}
+          {title ?? question.title}
         </Text>
         <Text variant="muted" numberOfLines={2}>
-          {excerpt}
+          {excerpt ?? question.excerpt}
         </Text>
       </View>
       <View className="flex-row flex-wrap items-center gap-x-3">

@@ -22,10 +22,11 @@ export function Chip({
   icon,
   tone = 'accent',
   selected,
-  role = selected === undefined ? 'button' : 'checkbox',
+  role: givenRole,
   ...props
 }: ChipProps) {
   const colors = useColors();
+  const role = givenRole ?? (selected === undefined ? 'button' : 'checkbox');
   const ink = selected ? 'primary-foreground' : 'foreground';
   return (
     <Touchable

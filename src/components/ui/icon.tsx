@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import type { ColorToken, Tone } from '@/lib/theme/palette';
 import { useColors } from '@/lib/theme/theme';
 
+const UNSQUEEZED = { flexShrink: 0 };
+
 type IconProps = { as: LucideIcon; size?: number; color?: ColorToken };
 
 /** Decorative: the control or text beside it carries the label. */
@@ -13,11 +15,7 @@ export function Icon({
   color = 'foreground',
 }: IconProps) {
   const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Glyph size={size} color={colors[color]} />
-    </View>
-  );
+  return <Glyph size={size} color={colors[color]} style={UNSQUEEZED} />;
 }
 
 type IconDiscProps = { icon: LucideIcon; tone?: Tone; size?: number };

@@ -1,33 +1,33 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
+import { useColors } from '@/lib/theme/theme';
 import { cn } from '@/lib/ui/cn';
 
-const PULSE_MS = 800;
+// A CSS animation, which needs no script for each frame.
+const { pulse } = css.create({
+  pulse: {
+    animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
+    animationDuration: 800,
+    animationDirection: 'alternate',
+    animationIterationCount: 'infinite',
+  },
+});
 
 type SkeletonProps = { className?: string };
 
 /** A pulsing block, sized by its classes. It holds still under reduced motion. */
 export function Skeleton({ className }: SkeletonProps) {
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_MS }), -1, true));
-  }, [opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const colors = useColors();
+  const isStill = useReducedMotion();
   return (
     <View
       aria-hidden
       className={cn('h-4 overflow-hidden rounded-lg', className)}
     >
-      <Animated.View style={[{ flex: 1 }, pulse]}>
-        <View className="flex-1 bg-border" />
-      </Animated.View>
+      <Animated.View
+        style={[{ flex: 1, backgroundColor: colors.border }, !isStill && pulse]}
+      />
     </View>
   );
 }

@@ -86,21 +86,25 @@ export function TextField<Values extends FieldValues>({
   const noteId = useId();
   const [focused, setFocused] = useState(false);
 
-  function findFault(value: string | undefined): string | undefined {
-    const problem = limit && findTextProblem(value ?? '', limit);
+  function findFault(typed: string | undefined): string | undefined {
+    const problem = limit && findTextProblem(typed ?? '', limit);
     return problem
       ? t(`fields.${problem.code}`, { replace: problem })
-      : validate?.(value ?? '');
+      : validate?.(typed ?? '');
   }
 
-  const { field, fieldState } = useController({
+  // Taken apart, since `field` is new at every key and would draw the input again.
+  const {
+    field: { value, onChange: setValue, onBlur: markTouched, ref: register },
+    fieldState,
+  } = useController({
     control,
     name,
     rules: { validate: findFault },
   });
-  const text: string = field.value ?? '';
+  const text: string = value ?? '';
   const error = fieldState.error?.message;
-  const { seed, attach, noteTyped } = useUncontrolledText(text, field.ref);
+  const { seed, attach, noteTyped } = useUncontrolledText(text, register);
   const length = limit ? countCharacters(text) : 0;
   const counted =
     limit && (counter === 'always' || length >= limit.max * NEAR_LIMIT_SHARE);
@@ -150,7 +154,7 @@ export function TextField<Values extends FieldValues>({
           }}
           onChangeText={typed => {
             noteTyped(typed);
-            field.onChange(typed);
+            setValue(typed);
             onChangeText?.(typed);
           }}
           onFocus={event => {
@@ -159,7 +163,7 @@ export function TextField<Values extends FieldValues>({
           }}
           onBlur={event => {
             setFocused(false);
-            field.onBlur();
+            markTouched();
             onBlur?.(event);
           }}
           {...props}

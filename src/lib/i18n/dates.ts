@@ -44,7 +44,6 @@ export function dateWording(t: TFunction): DateWording {
   function relative(moment: Moment, now: Moment = Date.now()): string {
     const minutes = differenceInMinutes(now, moment);
     const hours = Math.floor(minutes / MINUTES_PER_HOUR);
-    const days = differenceInCalendarDays(inHongKong(now), inHongKong(moment));
     if (minutes < 1) {
       return t('common.time.justNow');
     }
@@ -54,6 +53,7 @@ export function dateWording(t: TFunction): DateWording {
     if (hours < HOURS_PER_DAY) {
       return t('common.time.hoursAgo', { hours });
     }
+    const days = differenceInCalendarDays(inHongKong(now), inHongKong(moment));
     if (days === 1) {
       return t('common.time.yesterday');
     }

@@ -1,7 +1,8 @@
 import type { Answer } from '@hk-life-q/contract';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { FollowUpComposer } from '@/components/answers/FollowUpComposer';
 import { ReaderActions } from '@/components/questions/QuestionActions';
@@ -10,7 +11,7 @@ import { QuestionThread } from '@/components/questions/QuestionThread';
 import { isGone } from '@/components/states/query-state';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { FixedScreen, Screen } from '@/components/ui/screen';
+import { FixedScreen } from '@/components/ui/screen';
 import { useMe } from '@/hooks/auth/use-me';
 import { useRefetchOnReturn } from '@/hooks/queries/use-refetch-on-return';
 import { useLiveQuestion } from '@/hooks/questions/use-question';
@@ -25,7 +26,10 @@ export function QuestionScreen({ route, navigation }: ScreenProps<'Question'>) {
   const { t } = useTranslation();
   const me = useMe();
   const query = useLiveQuestion(questionId);
-  const question = isGone(query.error) ? undefined : query.data;
+  const known = isGone(query.error) ? undefined : query.data;
+  // The title that the list held is drawn first, however soon the rest is at hand.
+  const isShown = useDeferredValue(known !== undefined, false);
+  const question = isShown ? known : undefined;
   const [exchange, setExchange] = useState<Exchange>();
   useRefetchOnReturn(query);
   useHeader({ right: question && <ReaderActions question={question} /> });
@@ -34,10 +38,12 @@ export function QuestionScreen({ route, navigation }: ScreenProps<'Question'>) {
   const isSoughtGone =
     soughtId !== undefined &&
     query.isFetchedAfterMount &&
-    !threadRows(question?.answers ?? []).some(row => row.id === soughtId);
+    question !== undefined &&
+    !threadRows(question.answers).some(row => row.id === soughtId);
 
   function followUp({ id, writer }: Answer): void {
-    const other = writer?.id === me?.id ? question?.asker : writer;
+    const isMyAnswer = writer?.id === me?.id;
+    const other = isMyAnswer ? question?.asker : writer;
     setExchange({ answerId: id, toName: other?.displayName ?? '' });
   }
 
@@ -74,9 +80,9 @@ export function QuestionScreen({ route, navigation }: ScreenProps<'Question'>) {
           onFollowUp={followUp}
         />
       ) : (
-        <Screen>
+        <ScrollView contentContainerClassName="px-4 pb-8 pt-2">
           <QuestionPlaceholder questionId={questionId} query={query} />
-        </Screen>
+        </ScrollView>
       )}
     </FixedScreen>
   );
