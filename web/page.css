@@ -18,7 +18,8 @@ body {
   outline-offset: 2px;
 }
 
-/* A field's frame shows its focus. */
+/* A field's frame shows its focus, and a title takes it only to be read out. */
+h1:focus-visible,
 input:focus-visible,
 textarea:focus-visible {
   outline: none;

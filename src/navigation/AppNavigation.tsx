@@ -12,6 +12,7 @@ import { hideSplash } from '@/device/splash';
 import { navigationRef } from '@/lib/navigation/navigation-ref';
 import type { StackParams } from '@/lib/navigation/routes';
 import { useTheme } from '@/lib/theme/theme';
+import { moveFocusToScreen } from '@/lib/ui/screen-focus';
 
 import { linking } from './linking';
 import { MainTabs } from './MainTabs';
@@ -40,6 +41,7 @@ export function AppNavigation() {
       linking={linking}
       initialState={startingState}
       onReady={handleReady}
+      onStateChange={moveFocusToScreen}
       documentTitle={{
         formatter: options =>
           [options?.title, t('common.appName')].filter(Boolean).join(' · '),

@@ -12,9 +12,12 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { Glass } from '@/device/glass';
 import { DOCK_HEIGHT_PT } from '@/hooks/ui/use-bottom-room';
+import { useLanguage } from '@/lib/i18n/i18n';
 import { FLOATING_SHADOW, useColors } from '@/lib/theme/theme';
+import { capTextScale } from '@/lib/ui/host';
 
 const SPRING = { duration: 320, dampingRatio: 0.82 };
+const LABEL_SIZE_PT = 11;
 
 type ActiveDiscProps = { frame: LayoutRectangle };
 
@@ -49,6 +52,11 @@ export function TabCapsule({
   icons,
 }: TabCapsuleProps) {
   const colors = useColors();
+  // The English labels fill the bar as they are. Chinese ones have room to grow.
+  const labelCap = capTextScale(
+    LABEL_SIZE_PT,
+    useLanguage() === 'en' ? 1 : 1.4,
+  );
   const [frames, setFrames] = useState<Record<number, LayoutRectangle>>({});
   const activeFrame = frames[state.index];
 
@@ -84,6 +92,8 @@ export function TabCapsule({
                 role="tab"
                 aria-label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}
                 aria-selected={active}
+                accessibilityShowsLargeContentViewer
+                accessibilityLargeContentTitle={title}
                 feedback="grow"
                 className="min-w-11 shrink grow items-center justify-center gap-0.5 rounded-full px-1"
                 onPress={() => open(route)}
@@ -103,8 +113,8 @@ export function TabCapsule({
                 <Text
                   color={color}
                   numberOfLines={1}
-                  adjustsFontSizeToFit
                   className="text-2xs font-medium"
+                  {...labelCap}
                 >
                   {title}
                 </Text>

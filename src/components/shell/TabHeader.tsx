@@ -2,18 +2,17 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { capTextScale } from '@/lib/ui/host';
+
+/** Any larger, and "Encyclopedia" would break in two on a small phone. */
+const TITLE_CAP = capTextScale(30, 1.25);
 
 type TabHeaderProps = { title: string; actions?: ReactNode };
 
 export function TabHeader({ title, actions }: TabHeaderProps) {
   return (
     <View className="min-h-16 flex-row flex-wrap items-center justify-end gap-2 px-4 pb-2 pt-3">
-      <Text
-        variant="display"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        className="max-w-full shrink grow"
-      >
+      <Text variant="display" className="max-w-full shrink grow" {...TITLE_CAP}>
         {title}
       </Text>
       {/* With large text they drop below the title, rather than squeeze it. */}

@@ -1,61 +1,47 @@
 import { cva } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
 
-import { cn } from '@/lib/ui/cn';
-
-import { BUTTON_LOOKS, type ButtonVariant } from './button-look';
+import {
+  BUTTON_LOOKS,
+  ButtonFrame,
+  type ButtonFrameProps,
+  type ButtonVariant,
+} from './button-frame';
 import { Icon } from './icon';
 import { Spinner } from './spinner';
 import { Text } from './text';
-import { Touchable, type TouchableProps } from './touchable';
 
-const buttonClasses = cva(
-  'max-w-full flex-row items-center justify-center rounded-lg',
-  {
-    variants: {
-      size: {
-        md: 'min-h-12 gap-2 px-5 py-2',
-        sm: 'min-w-11 gap-1.5 px-3 py-1',
-      },
+const buttonClasses = cva('max-w-full flex-row rounded-lg', {
+  variants: {
+    size: {
+      md: 'min-h-12 gap-2 px-5 py-2',
+      sm: 'min-w-11 gap-1.5 px-3 py-1',
     },
   },
-);
+});
 
-export type ButtonProps = Omit<TouchableProps, 'children'> & {
-  label: string;
+export type ButtonProps = Omit<ButtonFrameProps, 'children' | 'variant'> & {
   variant?: ButtonVariant;
   size?: 'md' | 'sm';
   icon?: LucideIcon;
-  /** Shows a spinner and ignores presses. */
-  pending?: boolean;
 };
 
 export function Button({
-  label,
   variant = 'primary',
   size = 'md',
   icon,
-  pending = false,
-  disabled,
   className,
   ...props
 }: ButtonProps) {
-  const { fill, ink } = BUTTON_LOOKS[variant];
+  const { ink } = BUTTON_LOOKS[variant];
   return (
-    <Touchable
-      aria-label={label}
-      aria-busy={pending}
-      disabled={disabled || pending}
+    <ButtonFrame
+      variant={variant}
       feedback={size === 'sm' ? 'grow' : 'dim'}
-      className={cn(
-        buttonClasses({ size }),
-        fill,
-        disabled && 'opacity-50',
-        className,
-      )}
+      className={buttonClasses({ size, className })}
       {...props}
     >
-      {pending ? (
+      {props.pending ? (
         <Spinner color={ink} />
       ) : (
         icon && <Icon as={icon} size={18} color={ink} />
@@ -65,8 +51,8 @@ export function Button({
         color={ink}
         className="min-w-0 shrink text-center"
       >
-        {label}
+        {props.label}
       </Text>
-    </Touchable>
+    </ButtonFrame>
   );
 }

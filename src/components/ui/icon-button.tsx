@@ -4,10 +4,9 @@ import { cn } from '@/lib/ui/cn';
 
 import { CountBadge } from './badge';
 import type { ButtonProps } from './button';
-import { BUTTON_LOOKS } from './button-look';
+import { BUTTON_LOOKS, ButtonFrame } from './button-frame';
 import { Icon } from './icon';
 import { Spinner } from './spinner';
-import { Touchable } from './touchable';
 
 type IconButtonProps = Omit<ButtonProps, 'size'> & {
   icon: LucideIcon;
@@ -17,31 +16,21 @@ type IconButtonProps = Omit<ButtonProps, 'size'> & {
 
 export function IconButton({
   icon,
-  label,
   variant = 'quiet',
   badge = 0,
-  pending = false,
-  disabled,
   className,
   ...props
 }: IconButtonProps) {
-  const { fill, ink } = BUTTON_LOOKS[variant];
+  const { ink } = BUTTON_LOOKS[variant];
   return (
-    <Touchable
-      aria-label={label}
-      aria-busy={pending}
-      disabled={disabled || pending}
+    <ButtonFrame
+      variant={variant}
       feedback="grow"
-      className={cn(
-        'h-11 w-11 items-center justify-center rounded-full',
-        fill,
-        disabled && 'opacity-50',
-        className,
-      )}
+      className={cn('h-11 w-11 rounded-full', className)}
       {...props}
     >
-      {pending ? <Spinner color={ink} /> : <Icon as={icon} color={ink} />}
+      {props.pending ? <Spinner color={ink} /> : <Icon as={icon} color={ink} />}
       <CountBadge count={badge} className="absolute -right-1 -top-1" />
-    </Touchable>
+    </ButtonFrame>
   );
 }

@@ -1,18 +1,20 @@
 import { View } from 'react-native';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import Animated, {
+  css,
+  useReducedMotion,
+  type CSSAnimationProperties,
+} from 'react-native-reanimated';
 
 import { useColors } from '@/lib/theme/theme';
 import { cn } from '@/lib/ui/cn';
 
 // A CSS animation, which needs no script for each frame.
-const { pulse } = css.create({
-  pulse: {
-    animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
-    animationDuration: 800,
-    animationDirection: 'alternate',
-    animationIterationCount: 'infinite',
-  },
-});
+const PULSE: CSSAnimationProperties = {
+  animationName: css.keyframes({ from: { opacity: 1 }, to: { opacity: 0.5 } }),
+  animationDuration: 800,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
 
 type SkeletonProps = { className?: string };
 
@@ -26,7 +28,7 @@ export function Skeleton({ className }: SkeletonProps) {
       className={cn('h-4 overflow-hidden rounded-lg', className)}
     >
       <Animated.View
-        style={[{ flex: 1, backgroundColor: colors.border }, !isStill && pulse]}
+        style={[{ flex: 1, backgroundColor: colors.border }, !isStill && PULSE]}
       />
     </View>
   );

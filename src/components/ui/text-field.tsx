@@ -173,7 +173,7 @@ export function TextField<Values extends FieldValues>({
       {(error || hint || counted) && (
         <View className="flex-row gap-3">
           <View id={noteId} className="flex-1">
-            <FieldError message={error} />
+            <FieldError message={error} label={label} />
             {hint && !error && <Text variant="caption">{hint}</Text>}
           </View>
           {counted && (

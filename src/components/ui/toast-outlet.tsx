@@ -1,13 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useDockLayout } from '@/hooks/ui/use-bottom-room';
-import { useSpokenOnIos } from '@/hooks/ui/use-spoken-on-ios';
 import { FLOATING_SHADOW } from '@/lib/theme/theme';
 import { useIsTopLayer } from '@/lib/ui/layers';
 import { dismissToast, useToastStore, type Toast } from '@/lib/ui/toast';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -16,7 +15,6 @@ import { Touchable } from './touchable';
 const DOCK_GAP_PT = 16;
 
 function ToastPill({ message, kind, action }: Toast) {
-  useSpokenOnIos(message);
   return (
     <View
       // A plain message never stands between a finger and what is under it.
@@ -57,11 +55,7 @@ export function ToastOutlet() {
       pointerEvents="box-none"
       style={{ position: 'absolute', left: 0, right: 0, bottom }}
     >
-      <View
-        aria-live="polite"
-        pointerEvents="box-none"
-        className="items-center px-4"
-      >
+      <View pointerEvents="box-none" className="items-center px-4">
         {toast && onTop && <ToastPill {...toast} />}
       </View>
     </KeyboardStickyView>

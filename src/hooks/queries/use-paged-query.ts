@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import { api, type RouteInput } from '@/lib/api';
+import { FRESH_FOR_MS } from '@/lib/queries';
 
 type PagedRoute = {
   [Name in RouteName]: Reply<Name> extends Page<unknown> ? Name : never;
@@ -35,6 +36,8 @@ export function usePagedQuery<Name extends PagedRoute>(
   const { params, query, keepPrevious, ...queryOptions } =
     options as PagedOptions & { params?: object; query?: object };
   return useInfiniteQuery({
+    // Renewing a list fetches its pages again one by one, so a long list is renewed less often.
+    staleTime: ({ state }) => FRESH_FOR_MS * (state.data?.pages.length ?? 1),
     ...queryOptions,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     initialPageParam: undefined as string | undefined,

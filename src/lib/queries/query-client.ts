@@ -3,7 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { ApiError } from '@/lib/api';
 import { activeAccountId, useSessionStore } from '@/stores/session-store';
 
-const FRESH_FOR_MS = 15_000;
+export const FRESH_FOR_MS = 15_000;
 
 /** A timeout has had its 20 seconds, and a refusal would only be repeated. */
 function isWorthRetrying(failures: number, error: Error): boolean {

@@ -15,3 +15,8 @@ export function dressPage(_theme: Theme, _language: Language): void {}
 export function pressOnKey(_key: string): object {
   return {};
 }
+
+/** Props that stop text of this size growing past `maxScale`, where there is no room for more. */
+export function capTextScale(_sizePt: number, maxScale: number): object {
+  return { maxFontSizeMultiplier: maxScale };
+}

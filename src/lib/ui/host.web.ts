@@ -43,3 +43,17 @@ export function pressOnKey(key: string): object {
     },
   };
 }
+
+/** A browser has no `maxFontSizeMultiplier`, so enlarged text is zoomed back out. */
+export function capTextScale(sizePt: number, maxScale: number): object {
+  return {
+    ref: (text: HTMLElement | null) => {
+      if (text) {
+        new ResizeObserver(() => {
+          const scale = parseFloat(getComputedStyle(text).fontSize) / sizePt;
+          text.style.zoom = scale > maxScale ? String(maxScale / scale) : '';
+        }).observe(text);
+      }
+    },
+  };
+}

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { announce } from './host';
+
 const TOAST_LIFE_MS = 4000;
 const TOAST_WITH_ACTION_LIFE_MS = 8000;
 
@@ -22,6 +24,7 @@ export function dismissToast(): void {
 export function showToast(message: string, options: ToastOptions = {}): void {
   clearTimeout(timer);
   useToastStore.setState({ toast: { message, ...options } });
+  announce(message);
   timer = setTimeout(
     dismissToast,
     options.action ? TOAST_WITH_ACTION_LIFE_MS : TOAST_LIFE_MS,
