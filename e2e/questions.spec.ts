@@ -10,6 +10,7 @@ import {
 } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
+import { doubleText, SMALL_PHONE, untilSettled } from './support/phone';
 
 async function twiceAnswered(server) {
   const asker = await server.member();
@@ -168,4 +169,48 @@ test('a question is shared, then withdrawn from all but its asker', async ({
   await expect(button(page, 'Edit question')).toBeHidden();
   await button(page, 'Back').click();
   await expect(card(page, question.title)).toContainText('Withdrawn');
+});
+
+test('a list keeps its place and the focus under a question, and its tab takes it to the top', async ({
+  open,
+  server,
+}) => {
+  const asker = await server.member();
+  const titles = [1, 2, 3, 4, 5, 6, 7].map(day => `第 ${day} 日都冇熱水用`);
+  for (const title of titles) {
+    await ask(asker, { title });
+  }
+  const page = await open(null, 'questions');
+  const filter = radio(page, 'Any status');
+  const oldest = card(page, titles[0]);
+  await card(page, titles[6]).hover();
+  await page.mouse.wheel(0, 500);
+  await expect(filter).not.toBeInViewport();
+
+  await oldest.press('Enter');
+  await expect(heading(page, 'Question')).toBeFocused();
+  await expect(text(page, titles[1])).toBeHidden();
+  await button(page, 'Back').press('Enter');
+  await expect(oldest).toBeFocused();
+  await expect(filter).not.toBeInViewport();
+
+  await tab(page, 'Q&A').click();
+  await expect(filter).toBeInViewport();
+});
+
+test('no tab label or title is cut short at doubled text', async ({ open }) => {
+  const page = await open(null, '', { viewport: SMALL_PHONE });
+  await untilSettled(page);
+  await page.evaluate(doubleText);
+  const labels = page.locator('[role=navigation] [role=tab] [dir=auto], h1');
+  await expect(labels).toHaveCount(6);
+  await expect
+    .poll(() =>
+      labels.evaluateAll(all =>
+        all
+          .filter(label => label.scrollWidth > label.clientWidth)
+          .map(label => label.textContent),
+      ),
+    )
+    .toEqual([]);
 });

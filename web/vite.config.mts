@@ -38,7 +38,7 @@ export default defineConfig({
       },
     }),
     // The server sends these copies as they are.
-    compression({ algorithms: ['gzip'] }),
+    compression({ algorithms: ['gzip'], skipIfLargerOrEqual: false }),
   ],
   // The compiler adds this import after the scan, which would then start over.
   optimizeDeps: { include: ['react/compiler-runtime'] },

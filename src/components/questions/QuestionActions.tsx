@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SafetyButton } from '@/components/safety/SafetyButton';
+import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { SERVER_URL } from '@/device/build-settings';
 import { shareLink } from '@/device/share';
-import { Button } from '@/components/ui/button';
 import { useWithdrawal } from '@/hooks/questions/use-question-actions';
 import { showToast } from '@/lib/ui/toast';
 

@@ -58,11 +58,11 @@ export function StatusLine({ question }: StatusLineProps) {
             <Text
               variant="caption"
               color={moment ? 'foreground' : undefined}
-              className="text-center font-semibold"
+              className="px-1 text-center font-semibold"
             >
               {t(`questions.progress.${step}`)}
             </Text>
-            <Text variant="caption" className="text-center">
+            <Text variant="caption" className="px-1 text-center">
               {moment ? dates.relative(moment) : t('questions.progress.notYet')}
             </Text>
           </View>

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { PagedList } from '@/components/states/PagedList';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
+import { UnsentTextsRow } from '@/components/unsent/UnsentTextsRow';
 import { useBegunAnswers } from '@/hooks/answers/use-begun-answers';
 import { useMember } from '@/hooks/auth/use-me';
 import { useCountedQueue } from '@/hooks/questions/use-queue';
@@ -67,6 +68,7 @@ export function WriterQueue() {
             />
             <Text variant="caption">{t('questions.queue.order')}</Text>
           </View>
+          <UnsentTextsRow className="mx-4 mt-2" />
         </View>
       }
       renderItem={question => (

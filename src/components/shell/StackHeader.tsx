@@ -6,6 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { capTextScale } from '@/lib/ui/host';
+
+/** The title shares its row with buttons, and never scrolls away. */
+const TITLE_CAP = capTextScale(18, 1.4);
 
 export function StackHeader({
   navigation,
@@ -35,6 +39,7 @@ export function StackHeader({
           aria-level={1}
           numberOfLines={2}
           className="flex-1"
+          {...TITLE_CAP}
         >
           {options.title}
         </Text>

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { capTextScale } from '@/lib/ui/host';
 
-/** Any larger, and "Encyclopedia" would break in two on a small phone. */
-const TITLE_CAP = capTextScale(30, 1.25);
+/** Any larger, and the app's name would not fit a small phone. */
+const TITLE_CAP = capTextScale(30, 1.1);
 
 type TabHeaderProps = { title: string; actions?: ReactNode };
 

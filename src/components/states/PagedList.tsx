@@ -1,10 +1,16 @@
 import type { Page } from '@hk-life-q/contract';
+import { useScrollToTop } from '@react-navigation/native';
 import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { EmptyState, type EmptyStateProps } from '@/components/ui/empty-state';
@@ -33,7 +39,7 @@ type PagedListProps<Item> = Omit<NoDataLook, 'compact'> &
     header?: ReactNode;
     /** More room at the end, for a floating button. */
     extraBottomRoom?: number;
-    listRef?: Ref<FlashListRef<Item>>;
+    listRef?: RefObject<FlashListRef<Item> | null>;
   };
 
 /** A list that pages as it scrolls. Put it in a `FixedScreen`, never in a scrolling one. */
@@ -48,6 +54,9 @@ export function PagedList<Item extends { id: string }>({
   listRef,
   ...listProps
 }: PagedListProps<Item>) {
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const list = listRef ?? ownRef;
+  useScrollToTop(list);
   const bottomRoom = useBottomRoom();
   const pull = usePullToRefresh(query);
   useRefetchOnReturn(query);
@@ -62,7 +71,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
-      ref={listRef}
+      ref={list}
       data={itemsOf(data)}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => (

@@ -4,11 +4,14 @@ import { View } from 'react-native';
 import type { Tone } from '@/lib/theme/palette';
 import { useColors } from '@/lib/theme/theme';
 import { cn } from '@/lib/ui/cn';
+import { capTextScale } from '@/lib/ui/host';
 
 import { Icon } from './icon';
 import { Text } from './text';
 
 const MAX_SHOWN_COUNT = 99;
+/** A count lies over an icon, which does not grow. */
+const COUNT_CAP = capTextScale(11, 1.3);
 
 type BadgeProps = {
   label: string;
@@ -57,6 +60,7 @@ export function CountBadge({ count, className }: CountBadgeProps) {
       <Text
         numberOfLines={1}
         className="text-2xs font-bold text-destructive-foreground"
+        {...COUNT_CAP}
       >
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>

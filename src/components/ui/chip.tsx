@@ -1,12 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '@/lib/theme/palette';
 import { useColors } from '@/lib/theme/theme';
+import { cn } from '@/lib/ui/cn';
 
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** From here on there may be only a mouse, which cannot scroll a row sideways. */
+const WIDE_WINDOW_PT = 640;
 
 type ChipLook = { label: string; icon?: LucideIcon; tone?: Tone };
 
@@ -34,7 +38,7 @@ export function Chip({
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
       feedback="grow"
-      className="min-w-11 max-w-full justify-center rounded-full"
+      className="min-w-11 max-w-full justify-center rounded-full py-1"
       {...props}
     >
       <View
@@ -62,7 +66,7 @@ type ChipRowProps<Value> = {
   options: readonly ChipOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
-  /** Wraps inside its parent. Otherwise it scrolls sideways, and brings its own gutters. */
+  /** Wraps inside its parent. Otherwise it brings its own gutters, and scrolls sideways on a phone. */
   wrap?: boolean;
 };
 
@@ -74,11 +78,17 @@ export function ChipRow<Value>({
   onChange,
   wrap = false,
 }: ChipRowProps<Value>) {
+  const isWide = useWindowDimensions().width >= WIDE_WINDOW_PT;
+  const scrolls = !wrap && !isWide;
   const chips = (
     <View
       role="radiogroup"
       aria-label={label}
-      className={wrap ? 'flex-row flex-wrap gap-x-2' : 'flex-row gap-2 px-4'}
+      className={cn(
+        'flex-row gap-x-2',
+        !scrolls && 'flex-wrap',
+        !wrap && 'px-4',
+      )}
     >
       {options.map(({ value: option, ...look }) => (
         <Chip
@@ -91,9 +101,7 @@ export function ChipRow<Value>({
       ))}
     </View>
   );
-  return wrap ? (
-    chips
-  ) : (
+  return scrolls ? (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
@@ -102,5 +110,7 @@ export function ChipRow<Value>({
     >
       {chips}
     </ScrollView>
+  ) : (
+    chips
   );
 }

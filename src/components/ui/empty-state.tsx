@@ -26,12 +26,7 @@ export function EmptyState({
   className,
 }: EmptyStateProps) {
   return (
-    <View
-      className={cn(
-        'grow items-center justify-center gap-4 px-8 py-12',
-        className,
-      )}
-    >
+    <View className={cn('items-center gap-4 px-8 py-16', className)}>
       {icon && <IconDisc icon={icon} tone={tone} size={64} />}
       <View className="max-w-full gap-1">
         <Text variant="heading" className="text-center">

@@ -1,4 +1,5 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -37,7 +38,7 @@ type ScreenProps = {
   footer?: ReactNode;
   className?: string;
   refreshControl?: ScrollViewProps['refreshControl'];
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
 };
 
 /** A scrolling page with gutters, which keeps the focused field in view. */
@@ -52,11 +53,14 @@ export function Screen({
   const { bottom } = useSafeAreaInsets();
   const bottomRoom = useBottomRoom();
   const [footerHeight, setFooterHeight] = useState(0);
+  const ownRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const page = scrollRef ?? ownRef;
+  useScrollToTop(page);
   return (
     <View className="flex-1">
       {header}
       <KeyboardAwareScrollView
-        ref={scrollRef}
+        ref={page}
         style={{ flex: 1 }}
         bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE_PT}
         keyboardShouldPersistTaps="handled"

@@ -13,6 +13,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '@/lib/theme/theme';
+import { capTextScale } from '@/lib/ui/host';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -21,6 +22,8 @@ const SLIDE = { duration: 280, easing: Easing.out(Easing.cubic) };
 const SCRIM_OPACITY = 0.32;
 const TOP_GAP_PT = 48;
 const PADDING_PT = 20;
+/** The title stays while the rest scrolls, so it must leave room for the rest. */
+const TITLE_CAP = capTextScale(20, 1.6);
 
 function Handle() {
   return (
@@ -119,7 +122,7 @@ export function SheetPanel({
               contentContainerStyle={{ paddingBottom: bottom + PADDING_PT }}
             >
               <View className="flex-row items-center gap-2 bg-background pb-2 pl-5 pr-2">
-                <Text variant="title" className="flex-1 text-xl">
+                <Text variant="title" className="flex-1 text-xl" {...TITLE_CAP}>
                   {title}
                 </Text>
                 <IconButton

@@ -171,8 +171,8 @@ export function TextField<Values extends FieldValues>({
         {trailing}
       </View>
       {(error || hint || counted) && (
-        <View className="flex-row gap-3">
-          <View id={noteId} className="flex-1">
+        <View className="flex-row flex-wrap justify-end gap-x-3">
+          <View id={noteId} className="shrink grow basis-32">
             <FieldError message={error} label={label} />
             {hint && !error && <Text variant="caption">{hint}</Text>}
           </View>

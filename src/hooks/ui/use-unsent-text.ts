@@ -140,13 +140,3 @@ export function useUnsentText<Values extends FieldValues>(
     },
   };
 }
-
-/** What follows `prefix` in the name of each composer that holds unsent text. */
-export async function listUnsent(
-  accountId: string,
-  prefix: string,
-): Promise<string[]> {
-  const start = UNSENT_FOLDER + prefix;
-  const names = await accountStorage(accountId).names(start);
-  return names.map(name => name.slice(start.length));
-}

@@ -99,13 +99,13 @@ export const common = defineMessages({
     all: '全部',
     seeAll: '查看全部',
     loading: '載入中',
-    offline: '現時離線，請再試',
+    offline: '目前離線，請再試',
     disclaimer:
       '內容只供一般參考及教育用途，並非專業意見。請查閱官方資料，並諮詢合資格的專業人士。',
     status: {
       draft: '草稿',
       awaiting: '等待回答',
-      replied: '已有回覆',
+      replied: '已有回答',
       resolved: '已解決',
       hidden: '已隱藏',
     },
@@ -188,7 +188,7 @@ export const common = defineMessages({
     status: {
       draft: '草稿',
       awaiting: '等待回答',
-      replied: '已有回复',
+      replied: '已有回答',
       resolved: '已解决',
       hidden: '已隐藏',
     },
