@@ -37,6 +37,13 @@ function subjectFor(reader: Slots<Reader>): SQL<string | null> {
   end`;
 }
 
+/** Counted by sender first, so that a block is looked up once for each and not for every notice. */
+function unreadCountOf(reader: Slots<Reader>): SQL<number> {
+  return sql<number>`(select coalesce(sum(unread), 0)::int from (
+    select actor_id, count(*) as unread from ${notices} where user_id = ${reader.viewerId} and not read group by actor_id offset 0
+  ) senders where ${notBlocked(reader, sql`senders.actor_id`)})`;
+}
+
 const selectPage = prepared((db, slots: Slots<Reader & Paging>) =>
   db
     .select({
@@ -55,6 +62,7 @@ const selectPage = prepared((db, slots: Slots<Reader & Paging>) =>
         string | null
       >`(select display_name from ${users} where ${eq(users.id, notices.actorId)})`,
       subject: subjectFor(slots),
+      unreadCount: unreadCountOf(slots),
     })
     .from(notices)
     .where(
@@ -69,14 +77,8 @@ const selectPage = prepared((db, slots: Slots<Reader & Paging>) =>
 );
 type NoticeRow = Awaited<ReturnType<typeof selectPage>>[number];
 
-// Counted by sender first, so that a block is looked up once for each and not for every notice.
 const selectUnread = prepared((db, slots: Slots<Reader>) =>
-  db
-    .select({ unreadCount: sql<number>`coalesce(sum(unread), 0)::int` })
-    .from(
-      sql`(select actor_id, count(*) as unread from ${notices} where user_id = ${slots.viewerId} and not read group by actor_id offset 0) senders`,
-    )
-    .where(notBlocked(slots, sql`senders.actor_id`)),
+  db.select({ unreadCount: unreadCountOf(slots) }).from(sql`(select) once`),
 );
 
 function textOf(
@@ -109,16 +111,17 @@ export async function readInbox(
   query: PageQuery,
   language: Language,
 ): Promise<Reply<'GET /inbox'>> {
-  const [rows, unread] = await Promise.all([
-    selectPage(services.db, { ...readerOf(viewer), ...pagingOf(query) }),
-    countUnread(services, viewer),
-  ]);
+  const rows = await selectPage(services.db, {
+    ...readerOf(viewer),
+    ...pagingOf(query),
+  });
+  const { unreadCount } = rows[0] ?? (await countUnread(services, viewer));
   const present = (row: NoticeRow): InboxItem =>
     Object.assign(row, {
       text: textOf(row, language),
       gone: row.subject === null,
     });
-  return { ...toPage(rows, query, present), ...unread };
+  return Object.assign(toPage(rows, query, present), { unreadCount });
 }
 
 /** Marks one notice, or all of them. */
