@@ -96,8 +96,15 @@ test('a writer steps through the queue, and a skipped answer is kept', async ({
   await button(page, 'Skip').click();
 
   await expect(heading(page, third.title)).toBeVisible();
+  await expect(
+    page.locator('[aria-live]', { hasText: `Next question: ${third.title}` }),
+  ).toBeAttached();
   await expect(field(page, 'Your answer')).toHaveValue('');
   await field(page, 'Your answer').fill(ADVICE);
+  // With no queue underneath any more, the last answer still leads back to it.
+  await expect(text(page, 'Saved on this device')).toBeVisible();
+  await page.reload();
+  await expect(field(page, 'Your answer')).toHaveValue(ADVICE);
   await button(page, 'Post answer').click();
   await expect(card(page, first.title)).toContainText(
     'Continue your unsent answer',

@@ -336,3 +336,20 @@ test('an answered question keeps its category, and its words and images can be t
   await expect(text(page, '退租兩個月仍未收到按金')).toBeVisible();
   expect((await server.guest.call(`GET ${url}`)).status).toBe(404);
 });
+
+test('a new device that cannot reach the server does not claim that there are no drafts', async ({
+  open,
+  server,
+}) => {
+  const asker = await server.member();
+  await asker.ok(`PUT /drafts/${randomUUID()}`, {
+    title: '寫到一半',
+    version: 0,
+  });
+  const page = await open(asker, 'icon.svg');
+  await page.route('**/drafts?*', route => route.abort());
+  await page.goto(`./${DRAFTS}`);
+  await expect(text(page, /could not be fetched/)).toBeVisible();
+  await page.unroute('**/drafts?*');
+  await expect(text(page, '寫到一半')).toBeVisible();
+});

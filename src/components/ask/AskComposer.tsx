@@ -19,7 +19,7 @@ import type { ScreenProps } from '@/lib/navigation/routes';
 import { showToast } from '@/lib/ui/toast';
 
 import { LatestDraftRow } from './LatestDraftRow';
-import { PublishButton } from './PublishButton';
+import { FOOTER_BUTTON, PublishButton } from './PublishButton';
 import { QuestionForm } from './QuestionForm';
 import { SaveStatus } from './SaveStatus';
 
@@ -96,7 +96,7 @@ export function AskComposer({ draft, content, navigation }: AskComposerProps) {
         <>
           <Button
             variant="outline"
-            className="flex-1"
+            className={FOOTER_BUTTON}
             label={t('drafts.save')}
             onPress={saveAndLeave}
           />

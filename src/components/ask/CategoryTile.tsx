@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Icon, IconDisc } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useTileMinWidth } from '@/hooks/use-tile-min-width';
 import { CATEGORY_LOOK } from '@/lib/theme/category-look';
 import { useColors } from '@/lib/theme/theme';
 
@@ -27,6 +28,7 @@ export function CategoryTile({
 }: CategoryTileProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const minWidth = useTileMinWidth();
   const { icon, tone } = CATEGORY_LOOK[category];
   const name = t(`categories.${isAlone ? 'name' : 'short'}.${category}`);
   const example = t(`ask.examples.${category}`);
@@ -37,6 +39,7 @@ export function CategoryTile({
       aria-label={`${name}: ${example}`}
       className="grow basis-2/5 flex-row items-center gap-2 rounded-tile border-2 p-2"
       style={{
+        minWidth,
         backgroundColor: colors[`${tone}-soft`],
         borderColor:
           colors[isChosen && !isAlone ? tone : (`${tone}-soft` as const)],

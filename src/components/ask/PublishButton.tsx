@@ -11,6 +11,9 @@ import { contentOf, type DraftContent } from '@/lib/drafts/draft';
 
 import { LastLook } from './LastLook';
 
+/** Half of the footer, or a line of its own when large text would break its words. */
+export const FOOTER_BUTTON = 'min-w-[47%] grow';
+
 type PublishButtonProps<Result> = {
   form: UseFormReturn<DraftContent>;
   label: string;
@@ -44,7 +47,7 @@ export function PublishButton<Result>({
     <>
       <Button
         label={label}
-        className="flex-1"
+        className={FOOTER_BUTTON}
         pending={isPending}
         onPress={() => form.handleSubmit(look)()}
       />

@@ -18,7 +18,7 @@ import { publishWithImages } from '@/lib/images/uploads';
 import { confirm } from '@/lib/ui/confirm';
 import { showToast } from '@/lib/ui/toast';
 
-import { PublishButton } from './PublishButton';
+import { FOOTER_BUTTON, PublishButton } from './PublishButton';
 import { QuestionForm } from './QuestionForm';
 
 type QuestionEditorProps = { question: Question; onDone: () => void };
@@ -86,7 +86,7 @@ export function QuestionEditor({ question, onDone }: QuestionEditorProps) {
         <>
           <Button
             variant="outline"
-            className="flex-1"
+            className={FOOTER_BUTTON}
             label={t('common.cancel')}
             onPress={cancel}
           />

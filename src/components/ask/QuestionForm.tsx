@@ -44,7 +44,7 @@ export function QuestionForm({
         <>
           <FormError control={control} />
           {status}
-          <View className="flex-row gap-3">{buttons}</View>
+          <View className="flex-row flex-wrap gap-x-3 gap-y-2">{buttons}</View>
         </>
       }
     >

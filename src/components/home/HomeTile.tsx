@@ -6,6 +6,7 @@ import { CountBadge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useTileMinWidth } from '@/hooks/use-tile-min-width';
 import type { Tone } from '@/lib/theme/palette';
 
 type HomeTileProps = {
@@ -24,12 +25,14 @@ export function HomeTile({
   onPress,
 }: HomeTileProps) {
   const { t } = useTranslation();
+  const minWidth = useTileMinWidth();
   const title = t(`home.tiles.${name}.title`);
   const hint = t(`home.tiles.${name}.hint`);
   return (
     <Card
       tone={tone}
       className="grow basis-[45%] rounded-tile"
+      style={{ minWidth }}
       onPress={onPress}
     >
       <View className="flex-row items-start justify-between">

@@ -18,7 +18,7 @@ export function WriterLink({ writer }: WriterLinkProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const expertise = writer.expertise
-    .map(category => t(`categories.name.${category}`))
+    .map(category => t(`categories.short.${category}`))
     .join(t('writers.listSeparator'));
   return (
     <Touchable

@@ -6,6 +6,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Smile from 'lucide-react-native/icons/smile';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AuthHeading } from '@/components/auth/AuthHeading';
 import { FormError } from '@/components/states/FormError';
@@ -33,6 +34,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const form = useForm({
     defaultValues: { displayName: me?.displayName ?? '' },
   });
+  const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
   const accept = useAcceptTerms();
   useCarryOn(!me?.needsWelcome);
 
@@ -44,9 +46,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const footer = (
     <>
       <FormError control={form.control} />
-      <Text variant="caption" className="text-center">
-        {t('auth.welcome.consent')}
-      </Text>
+      {/* With large text, it and the keyboard would leave the field no room. */}
+      {!isTyping && (
+        <Text variant="caption" className="text-center">
+          {t('auth.welcome.consent')}
+        </Text>
+      )}
       <Button
         label={t('auth.welcome.accept')}
         pending={accept.isPending}

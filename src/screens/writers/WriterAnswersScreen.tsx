@@ -18,7 +18,7 @@ export function WriterAnswersScreen({ route }: ScreenProps<'WriterAnswers'>) {
   const empty = {
     icon: MessageCircle,
     title: t('writers.noAnswers'),
-    hint: t('writers.whoAnswers'),
+    hint: t(isMine ? 'writers.whoAnswers' : 'writers.followForAnswers'),
   };
   return (
     <FixedScreen>

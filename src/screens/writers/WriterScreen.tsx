@@ -8,6 +8,7 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { AnswerSummaryCard } from '@/components/writers/AnswerSummaryCard';
 import { WriterHero } from '@/components/writers/WriterHero';
+import { WriterSkeleton } from '@/components/writers/WriterSkeleton';
 import { useHeader } from '@/hooks/ui/use-header';
 import { useWriter } from '@/hooks/writers/use-writer';
 import type { ScreenProps } from '@/lib/navigation/routes';
@@ -27,7 +28,7 @@ export function WriterScreen({ route, navigation }: ScreenProps<'Writer'>) {
   };
   return (
     <Screen>
-      <ScreenStates query={query}>
+      <ScreenStates query={query} skeleton={<WriterSkeleton />}>
         {writer => (
           <>
             <WriterHero writer={writer} />

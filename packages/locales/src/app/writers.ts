@@ -22,6 +22,7 @@ export const writers = defineMessages({
     allAnswers: 'All answers',
     myAnswers: 'My answers',
     noAnswers: 'No answers yet',
+    followForAnswers: 'Follow this writer to hear when they answer.',
     whoAnswers: 'Authorised writers answer from their queue in the Q&A tab.',
     profile: {
       contactPrivate: 'You sign in with this. Other members never see it.',
@@ -57,7 +58,8 @@ export const writers = defineMessages({
     allAnswers: '全部回答',
     myAnswers: '我的回答',
     noAnswers: '暫時未有回答',
-    whoAnswers: '獲授權的答主可以在「問答」的「待答」回答問題。',
+    followForAnswers: '關注這位答主，有新回答便會通知你。',
+    whoAnswers: '答主可以到「問答 → 待答」回答問題。',
     profile: {
       contactPrivate: '這是你的登入方式，其他會員不會看到。',
       name: '顯示名稱',
@@ -92,7 +94,8 @@ export const writers = defineMessages({
     allAnswers: '全部回答',
     myAnswers: '我的回答',
     noAnswers: '暂时没有回答',
-    whoAnswers: '获授权的答主可以在“问答”的“待答”中回答问题。',
+    followForAnswers: '关注这位答主，有新回答就会通知你。',
+    whoAnswers: '答主可以到“问答 → 待答”回答问题。',
     profile: {
       contactPrivate: '这是你的登录方式，其他会员不会看到。',
       name: '显示名称',
