@@ -168,5 +168,7 @@ test('acceptance check 9: a denied microphone is explained, and nothing is sent'
   await page.mouse.up();
   await button(page, /settings/i).click();
   await expect(text(page, 'Allow the microphone')).toBeVisible();
+  await field(page, 'Message').fill('Typing instead');
+  await expect(text(page, 'Voice messages need the microphone')).toBeHidden();
   expect((await member.ok(`GET /rooms/${roomId}/messages`)).items).toEqual([]);
 });

@@ -101,7 +101,7 @@ test('acceptance check 6: a reported answer leaves an open question at once, and
 
   const admin = await open(await server.admin(), 'admin/reports');
   await card(admin, body).click();
-  await button(admin, 'Open').click();
+  await button(admin, 'View').click();
   await expect(heading(admin, question.title)).toBeVisible();
   await button(admin, 'Back').click();
   await expect(text(admin, question.title)).toBeVisible();

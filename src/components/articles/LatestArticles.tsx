@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScreenStates } from '@/components/states/ScreenStates';
 import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
 import { useArticles } from '@/hooks/articles/use-articles';
 import { itemsOf } from '@/lib/queries';
 
@@ -24,9 +25,13 @@ export function LatestArticles() {
     >
       <ScreenStates query={query} compact>
         {data =>
-          itemsOf(data).map(article => (
-            <ArticleCard key={article.id} article={article} />
-          ))
+          itemsOf(data).length === 0 ? (
+            <Text variant="muted">{t('articles.emptyTitle')}</Text>
+          ) : (
+            itemsOf(data).map(article => (
+              <ArticleCard key={article.id} article={article} />
+            ))
+          )
         }
       </ScreenStates>
     </Section>

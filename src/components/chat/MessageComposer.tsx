@@ -99,6 +99,7 @@ export function MessageComposer(destination: Destination) {
               placeholder={t('chat.message')}
               limit={TEXT_LIMITS.messageText}
               isSending={isSending}
+              onChangeText={recorder.dismissProblem}
               onSend={submit}
             />
           </>

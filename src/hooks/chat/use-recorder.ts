@@ -13,6 +13,7 @@ export type Recorder = {
   mode?: RecordingMode;
   elapsedMs: number;
   problem?: RecordingProblem;
+  dismissProblem: () => void;
   start: (mode: RecordingMode) => Promise<void>;
   finish: (ending: 'stop' | 'cancel') => void;
 };
@@ -56,5 +57,12 @@ export function useRecorder(onRecorded: (file: LocalFile) => void): Recorder {
   }
 
   useEffect(() => () => finish('cancel'), []);
-  return { mode, elapsedMs, problem, start, finish };
+  return {
+    mode,
+    elapsedMs,
+    problem,
+    dismissProblem: () => setProblem(undefined),
+    start,
+    finish,
+  };
 }

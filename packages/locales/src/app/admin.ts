@@ -18,7 +18,7 @@ export const admin = defineMessages({
       AdminTerms: 'Refuse or report text automatically',
       AdminLog: 'Who did what, when and why',
     },
-    waiting: '{{number}} waiting for you',
+    waiting: '{{number}} waiting',
     noWriters: 'These categories have no writer',
     noWritersHint:
       'Nobody can answer their questions. Ask a writer to sign in once, then appoint them under Users and roles.',
@@ -54,7 +54,7 @@ export const admin = defineMessages({
     copyGone: 'Its author has deleted their account.',
     nowHidden: 'This is hidden now.',
     stillPublic: 'It is still public',
-    openTarget: 'Open',
+    openTarget: 'View',
     context: 'What came before it',
     asReported: 'As it was reported',
     complaints: 'Reported by',
