@@ -31,6 +31,9 @@ const rules: RenderRules = {
   heading1: heading,
   heading2: heading,
   heading3: heading,
+  heading4: heading,
+  heading5: heading,
+  heading6: heading,
   link: (node, children) => (
     <Text
       key={node.key}
@@ -50,23 +53,33 @@ const rules: RenderRules = {
 
 function stylesFor(colors: Theme['colors']): Record<string, TextStyle> {
   const title = { fontSize: 18, lineHeight: 28, fontWeight: '600' } as const;
+  const subtitle = { fontSize: 16, fontWeight: '600' } as const;
   const inset = { backgroundColor: colors.muted, borderColor: colors.border };
   const ruled = { borderColor: colors.border };
   return {
     body: { color: colors.foreground, fontSize: 16, lineHeight: 26 },
     heading1: title,
     heading2: title,
-    heading3: { fontSize: 16, fontWeight: '600' },
+    heading3: subtitle,
+    heading4: subtitle,
+    heading5: subtitle,
+    heading6: subtitle,
     paragraph: { marginTop: 6, marginBottom: 6 },
     list_item: { marginVertical: 3 },
     link: { color: colors.accent },
     hr: { backgroundColor: colors.border, marginVertical: 12 },
-    blockquote: inset,
+    blockquote: {
+      ...inset,
+      marginLeft: 0,
+      marginVertical: 6,
+      paddingHorizontal: 12,
+    },
     code_inline: { ...inset, padding: 0 },
     code_block: inset,
     fence: inset,
     table: ruled,
     tr: ruled,
+    th: { fontWeight: '600' },
     blocklink: ruled,
   };
 }

@@ -14,7 +14,7 @@ export function RecordingBar({
 }: RecordingBarProps) {
   const { t } = useTranslation();
   return (
-    <View className="min-h-12 flex-1 flex-row flex-wrap items-center gap-x-2">
+    <View className="min-h-12 flex-1 flex-row flex-wrap items-center gap-x-2 pl-2">
       <Text variant="strong" color="red" className="grow">
         {`${asClock(elapsedMs / 1000)} / ${asClock(MAX_VOICE_SEC)}`}
       </Text>

@@ -6,12 +6,15 @@ import { View } from 'react-native';
 import { adminsOnly } from '@/components/admin/admins-only';
 import { ReasonField } from '@/components/admin/ReasonField';
 import { ReportView } from '@/components/admin/ReportView';
-import { VisibilityForm } from '@/components/admin/VisibilityForm';
 import { ScreenStates } from '@/components/states/ScreenStates';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
-import { useReport, useResolution } from '@/hooks/admin/use-console';
+import { Text } from '@/components/ui/text';
+import {
+  useReport,
+  useResolution,
+  useVisibilityChange,
+} from '@/hooks/admin/use-console';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { confirm } from '@/lib/ui/confirm';
 
@@ -25,32 +28,36 @@ function Report({ route, navigation }: ScreenProps<'AdminReport'>) {
   const { t } = useTranslation();
   const query = useReport(route.params.reportId);
   const resolution = useResolution(route.params.reportId);
+  const visibilityChange = useVisibilityChange();
   const { control, handleSubmit } = useForm({ defaultValues: { reason: '' } });
-  const actions = REPORT_ACTIONS.filter(action => query.data?.can[action]);
+  const report = query.data;
+  const actions = REPORT_ACTIONS.filter(action => report?.can[action]);
+  // Disabling hides nothing, so the screen stays and offers that next.
+  const publicTarget =
+    report?.visibility === 'public' && report.targetType !== 'user'
+      ? { targetType: report.targetType, targetId: report.targetId }
+      : undefined;
+  const leave = (): void => navigation.goBack();
 
   async function act(action: ReportAction, reason: string): Promise<void> {
-    if (
-      action !== 'disable' ||
-      (await confirm({
-        title: t('admin.disableTitle', {
-          name: query.data?.author?.displayName,
-        }),
+    if (action !== 'disable') {
+      resolution.mutate({ action, reason }, { onSuccess: leave });
+    } else if (
+      await confirm({
+        title: t('admin.disableTitle', { name: report?.author?.displayName }),
         message: t('admin.disabledHint'),
         confirmLabel: t('admin.acts.disable'),
         destructive: true,
-      }))
+      })
     ) {
-      // Disabling hides nothing, so the screen stays and offers that next.
-      const mayHideNext =
-        action === 'disable' && query.data?.visibility === 'public';
       resolution.mutate(
         { action, reason },
-        { onSuccess: () => mayHideNext || navigation.goBack() },
+        { onSuccess: publicTarget ? undefined : leave },
       );
     }
   }
 
-  const footer = actions.length > 0 && (
+  const choices = actions.length > 0 && (
     <View className="flex-row flex-wrap gap-2">
       {actions.map(action => (
         <Button
@@ -67,26 +74,30 @@ function Report({ route, navigation }: ScreenProps<'AdminReport'>) {
       ))}
     </View>
   );
+  const lateHiding = publicTarget && (
+    <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <Text variant="strong" className="shrink">
+        {t('admin.stillPublic')}
+      </Text>
+      <Button
+        size="sm"
+        className="px-6"
+        label={t('admin.acts.hide')}
+        pending={visibilityChange.isPending}
+        onPress={handleSubmit(({ reason }) =>
+          visibilityChange.mutate(
+            { ...publicTarget, visibility: 'hidden', reason },
+            { onSuccess: leave },
+          ),
+        )}
+      />
+    </View>
+  );
+  const footer = choices || lateHiding;
   return (
     <Screen footer={footer}>
       <ScreenStates query={query}>
-        {report => (
-          <>
-            <ReportView report={report} />
-            {report.status !== 'open' &&
-              report.visibility === 'public' &&
-              report.targetType !== 'user' && (
-                <Section title={t('admin.stillPublic')}>
-                  <VisibilityForm
-                    targetType={report.targetType}
-                    targetId={report.targetId}
-                    act="hide"
-                    onDone={() => navigation.goBack()}
-                  />
-                </Section>
-              )}
-          </>
-        )}
+        {loaded => <ReportView report={loaded} />}
       </ScreenStates>
       {footer && <ReasonField control={control} />}
     </Screen>

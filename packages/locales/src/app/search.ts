@@ -16,7 +16,7 @@ export const search = defineMessages({
     startHint:
       'Type a word or a whole sentence, in Cantonese, written Chinese or English.',
     noResults: 'No results; try fewer words',
-    askHint: 'Or ask, and a writer can answer you.',
+    askHint: 'You can also ask a writer.',
     ask: 'Ask this as a question',
     askInstead: 'Not what you need? Ask',
     offline:
