@@ -5,7 +5,7 @@ import { WriterCard } from './answers';
 import { ArticleSummary } from './articles';
 import { CategoryChoice, IdParams, PageQuery, typedText } from './inputs';
 import { QuestionSummary } from './questions';
-import { pageOf, Person, RecordId, Time, VisibilityChoice } from './records';
+import { pageOf, RecordId, Remark } from './records';
 import { defineRoutes } from './route';
 
 /** Ranges to highlight, in order, in UTF-16 code units. */
@@ -33,15 +33,7 @@ export const WriterHit = WriterCard.extend({
 });
 export type WriterHit = z.output<typeof WriterHit>;
 
-export const PostHit = z.object({
-  id: RecordId,
-  authorId: RecordId,
-  author: Person,
-  body: z.string(),
-  visibility: VisibilityChoice,
-  createdAt: Time,
-  snippet: Snippet,
-});
+export const PostHit = Remark.omit({ can: true }).extend({ snippet: Snippet });
 export type PostHit = z.output<typeof PostHit>;
 
 const SearchResults = z.object({

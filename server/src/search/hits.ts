@@ -17,7 +17,7 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
 import { among, prepared, type Slots } from '../db/prepared';
-import { articleSummaryColumns, personColumns } from '../db/projections';
+import { articleSummaryColumns, remarkColumns } from '../db/projections';
 import { answers, articles, posts, questions, users } from '../db/schema';
 import {
   notBlocked,
@@ -190,21 +190,13 @@ export function showWriters(
   );
 }
 
-const selectPosts = prepared((db, slots: ByIds) => {
-  const { id, authorId, body, visibility, createdAt } = posts;
-  return db
-    .select({
-      id,
-      authorId,
-      author: personColumns,
-      body,
-      visibility,
-      createdAt,
-    })
+const selectPosts = prepared((db, slots: ByIds) =>
+  db
+    .select(remarkColumns('post'))
     .from(posts)
-    .innerJoin(users, eq(users.id, authorId))
-    .where(and(among(id, slots.ids), visible('post', slots)));
-});
+    .innerJoin(users, eq(users.id, posts.authorId))
+    .where(and(among(posts.id, slots.ids), visible('post', slots))),
+);
 
 export function showPosts(
   showing: Showing,
