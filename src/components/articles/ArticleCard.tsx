@@ -18,7 +18,7 @@ type ArticleCardProps = {
 
 export function ArticleCard({
   article,
-  title = article.title,
+  title,
   excerpt,
   onPress,
 }: ArticleCardProps) {
@@ -30,7 +30,7 @@ export function ArticleCard({
       }
     >
       <ArticleBadges article={article} />
-      <Text variant="strong">{title}</Text>
+      <Text variant="strong">{title ?? article.title}</Text>
       {excerpt && (
         <Text variant="muted" numberOfLines={3}>
           {excerpt}

@@ -68,23 +68,28 @@ export function ArticleEditor({
   }
 
   const submit = form.handleSubmit(
-    async values => {
-      try {
-        await unsent.send(id =>
+    values =>
+      unsent
+        .send(id =>
           save.mutateAsync({
             id: articleId ?? id,
             isNew: !articleId,
             translationOf,
             content: contentOf(values),
           }),
-        );
-        showToast(t(`articles.editor.${isPublishing ? 'published' : 'saved'}`));
-        navigation.goBack();
-      } catch (error) {
-        setPreview(undefined);
-        showErrorOnForm(error, form);
-      }
-    },
+        )
+        .then(
+          () => {
+            showToast(
+              t(`articles.editor.${isPublishing ? 'published' : 'saved'}`),
+            );
+            navigation.goBack();
+          },
+          error => {
+            setPreview(undefined);
+            showErrorOnForm(error, form);
+          },
+        ),
     () => setPreview(undefined),
   );
 

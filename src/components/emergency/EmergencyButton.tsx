@@ -7,8 +7,12 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { FLOATING_SHADOW } from '@/lib/theme/theme';
+import { capTextScale } from '@/lib/ui/host';
 
 import { HotlineList } from './HotlineList';
+
+/** The disc does not grow. */
+const LABEL_CAP = capTextScale(11, 1.3);
 
 export function EmergencyButton() {
   const { t } = useTranslation();
@@ -26,6 +30,7 @@ export function EmergencyButton() {
         <Text
           numberOfLines={1}
           adjustsFontSizeToFit
+          {...LABEL_CAP}
           className="text-2xs font-bold text-destructive-foreground"
         >
           {t('emergency.button')}
