@@ -40,8 +40,16 @@ export default defineConfig({
     // The server sends these copies as they are.
     compression({ algorithms: ['gzip'], skipIfLargerOrEqual: false }),
   ],
-  // The compiler adds this import after the scan, which would then start over.
-  optimizeDeps: { include: ['react/compiler-runtime'] },
+  optimizeDeps: {
+    // Bundling it ahead would skip its worklets, and a sheet would have no scrim.
+    exclude: ['@gorhom/bottom-sheet'],
+    include: [
+      '@gorhom/bottom-sheet > invariant',
+      'react/jsx-runtime',
+      // The compiler adds this import after the scan, which would then start over.
+      'react/compiler-runtime',
+    ],
+  },
   resolve: { alias: { '@': pathTo('../src') } },
   css: { postcss: { plugins: [tailwindcss(), autoprefixer()] } },
   build: {

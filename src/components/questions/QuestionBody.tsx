@@ -14,6 +14,28 @@ import { QuestionStatusChip } from './QuestionStatusChip';
 /** Long Chinese passages read best a size up, on lines of 1.7. */
 export const READING_TEXT = 'text-[17px] leading-[29px]';
 
+function BodySkeleton() {
+  return (
+    <View className="gap-3 py-1.5">
+      <Skeleton />
+      <Skeleton />
+      <Skeleton className="w-3/5" />
+    </View>
+  );
+}
+
+/** The outline of a question of which nothing is known yet. */
+export function QuestionSkeleton() {
+  return (
+    <View className="gap-4">
+      <Skeleton className="h-6 w-2/5 rounded-full" />
+      <Skeleton className="h-7 w-11/12" />
+      <Skeleton className="w-1/3" />
+      <BodySkeleton />
+    </View>
+  );
+}
+
 type QuestionBodyProps = {
   /** A summary shows its title at once, over a placeholder for the rest. */
   question: Question | QuestionSummary;
@@ -44,11 +66,7 @@ export function QuestionBody({ question, compact = false }: QuestionBodyProps) {
           className={compact ? '' : READING_TEXT}
         />
       ) : (
-        <View className="gap-3 py-1.5">
-          <Skeleton />
-          <Skeleton />
-          <Skeleton className="w-3/5" />
-        </View>
+        <BodySkeleton />
       )}
       {'images' in question && question.images.length > 0 && (
         <ImageGallery images={question.images} />

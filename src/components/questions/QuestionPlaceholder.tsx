@@ -5,7 +5,7 @@ import { NoDataState } from '@/components/states/NoDataState';
 import type { ShownQuery } from '@/components/states/query-state';
 import { findPreview } from '@/lib/questions/preview';
 
-import { QuestionBody } from './QuestionBody';
+import { QuestionBody, QuestionSkeleton } from './QuestionBody';
 
 type QuestionPlaceholderProps = {
   questionId: string;
@@ -26,7 +26,11 @@ export function QuestionPlaceholder({
     <NoDataState
       query={query}
       skeleton={
-        preview && <QuestionBody question={preview} compact={compact} />
+        preview ? (
+          <QuestionBody question={preview} compact={compact} />
+        ) : (
+          <QuestionSkeleton />
+        )
       }
       gone={{
         title: t('questions.gone.title'),

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { Tone } from '@/lib/theme/palette';
 import { useColors } from '@/lib/theme/theme';
+import { capTextScale } from '@/lib/ui/host';
 
 import { Text } from './text';
 
@@ -28,6 +29,7 @@ type AvatarProps = { name: string; size?: number };
 export function Avatar({ name, size = 36 }: AvatarProps) {
   const colors = useColors();
   const tone = toneOf(name);
+  const fontSize = Math.round(size * 0.42);
   return (
     <View
       aria-hidden
@@ -42,8 +44,8 @@ export function Avatar({ name, size = 36 }: AvatarProps) {
         variant="strong"
         color={tone}
         // A picture of a letter, which has to stay inside its disc.
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
+        {...capTextScale(fontSize, 1)}
+        style={{ fontSize, lineHeight: size * 0.6 }}
       >
         {excerptOf(name, 1).replace(/…$/, '').toUpperCase()}
       </Text>
