@@ -25,7 +25,9 @@ textarea:focus-visible {
   outline: none;
 }
 
+/* A set width spares the browser measuring the whole text sideways at each key. */
 textarea {
+  width: 100%;
   field-sizing: content;
 }
 

@@ -21,6 +21,9 @@ export function lazyScreen(load: Loader): LazyScreen {
   function Lazy(props: object) {
     const [Screen, setScreen] = useState(() => loaded);
     useEffect(() => {
+      if (Screen) {
+        return;
+      }
       prefetch().then(
         screen => setScreen(() => screen),
         (error: unknown) =>
@@ -29,7 +32,7 @@ export function lazyScreen(load: Loader): LazyScreen {
             throw error;
           }),
       );
-    }, []);
+    }, [Screen]);
     return Screen ? <Screen {...props} /> : <Spinner className="flex-1" />;
   }
 

@@ -12,7 +12,7 @@ import { UnsentTextsRow } from '@/components/unsent/UnsentTextsRow';
 import { useBegunAnswers } from '@/hooks/answers/use-begun-answers';
 import { useMember } from '@/hooks/auth/use-me';
 import { useCountedQueue } from '@/hooks/questions/use-queue';
-import { countInQueue, type QueueFilter } from '@/lib/questions/queue';
+import { showCount, type QueueFilter } from '@/lib/questions/queue';
 import { waitingTime } from '@/lib/questions/waiting-time';
 
 import { categoryOptions } from './category-options';
@@ -34,11 +34,9 @@ export function WriterQueue() {
   const begun = useBegunAnswers();
 
   function counted(label: string, change: Partial<QueueFilter>): string {
-    if (!counts) {
-      return label;
-    }
-    const count = countInQueue(counts, { ...filter, ...change });
-    return `${label} ${count < counts.cap ? count : `${counts.cap}+`}`;
+    return counts
+      ? `${label} ${showCount(counts, { ...filter, ...change })}`
+      : label;
   }
 
   return (

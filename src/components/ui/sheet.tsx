@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import { moveFocusToScreen } from '@/lib/ui/screen-focus';
+
 import { Overlay } from './overlay';
 import { SheetPanel } from './sheet-panel';
 
@@ -26,7 +28,11 @@ export function Sheet({ open, onClose, title, children }: SheetProps) {
         open={open}
         title={title}
         onClose={onClose}
-        onGone={() => setShowing(false)}
+        onGone={() => {
+          setShowing(false);
+          // It may have led to another screen while it still held the focus.
+          moveFocusToScreen();
+        }}
       >
         {children}
       </SheetPanel>

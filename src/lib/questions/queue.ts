@@ -6,13 +6,31 @@ export type QueueFilter = { queue: 'open' | 'unanswered'; category?: Category };
 
 export type QueueCounts = Reply<'GET /queue/counts'>;
 
+function lanesOf(
+  counts: QueueCounts | undefined,
+  { category }: QueueFilter,
+): QueueCounts['categories'] {
+  return (counts?.categories ?? []).filter(
+    lane => !category || lane.category === category,
+  );
+}
+
 export function countInQueue(
   counts: QueueCounts | undefined,
-  { queue, category }: QueueFilter,
+  filter: QueueFilter,
 ): number {
-  return (counts?.categories ?? [])
-    .filter(lane => !category || lane.category === category)
-    .reduce((total, lane) => total + lane[queue], 0);
+  return lanesOf(counts, filter).reduce(
+    (total, lane) => total + lane[filter.queue],
+    0,
+  );
+}
+
+/** The count, with a plus if the server stopped counting one of its categories. */
+export function showCount(counts: QueueCounts, filter: QueueFilter): string {
+  const hasMore = lanesOf(counts, filter).some(
+    lane => lane[filter.queue] >= counts.cap,
+  );
+  return `${countInQueue(counts, filter)}${hasMore ? '+' : ''}`;
 }
 
 /** What follows a question in the queue, even if that one has left it meanwhile. */

@@ -9,7 +9,9 @@ function isUncovered(element: Element): boolean {
 
 function focusUncovered(): void {
   const { activeElement, body } = document;
-  if (activeElement && activeElement !== body && isUncovered(activeElement)) {
+  const isHeld =
+    activeElement && activeElement !== body && isUncovered(activeElement);
+  if (isHeld || document.querySelector('[aria-modal]')) {
     return;
   }
   const opener = openers.filter(isUncovered).pop();

@@ -1,6 +1,7 @@
-import type { Answer } from '@hk-life-q/contract';
+import type { Answer, Question } from '@hk-life-q/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -21,17 +22,23 @@ import { threadRows } from '@/lib/questions/thread';
 
 type Exchange = { answerId: string; toName: string };
 
-export function QuestionScreen({ route, navigation }: ScreenProps<'Question'>) {
+type QuestionPageProps = ScreenProps<'Question'> & {
+  query: UseQueryResult<Question>;
+  /** Shown if the question goes, over a follow-up that may be half typed. */
+  placeholder: ReactNode;
+};
+
+function QuestionPage({
+  route,
+  navigation,
+  query,
+  placeholder,
+}: QuestionPageProps) {
   const { questionId, answerId, followUpId } = route.params;
   const { t } = useTranslation();
   const me = useMe();
-  const query = useLiveQuestion(questionId);
-  const known = isGone(query.error) ? undefined : query.data;
-  // The title that the list held is drawn first, however soon the rest is at hand.
-  const isShown = useDeferredValue(known !== undefined, false);
-  const question = isShown ? known : undefined;
+  const question = isGone(query.error) ? undefined : query.data;
   const [exchange, setExchange] = useState<Exchange>();
-  useRefetchOnReturn(query);
   useHeader({ right: question && <ReaderActions question={question} /> });
 
   const soughtId = followUpId ?? answerId;
@@ -80,10 +87,26 @@ export function QuestionScreen({ route, navigation }: ScreenProps<'Question'>) {
           onFollowUp={followUp}
         />
       ) : (
-        <ScrollView contentContainerClassName="px-4 pb-8 pt-2">
-          <QuestionPlaceholder questionId={questionId} query={query} />
-        </ScrollView>
+        placeholder
       )}
     </FixedScreen>
+  );
+}
+
+export function QuestionScreen(props: ScreenProps<'Question'>) {
+  const { questionId } = props.route.params;
+  const query = useLiveQuestion(questionId);
+  useRefetchOnReturn(query);
+  // The title that the list held is drawn first, however soon the rest is at hand.
+  const hasArrived = useDeferredValue(query.data !== undefined, false);
+  const placeholder = (
+    <ScrollView contentContainerClassName="px-4 pb-8 pt-2">
+      <QuestionPlaceholder questionId={questionId} query={query} />
+    </ScrollView>
+  );
+  return hasArrived ? (
+    <QuestionPage {...props} query={query} placeholder={placeholder} />
+  ) : (
+    placeholder
   );
 }
