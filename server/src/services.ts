@@ -8,7 +8,11 @@ import type { Messenger } from './outside/messenger';
 import type { Throttle } from './outside/throttle';
 import type { Settings } from './settings';
 
-export type Viewer = Actor & { sessionId: string; needsWelcome: boolean };
+export type Viewer = Actor & {
+  sessionId: string;
+  needsWelcome: boolean;
+  blocksNobody?: boolean;
+};
 
 export type Identify = {
   byToken(token: string): Promise<Viewer>;

@@ -5,11 +5,18 @@ export { serverMessages as words };
 
 export type Blanks = Record<string, unknown>;
 
-/** One pass, so a blank written inside someone's text stays text. */
+const piecesOfTemplate = new Map<string, string[]>();
+
+/** The template is split before it is filled, so a blank written inside someone's text stays text. */
 export function fill(template: string, blanks: Blanks = {}): string {
-  return template.replace(/{{(\w+)}}/g, (_, name: string) =>
-    String(blanks[name]),
-  );
+  let pieces = piecesOfTemplate.get(template);
+  if (!pieces) {
+    pieces = template.split(/{{(\w+)}}/);
+    piecesOfTemplate.set(template, pieces);
+  }
+  return pieces
+    .map((piece, at) => (at % 2 === 0 ? piece : String(blanks[piece])))
+    .join('');
 }
 
 export function languageOfHeader(acceptLanguage: string | undefined): Language {

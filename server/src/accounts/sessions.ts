@@ -7,6 +7,7 @@ import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 import { minutesFromNow, type Db } from '../db/database';
 import { among, prepared, type Slots } from '../db/prepared';
 import { NOW, tokenPairs, users } from '../db/schema';
+import { blocksNobody } from '../db/visibility';
 import { sha256 } from '../hash';
 import { audience } from '../outside/live';
 import { Refusal } from '../refusal';
@@ -47,6 +48,7 @@ const selectViewers = prepared(
         termsAcceptedAt: users.termsAcceptedAt,
         sessionId: tokenPairs.sessionId,
         accessHash: tokenPairs.accessHash,
+        blocksNobody: blocksNobody(users.id),
       })
       .from(tokenPairs)
       .innerJoin(users, eq(users.id, tokenPairs.userId))
@@ -72,10 +74,11 @@ function toViewer(services: Services, user: ViewerRow | undefined): Viewer {
     expertise: user.expertise,
     sessionId: user.sessionId,
     needsWelcome: needsWelcome(user),
+    blocksNobody: user.blocksNobody,
   };
 }
 
-/** Reads the database every time, so a disabled account or a lost role counts at once on every node. */
+/** Reads the database every time, so a disabled account, a lost role or a first block counts at once on every node. */
 export function createIdentify(services: Services): Identify {
   const { db } = services;
   // Requests that arrive together share one query.

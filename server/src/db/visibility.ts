@@ -36,8 +36,15 @@ export const CONSOLE_SIGHT: Sight = {
   ignoresBlocks: true,
 };
 
-export function sightOf(viewer: Actor | null): Sight {
-  return { viewerId: viewer?.id, seesHidden: isAdmin(viewer) || undefined };
+/** Most people block nobody, and their queries need not ask about blocks row by row. */
+export function sightOf(
+  viewer: (Actor & { blocksNobody?: boolean }) | null,
+): Sight {
+  return {
+    viewerId: viewer?.id,
+    seesHidden: isAdmin(viewer) || undefined,
+    ignoresBlocks: viewer?.blocksNobody || undefined,
+  };
 }
 
 const TRUE = sql`true`;
@@ -63,6 +70,11 @@ export function hasBlocked(
     : hasRow(
         sql`${blocks} where ${and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId))}`,
       );
+}
+
+export function blocksNobody(personId: SQLWrapper): SQL<boolean> {
+  // The order keeps the planner to the index, even when one person holds most of the blocks.
+  return sql<boolean>`not ${hasRow(sql`${blocks} where ${eq(blocks.blockerId, personId)} order by ${blocks.seq}`)}`;
 }
 
 /** For people and notices, which are neither hidden nor drafts. */

@@ -49,7 +49,6 @@ const selectPage = prepared((db, slots: Slots<Reader & Paging>) =>
     .select({
       id: notices.id,
       seq: notices.seq,
-      userId: notices.userId,
       type: notices.type,
       targetType: notices.targetType,
       targetId: notices.targetId,
@@ -118,6 +117,7 @@ export async function readInbox(
   const { unreadCount } = rows[0] ?? (await countUnread(services, viewer));
   const present = (row: NoticeRow): InboxItem =>
     Object.assign(row, {
+      userId: viewer.id,
       text: textOf(row, language),
       gone: row.subject === null,
     });
