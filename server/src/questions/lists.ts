@@ -31,8 +31,9 @@ const selectPage = prepared((db, slots: Slots<Sight & Paging & Filter>) => {
         visible('question', slots),
         slots.category && eq(questions.category, slots.category),
         slots.askerId && eq(questions.authorId, slots.askerId),
+        // The planner expects almost no row to pass an `= 0`, and would then read them all.
         slots.awaiting &&
-          sql`${questions.status} = 'awaiting' and ${ownShadowedAnswers(slots)} = 0`,
+          sql`${questions.status} = 'awaiting' and ${ownShadowedAnswers(slots)} < 1`,
         slots.replied && sql`${questions.status} = 'replied'`,
         slots.resolved && sql`${questions.status} = 'resolved'`,
         before(order, slots.cursor),

@@ -23,7 +23,7 @@ const MAX_PARTS_TOGETHER = 3;
 const LOOSE_IN_TITLE = { parts: 8, expectedRows: 60, rowLimit: 150 };
 const LOOSE_ANYWHERE = { parts: 4, expectedRows: 25, rowLimit: ROW_LIMIT };
 /** The index walks every entry of the rarest part in each combination. */
-const MAX_ENTRIES_WALKED = 1500;
+const MAX_ENTRIES_WALKED = 1000;
 
 /** The least summed weight that only about `expectedRows` entries reach. */
 function weightToAsk(

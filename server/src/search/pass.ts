@@ -31,7 +31,7 @@ const SPARE_ROWS = 1.2;
  * What a pass may cost, in entries walked times the terms looked at for each. A million
  * is about a tenth of a second. A pass that would cost more reads only the newest entries.
  */
-export const BUDGETS = { thorough: 200_000, quick: 30_000 };
+export const BUDGETS = { thorough: 200_000, quick: 20_000 };
 /** Stepping to an entry costs as much as looking at this many terms. */
 const TERMS_PER_STEP = 4;
 
