@@ -137,7 +137,7 @@ export const admin = defineMessages({
       hide: '隱藏後只有作者和管理員看到，其下的內容亦會一併隱藏。你可以日後還原。',
       restore: '還原後，原本看到的人都會再次看到。',
     },
-    reason: '原因（可不填）',
+    reason: '原因（選填）',
     reasonHint: '原因會永久保留在紀錄中，請勿填寫個人資料。',
     saved: '已儲存',
     restored: '已還原',

@@ -123,17 +123,17 @@ export const ask = defineMessages({
         '發生了甚麼事？何時發生？你試過甚麼方法？用廣東話、書面語或英文都可以。',
     },
     submit: '提交',
-    published: '問題已發布',
+    published: '問題已發佈',
     alreadyAsked:
-      '這條問題較早的版本已經發布，請到「我的問題」查看。這裏的內容尚未發布。',
+      '這條問題較早的版本已經發佈，請到「我的問題」查看。這裏的內容尚未發佈。',
     lastLook: {
-      title: '發布前再看一次',
+      title: '發佈前再看一次',
       public:
         '任何人（包括未登入的訪客）都可以看到這條問題及其相片，發問者會顯示為「{{name}}」。',
       undescribed_one: '有 {{count}} 張相片未有描述，視障人士將無法得知內容。',
       undescribed_other:
         '有 {{count}} 張相片未有描述，視障人士將無法得知內容。',
-      publish: '發布',
+      publish: '發佈',
       back: '繼續修改',
     },
     private: {
@@ -144,7 +144,7 @@ export const ask = defineMessages({
       phone: '電話號碼',
       mask: '遮蓋這些資料',
       masked: '號碼已改為星號。',
-      publishAnyway: '不遮蓋，照樣發布',
+      publishAnyway: '不遮蓋，照樣發佈',
     },
     urgent: {
       self_harm: {
@@ -167,7 +167,7 @@ export const ask = defineMessages({
       save: '儲存修改',
       saved: '問題已更新',
       note: '讀者會看到問題曾經修改，但看不到舊內容。',
-      unpublished: '修改已保留在這部裝置，尚未發布。',
+      unpublished: '修改已保留在這部裝置，尚未發佈。',
       discardTitle: '放棄修改？',
       discard: '放棄',
       notAllowed: '不能修改這條問題',

@@ -73,7 +73,7 @@ export const safety = defineMessages({
     },
     chooseReason: '請選擇原因。',
     anonymous: '對方不會知道是誰舉報。',
-    note: '補充說明（可不填）',
+    note: '補充說明（選填）',
     send: '提交舉報',
     reported: '已舉報，結果會送到你的收件箱。',
     statuses: {
