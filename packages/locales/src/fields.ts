@@ -7,7 +7,7 @@ export const fields = defineMessages({
     too_short: 'At least {{limit}} characters; add {{count}} more.',
     too_long: 'At most {{limit}} characters; remove {{count}}.',
     oversized: 'This is far too long.',
-    unstorable: 'This holds a character that cannot be stored, such as NUL.',
+    unstorable: 'This contains a character that cannot be stored, such as NUL.',
     too_many: 'At most {{limit}} are allowed.',
     repeated: 'The same item is listed twice.',
     out_of_range: 'This is outside the allowed range (the limit is {{limit}}).',

@@ -44,9 +44,9 @@ export const account = defineMessages({
   },
   'zh-Hans': {
     about:
-      '香港生活大小事，都可以在这里提问，由具名负责的答主回答。所有文章一律免费。',
+      '香港生活大小事，都可以在这里提问，由署名并对回答负责的答主解答。所有文章一律免费。',
     version: '版本 {{version}}',
-    operator: '联系运营者',
+    operator: '联系运营方',
     contactHint: '查询个人信息或账户事宜。点一下即可复制。',
     copied: '已复制邮箱地址',
     ownData: '导出数据或删除账户',

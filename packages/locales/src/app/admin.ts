@@ -50,7 +50,7 @@ export const admin = defineMessages({
     noReports: 'No reports here',
     noReportsHint: 'Reports come from members and from watched terms.',
     reportedTimes: 'Reported {{times}} times',
-    mediaOnly: '(An image or a voice message)',
+    mediaOnly: '(A photo or a voice message)',
     copyGone: 'Its author has deleted their account.',
     nowHidden: 'This is hidden now.',
     stillPublic: 'It is still public',
@@ -90,7 +90,7 @@ export const admin = defineMessages({
     withdrawn: 'Withdrawn by its asker, so it cannot be restored.',
     term: 'Term',
     termHint: 'It matches in either script, any width and any case.',
-    termAction: 'When a text holds it',
+    termAction: 'When a text contains it',
     termActions: {
       refuse: 'Refuse the text',
       report: 'File a report',

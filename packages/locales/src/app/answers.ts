@@ -148,7 +148,7 @@ export const answers = defineMessages({
     corrected: '已保存更正',
     saving: {
       empty: '任何人都可以看到你的回答。',
-      kept: '已保存在这台设备',
+      kept: '已保存在这台设备上',
       failed: '这台设备未能保存，离开前请先发表。',
     },
     textKept: '已保留在“更多 → 未发送的文字”',

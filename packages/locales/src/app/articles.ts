@@ -105,7 +105,7 @@ export const articles = defineMessages({
       noWriter: '找不到這位答主',
       noAuthor: '不署名',
       hiddenHint: '只有管理員可以開啟，可當作草稿。',
-      discard: '捨棄未儲存的修改',
+      discard: '放棄未儲存的修改',
       discardHint: '上次儲存後所作的修改都會消失。',
       publish: '發佈',
       published: '已發佈文章',

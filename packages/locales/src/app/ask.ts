@@ -134,7 +134,7 @@ export const ask = defineMessages({
       undescribed_other:
         '有 {{count}} 張相片未有描述，視障人士將無法得知內容。',
       publish: '發佈',
-      back: '繼續修改',
+      back: '繼續編輯',
     },
     private: {
       title: '似乎包含個人資料',
@@ -218,7 +218,7 @@ export const ask = defineMessages({
       undescribed_other:
         '有 {{count}} 张照片没有描述，视障人士将无法得知内容。',
       publish: '发布',
-      back: '继续修改',
+      back: '继续编辑',
     },
     private: {
       title: '似乎包含个人信息',
@@ -239,7 +239,7 @@ export const ask = defineMessages({
       abuse: {
         title: '你的安全最重要',
         message:
-          '如有即时危险，请拨打 999。以下热线全天有人接听。请注意，这里的问题是公开的。',
+          '如有人正面临危险，请拨打 999。以下热线全天有人接听。请注意，这里的问题是公开的。',
       },
       scam: {
         title: '怀疑受骗？请立即致电',

@@ -59,7 +59,7 @@ export const calculators = defineMessages({
       not_a_number: '請輸入數字，例如 12,000。',
       negative: '不能是負數。',
       zero: '收入必須大於 0。',
-      too_large: '數值不可多於 999,999,999。',
+      too_large: '數值不可大於 999,999,999。',
       too_precise: '最多只可有兩個小數位。',
     },
   },

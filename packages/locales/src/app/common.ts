@@ -118,7 +118,7 @@ export const common = defineMessages({
     },
     crash: {
       title: '出現問題',
-      hint: '未能顯示這個畫面。請檢查網絡連線，然後再試。',
+      hint: '未能顯示這個頁面。請檢查網絡連線，然後再試。',
     },
     tabs: {
       home: '主頁',
@@ -148,7 +148,7 @@ export const common = defineMessages({
       post: '帖文',
       newPost: '新帖文',
       room: '聊天室',
-      profile: '個人資料',
+      profile: '個人檔案',
       settings: '設定',
       about: '關於',
       calculators: '計算機',
@@ -178,7 +178,7 @@ export const common = defineMessages({
     loading: '加载中',
     offline: '当前离线，请重试',
     disclaimer:
-      '内容仅供一般参考及教育用途，并非专业意见。请查阅官方资料，并咨询合资格的专业人士。',
+      '内容仅供一般参考及教育用途，并非专业意见。请查阅官方资料，并咨询有资质的专业人士。',
     status: {
       draft: '草稿',
       awaiting: '等待回答',

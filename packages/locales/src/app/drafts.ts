@@ -102,7 +102,7 @@ export const drafts = defineMessages({
     },
     unreached: {
       title: '这台设备上没有草稿',
-      hint: '暂时无法获取你在其他设备保存的草稿，但你仍可以写新的问题。',
+      hint: '暂时无法获取你在其他设备上保存的草稿，但你仍可以写新的问题。',
     },
     empty: {
       title: '没有草稿',

@@ -11,7 +11,7 @@ export const home = defineMessages({
       },
       encyclopedia: {
         title: 'Encyclopedia',
-        hint: 'Eight topics, all free',
+        hint: '8 categories, all free',
       },
       search: {
         title: 'Search',
@@ -45,7 +45,7 @@ export const home = defineMessages({
       },
       search: {
         title: '搜尋',
-        hint: '文章、問答及答主',
+        hint: '文章及問答',
       },
       chat: {
         title: '聊天室',
@@ -75,7 +75,7 @@ export const home = defineMessages({
       },
       search: {
         title: '搜索',
-        hint: '文章、问答及答主',
+        hint: '文章及问答',
       },
       chat: {
         title: '聊天室',

@@ -39,7 +39,7 @@ export const images = defineMessages({
       too_large:
         'That photo is too large. Choose a smaller one, or a screenshot of it.',
       denied:
-        'The app may not use the camera or photos. You can allow it in Settings.',
+        'The app is not allowed to use the camera or photos. You can allow it in Settings.',
       unavailable: 'This device has no camera that the app can use.',
       full: 'The photo could not be stored. Free some space on this device and try again.',
     },
@@ -66,7 +66,7 @@ export const images = defineMessages({
     failed: '第 {{number}} 張相片未能上載。{{reason}}',
     retry: '重新上載第 {{number}} 張相片',
     missing:
-      '第 {{number}} 張相片仍未從加入它的裝置上載。請在該裝置開啟本程式，或移除這張相片。',
+      '第 {{number}} 張相片仍未從加入它的裝置上載。請在該裝置開啟本應用程式，或移除這張相片。',
     unavailable: '未能載入',
     previous: '上一張',
     next: '下一張',
@@ -78,7 +78,7 @@ export const images = defineMessages({
       surplus_other: '最多可加入 {{count}} 張相片，請先移除一張。',
       unreadable: '無法讀取這個檔案，請選擇 JPEG 或 PNG 相片。',
       too_large: '這張相片太大，請選擇較小的相片或改用截圖。',
-      denied: '本程式未獲准使用相機或相片，你可以在「設定」中開啟權限。',
+      denied: '本應用程式未獲准使用相機或相片，你可以在「設定」中開啟權限。',
       unavailable: '這部裝置沒有可用的相機。',
       full: '未能儲存相片，請騰出裝置空間後再試。',
     },
@@ -105,7 +105,7 @@ export const images = defineMessages({
     failed: '第 {{number}} 张照片未能上传。{{reason}}',
     retry: '重新上传第 {{number}} 张照片',
     missing:
-      '第 {{number}} 张照片还未从添加它的设备上传。请在该设备打开本应用，或移除这张照片。',
+      '第 {{number}} 张照片还未从添加它的设备上传。请在该设备上打开本应用，或移除这张照片。',
     unavailable: '未能加载',
     previous: '上一张',
     next: '下一张',

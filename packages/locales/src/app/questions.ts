@@ -26,7 +26,7 @@ export const questions = defineMessages({
     },
     filter: {
       category: 'Category',
-      anyCategory: 'All topics',
+      anyCategory: 'All categories',
       status: 'Status',
       anyStatus: 'Any status',
     },
@@ -171,7 +171,7 @@ export const questions = defineMessages({
       title: '撤回這條問題？',
       warning:
         '問題連同相片和回答將不再公開，亦不能再次發佈。你仍可以在「我的問題」查看。',
-      confirm: '確定撤回',
+      confirm: '永久撤回',
       done: '已撤回問題',
     },
     versions: {
@@ -221,7 +221,7 @@ export const questions = defineMessages({
       drafts: '草稿',
       submitted: '已提交',
       signIn: '登录以查看你的问题',
-      emptyTitle: '你还没有提问过',
+      emptyTitle: '你还没有提过问题',
       emptyHint: '你提交的问题和收到的回答，都会放在这里。',
     },
     queue: {
@@ -259,7 +259,7 @@ export const questions = defineMessages({
       title: '撤回这个问题？',
       warning:
         '问题连同照片和回答将不再公开，也不能再次发布。你仍可以在“我的问题”查看。',
-      confirm: '确定撤回',
+      confirm: '永久撤回',
       done: '已撤回问题',
     },
     versions: {

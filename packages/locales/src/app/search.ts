@@ -60,7 +60,7 @@ export const search = defineMessages({
     askHint: '你也可以提问，让答主回答。',
     ask: '直接提问',
     askInstead: '找不到答案？直接提问',
-    offline: '你目前离线，只会搜索在这台设备上打开过的文章。',
-    similar: '这些内容可能帮到你',
+    offline: '你当前离线，只会搜索在这台设备上打开过的文章。',
+    similar: '这些内容可能对你有帮助',
   },
 });

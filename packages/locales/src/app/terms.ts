@@ -11,7 +11,7 @@ export const terms = defineMessages({
       advice:
         'Everything here is general information, not professional advice.',
       conduct:
-        "Be respectful, and post no scams, spam or other people's personal details.",
+        'Be respectful, and post no scams, spam or other people’s personal details.',
     },
     use: {
       title: 'Terms of use',
@@ -29,7 +29,7 @@ export const terms = defineMessages({
       },
       conduct: {
         heading: 'How to behave',
-        body: "Do not harass, threaten or impersonate anyone. Do not post scams, spam, unlawful material or other people's personal details. You can report content that breaks these rules, and block anyone; they are not told.",
+        body: 'Do not harass, threaten or impersonate anyone. Do not post scams, spam, unlawful material or other people’s personal details. You can report content that breaks these rules, and block anyone; they are not told.',
       },
       moderation: {
         heading: 'Moderation',
@@ -60,7 +60,7 @@ export const terms = defineMessages({
       },
       data: {
         heading: 'Export and deletion',
-        body: "You can export your data or delete your account in the app. Deleting removes your personal data, content, photos and recordings. Writers can still see their own answers to your questions, an open report keeps its copy until it is handled, and the administrators' log keeps record numbers only. Ask the operator how long any backups are kept.",
+        body: 'You can export your data or delete your account in the app. Deleting removes your personal data, content, photos and recordings. Writers can still see their own answers to your questions, an open report keeps its copy until it is handled, and the administrators’ log keeps record numbers only. Ask the operator how long any backups are kept.',
       },
       crashes: {
         heading: 'Crash reports',
@@ -68,7 +68,7 @@ export const terms = defineMessages({
       },
       contact: {
         heading: 'Questions about your data',
-        body: "The operator's contact is in About.",
+        body: 'The operator’s contact is in About.',
       },
     },
   },
@@ -77,15 +77,15 @@ export const terms = defineMessages({
     summary: {
       public: '你的顯示名稱，以及你發佈的問題、相片和回答，任何人都看得到。',
       private:
-        '你的電郵和電話號碼不會向其他會員顯示，草稿在程式內只有你看得到。',
+        '你的電郵和電話號碼不會向其他會員顯示，草稿在應用程式內只有你看得到。',
       advice: '這裏的內容只屬一般資訊，並非專業意見。',
-      conduct: '請互相尊重，不要發佈詐騙內容、濫發訊息或他人的個人資料。',
+      conduct: '請互相尊重，不要發佈詐騙內容、垃圾訊息或他人的個人資料。',
     },
     use: {
       title: '使用條款',
       service: {
         heading: '關於本服務',
-        body: '會員可就香港日常生活提問，由獲授權的答主在其專長範疇內回答，但不保證每條問題都有回答。所有文章免費。本服務由營運者提供，聯絡方法見「關於」。',
+        body: '會員可就香港日常生活發問，由獲授權的答主在其專長範疇內回答，但不保證每條問題都有回答。所有文章免費。本服務由營運者提供，聯絡方法見「關於」。',
       },
       advice: {
         heading: '只供參考，並非專業意見',
@@ -97,7 +97,7 @@ export const terms = defineMessages({
       },
       conduct: {
         heading: '行為守則',
-        body: '不可騷擾、恐嚇或冒充他人，不可發佈詐騙內容、濫發訊息、違法內容或他人的個人資料。你可以舉報違規內容，亦可以封鎖任何人，對方不會收到通知。',
+        body: '不可騷擾、恐嚇或冒充他人，不可發佈詐騙內容、垃圾訊息、違法內容或他人的個人資料。你可以舉報違規內容，亦可以封鎖任何人，對方不會收到通知。',
       },
       moderation: {
         heading: '內容管理',
@@ -108,7 +108,7 @@ export const terms = defineMessages({
       title: '私隱聲明',
       kept: {
         heading: '保存甚麼資料',
-        body: '為了提供服務，伺服器會保存你的電郵或電話號碼、個人檔案、你撰寫、上載或錄製的內容，以及你的關注、封鎖、舉報和通知紀錄。伺服器由營運者管理，營運者可存取當中的資料。登入驗證碼會經營運者的電郵或短訊服務供應商發送。',
+        body: '為了提供服務，伺服器會保存你的電郵或電話號碼、個人檔案、你撰寫、上載或錄製的內容，以及你的關注、封鎖、舉報和通知紀錄。伺服器由營運者管理，營運者可存取當中的資料。登入驗證碼會經營運者的電郵或短訊服務供應商傳送。',
       },
       public: {
         heading: '任何人都看得到的',
@@ -116,26 +116,26 @@ export const terms = defineMessages({
       },
       members: {
         heading: '會員看得到的',
-        body: '帖文、留言和聊天室（包括相片和語音訊息）開放給已登入的會員，並非私人對話。只有在你選擇錄音時，程式才會使用咪高峰。',
+        body: '帖文、留言和聊天室（包括相片和語音訊息）開放給已登入的會員，並非私人對話。只有在你選擇錄音時，應用程式才會使用咪高峰。',
       },
       private: {
         heading: '不會公開的',
-        body: '你的電郵和電話號碼不會向其他會員顯示。草稿會儲存在你的裝置，並同步至你的帳戶；在程式內，草稿及其相片只有你看得到，管理員也看不到。內容修改後，舊版本只有你和管理員看得到。',
+        body: '你的電郵和電話號碼不會向其他會員顯示。草稿會儲存在你的裝置，並同步至你的帳戶；在應用程式內，草稿及其相片只有你看得到，管理員也看不到。內容修改後，舊版本只有你和管理員看得到。',
       },
       reports: {
         heading: '舉報會保留甚麼',
-        body: '舉報會記錄舉報人、原因和備註，並保留被舉報內容的副本，即使內容其後被修改亦然。副本只有管理員看得到。作者不會獲告知是誰舉報。',
+        body: '舉報會記錄舉報人、原因和補充說明，並保留被舉報內容的副本，即使內容其後被修改亦然。副本只有管理員看得到。作者不會獲告知是誰舉報。',
       },
       data: {
         heading: '匯出及刪除',
-        body: '你可以在程式內匯出資料或刪除帳戶。刪除帳戶會移除你的個人資料、內容、相片和錄音。答主仍看得到自己給你的回答；未處理的舉報會保留副本，直至處理完畢；管理紀錄則只保留編號。如想知道備份保留多久，請向營運者查詢。',
+        body: '你可以在應用程式內匯出資料或刪除帳戶。刪除帳戶會移除你的個人資料、內容、相片和錄音。答主仍看得到自己給你的回答；未處理的舉報會保留副本，直至處理完畢；管理紀錄則只保留編號。如想知道備份保留多久，請向營運者查詢。',
       },
       crashes: {
         heading: '當機報告',
-        body: '只有在營運者啟用後，程式才會傳送當機報告。報告只有技術資料，不包括你寫的文字或聯絡資料。',
+        body: '只有在營運者啟用後，應用程式才會傳送當機報告。報告只有技術資料，不包括你寫的文字或聯絡資料。',
       },
       contact: {
-        heading: '查詢你的資料',
+        heading: '有關個人資料的查詢',
         body: '營運者的聯絡方法見「關於」。',
       },
     },
@@ -192,7 +192,7 @@ export const terms = defineMessages({
       },
       reports: {
         heading: '举报会保留什么',
-        body: '举报会记录举报人、原因和备注，并保留被举报内容的副本，即使内容之后被修改也是如此。副本只有管理员能看到。作者不会被告知是谁举报的。',
+        body: '举报会记录举报人、原因和补充说明，并保留被举报内容的副本，即使内容之后被修改也是如此。副本只有管理员能看到。作者不会被告知是谁举报的。',
       },
       data: {
         heading: '导出与删除',
@@ -203,7 +203,7 @@ export const terms = defineMessages({
         body: '只有在运营方启用后，应用才会发送崩溃报告。报告只含技术信息，不包括你写的文字或联系方式。',
       },
       contact: {
-        heading: '咨询你的数据',
+        heading: '有关个人信息的咨询',
         body: '运营方的联系方式见“关于”。',
       },
     },

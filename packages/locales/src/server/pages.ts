@@ -12,7 +12,7 @@ export const pages = defineMessages({
   'zh-Hant': {
     signIn: {
       title: '登入香港生活問',
-      text: '請選擇在哪裡登入，之後會請你確認。',
+      text: '請選擇在哪裏登入，之後會請你確認。',
       openInApp: '在應用程式中開啟',
       openInBrowser: '在這個瀏覽器繼續',
     },

@@ -19,18 +19,18 @@ export const accounts = defineMessages({
   'zh-Hant': {
     not_signed_in: '請先登入。',
     account_disabled: '帳戶已停用。如有疑問，請電郵至 {{contact}}。',
-    welcome_needed: '請先設定顯示名稱並同意條款。',
+    welcome_needed: '請先設定顯示名稱並接受條款。',
     wrong_code: '驗證碼不正確或已過期。請再核對，或重新索取。',
     link_expired: '連結已過期或已使用，請重新索取。',
     too_many_codes:
       '已向這個地址發出太多驗證碼。請使用最新的一個，或稍後再試。',
     code_not_sent: '暫時未能發出驗證碼，請稍後再試。',
-    phone_sign_in_off: '這個伺服器不會發送短訊，請用電郵登入。',
+    phone_sign_in_off: '這個伺服器不會傳送短訊，請用電郵登入。',
   },
   'zh-Hans': {
     not_signed_in: '请先登录。',
     account_disabled: '账户已停用。如有疑问，请发邮件至 {{contact}}。',
-    welcome_needed: '请先设置显示名称并同意条款。',
+    welcome_needed: '请先设置显示名称并接受条款。',
     wrong_code: '验证码不正确或已过期。请再核对，或重新获取。',
     link_expired: '链接已过期或已使用，请重新获取。',
     too_many_codes:

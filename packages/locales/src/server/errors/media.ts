@@ -4,10 +4,10 @@ export const media = defineMessages({
   en: {
     malformed_upload:
       'Send the upload as complete multipart form data with one file.',
-    not_an_image: 'This file is not a JPEG or PNG image.',
-    damaged_image: 'This image is damaged or incomplete.',
+    not_an_image: 'This file is not a JPEG or PNG photo.',
+    damaged_image: 'This photo is damaged or incomplete.',
     too_many_pixels:
-      'This image is too large. The limit is {{megapixels}} megapixels.',
+      'This photo is too large. The limit is {{megapixels}} megapixels.',
     not_aac: 'This file is not an AAC recording.',
     voice_length: 'A voice message lasts from {{min}} to {{max}} seconds.',
     upload_unavailable:
@@ -17,9 +17,9 @@ export const media = defineMessages({
   },
   'zh-Hant': {
     malformed_upload: '請以完整的 multipart 表單上載一個檔案。',
-    not_an_image: '這個檔案不是 JPEG 或 PNG 圖片。',
-    damaged_image: '這張圖片已損壞或不完整。',
-    too_many_pixels: '圖片尺寸太大，上限為 {{megapixels}} 百萬像素。',
+    not_an_image: '這個檔案不是 JPEG 或 PNG 相片。',
+    damaged_image: '這張相片已損壞或不完整。',
+    too_many_pixels: '相片尺寸太大，上限為 {{megapixels}} 百萬像素。',
     not_aac: '這個檔案不是 AAC 錄音。',
     voice_length: '語音訊息的長度須為 {{min}} 至 {{max}} 秒。',
     upload_unavailable:
@@ -28,9 +28,9 @@ export const media = defineMessages({
   },
   'zh-Hans': {
     malformed_upload: '请以完整的 multipart 表单上传一个文件。',
-    not_an_image: '这个文件不是 JPEG 或 PNG 图片。',
-    damaged_image: '这张图片已损坏或不完整。',
-    too_many_pixels: '图片尺寸太大，上限为 {{megapixels}} 百万像素。',
+    not_an_image: '这个文件不是 JPEG 或 PNG 照片。',
+    damaged_image: '这张照片已损坏或不完整。',
+    too_many_pixels: '照片尺寸太大，上限为 {{megapixels}} 百万像素。',
     not_aac: '这个文件不是 AAC 录音。',
     voice_length: '语音消息的长度须为 {{min}} 至 {{max}} 秒。',
     upload_unavailable:

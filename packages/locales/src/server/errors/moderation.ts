@@ -24,7 +24,7 @@ export const moderation = defineMessages({
     admins_only: '只有管理員才可以這樣做。',
     last_admin: '這是最後一位有效的管理員，請先委任另一位。',
     withdrawn: '發問者已撤回這條問題，不能還原。',
-    refused_term: '這裡不容許「{{term}}」，請修改內容。',
+    refused_term: '這裏不容許「{{term}}」，請修改內容。',
   },
   'zh-Hans': {
     own_content: '你不能举报自己或自己的内容。',
@@ -32,7 +32,7 @@ export const moderation = defineMessages({
     already_handled: '另一位管理员已处理这项举报。',
     cannot_hide_person: '不能隐藏用户，请停用账户或驳回举报。',
     block_self: '你不能屏蔽自己。',
-    term_cap: '最多只能监控 {{limit}} 个字词。',
+    term_cap: '最多只能监测 {{limit}} 个字词。',
     admins_only: '只有管理员才能这样做。',
     last_admin: '这是最后一位有效的管理员，请先任命另一位。',
     withdrawn: '提问者已撤回这个问题，不能恢复。',

@@ -11,7 +11,7 @@ export const operation = defineMessages({
   'zh-Hant': {
     unavailable: '服務暫時中斷，請稍後再試。',
     country_not_served:
-      '驗證碼只會發送到 {{prefixes}} 開頭的號碼，請改用電郵登入。',
+      '驗證碼只會傳送至 {{prefixes}} 開頭的號碼，請改用電郵登入。',
     texts_used_up: '今日的短訊驗證碼已用完，請改用電郵登入。',
   },
   'zh-Hans': {

@@ -43,7 +43,7 @@ export const questions = defineMessages({
   },
   'zh-Hans': {
     draft_cap: '你已有 {{limit}} 份草稿，请先提交或删除其中一份。',
-    draft_superseded: '这次保存之前已经收到，草稿此后已有更改。',
+    draft_superseded: '这次保存的内容先前已经收到，草稿此后又有更改。',
     draft_gone: '这份草稿已提交或已删除。',
     draft_conflict: '这份草稿已在另一台设备上修改。',
     category_fixed: '问题已有回答，不能更改分类。',
