@@ -6,6 +6,7 @@ import { MembersOnly } from '@/components/auth/MembersOnly';
 import { ScreenStates } from '@/components/states/ScreenStates';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
+import { useWriterCoverage } from '@/hooks/ask/use-writer-coverage';
 import { useQuestion } from '@/hooks/questions/use-question';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
@@ -16,6 +17,8 @@ export function EditQuestionScreen({
   const { t } = useTranslation();
   const { questionId } = route.params;
   const query = useQuestion(questionId);
+  // The form needs it, and would ask only once the question had come.
+  useWriterCoverage();
   return (
     <MembersOnly>
       {query.data?.can.edit ? (
