@@ -122,6 +122,26 @@ test('a writer steps through the queue, and a skipped answer is kept', async ({
   await expect(heading(page, '1 in your queue')).toBeVisible();
 });
 
+test('a sheet that leads to another screen hands the focus on, and Back returns it', async ({
+  open,
+  server,
+}) => {
+  const question = await ask(await server.member());
+  const page = await open(
+    await server.writer(),
+    `questions/${question.id}/answer`,
+  );
+  await field(page, 'Your answer').fill('寫到一半');
+  await expect(text(page, 'Saved on this device')).toBeVisible();
+  await page.goto('./more');
+  await button(page, 'Unsent texts 1').press('Enter');
+  await button(sheet(page), 'Continue').press('Enter');
+  await expect(sheet(page)).toBeHidden();
+  await expect(page.getByRole('heading', { level: 1 })).toBeFocused();
+  await button(page, 'Back').press('Enter');
+  await expect(button(page, 'Unsent texts 1')).toBeFocused();
+});
+
 test('a question is resolved, then hidden, while the writer types', async ({
   open,
   server,

@@ -10,6 +10,7 @@ import {
   button,
   card,
   field,
+  heading,
   radio,
   sheet,
   signInByEmail,
@@ -219,6 +220,7 @@ test('by keyboard alone: errors, images, hotlines, the last look and the viewer'
   await press(description(page, 2, 2));
   await keyboard.insertText('對方電話 9123 4567');
   await press(button(page, 'Move photo 2 up'));
+  await expect(button(page, 'Move photo 1 down')).toBeFocused();
   await press(button(page, 'Submit'));
   await expect(
     text(sheet(page), /Anyone can read this question/),
@@ -232,12 +234,28 @@ test('by keyboard alone: errors, images, hotlines, the last look and the viewer'
     width: 62,
     altText: expect.stringMatching(/^對方電話 [* ]+$/),
   });
+  await expect(heading(page, 'Question')).toBeFocused();
   await press(button(page, /^Photo 1 of 2, 對方電話/));
   await press(button(sheet(page), 'Zoom in'));
   await press(button(sheet(page), 'Next photo'));
   await expect(text(sheet(page), 'Photo 2 of 2')).toBeVisible();
   await keyboard.press('Escape');
   await expect(sheet(page)).toBeHidden();
+});
+
+test('the focus follows a moved photo, and outlives a removed one', async ({
+  open,
+  server,
+}) => {
+  const page = await open(await server.member(), 'ask');
+  await attach(page, await photos(61, 62, 63));
+  await expect(description(page, 1, 3)).toBeFocused();
+  await button(page, 'Move photo 1 down').press('Enter');
+  await expect(button(page, 'Move photo 2 down')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Move photo 3 up')).toBeFocused();
+  await button(page, 'Remove photo 3').press('Enter');
+  await expect(button(page, 'Add photos')).toBeFocused();
 });
 
 test('an input method’s composition outlives an autosave, and a deleted draft can be undone', async ({

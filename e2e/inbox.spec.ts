@@ -60,6 +60,7 @@ test('a notice opens its exact row among 200 answers, or says that it has gone',
   await expect(text(page, 'so it cannot be opened')).toBeVisible();
   await button(page, 'Mark all read').click();
   await expect(button(page, /^Unread/)).toHaveCount(0);
+  await expect(heading(page, 'Inbox')).toBeFocused();
   expect((await asker.ok('GET /inbox')).unreadCount).toBe(0);
 });
 

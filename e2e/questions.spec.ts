@@ -12,6 +12,9 @@ import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
 import { doubleText, SMALL_PHONE, untilSettled } from './support/phone';
 
+const writerOf = (page, name) =>
+  answerBy(page, name).getByRole('button').first();
+
 async function twiceAnswered(server) {
   const asker = await server.member();
   const question = await ask(asker);
@@ -59,6 +62,7 @@ test('a changed pick moves the pin, the count and the notice', async ({
   const page = await open(asker, `questions/${question.id}`);
   await button(page, 'Pick as best').click();
   await expectPinned(page, 'Chan', 'Wong');
+  await expect(writerOf(page, 'Chan')).toBeFocused();
   await expect(answerBy(page, 'Chan')).toContainText('1 picked as best');
   await expect(answerBy(page, 'Wong')).toContainText('0 picked as best');
   expect((await chan.ok('GET /inbox')).items).toMatchObject([
@@ -97,10 +101,15 @@ test('the asker and the writer exchange follow-ups, live and across a lost conne
   await expect(text(askerPage, '份租約有冇打釐印？')).toBeVisible();
 
   await goOffline(writerPage);
-  await askerPage.getByRole('button', { name: 'Follow up with Chan' }).click();
+  const followUp = button(askerPage, 'Follow up with Chan');
+  await followUp.click();
+  await button(askerPage, 'Close').click();
+  await expect(followUp).toBeFocused();
+  await askerPage.keyboard.press('Enter');
   await field(askerPage, 'Follow-up').fill('有，簽約嗰個月打咗。');
   await button(askerPage, 'Send').click();
   await expect(field(askerPage, 'Follow-up')).toBeHidden();
+  await expect(followUp).toBeFocused();
   await goOnline(writerPage);
   await expect(text(writerPage, '有，簽約嗰個月打咗。')).toBeVisible();
   await expect(text(writerPage, 'Replied')).toBeVisible();

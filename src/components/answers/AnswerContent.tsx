@@ -17,6 +17,7 @@ import { Text } from '@/components/ui/text';
 import { UserText } from '@/components/ui/user-text';
 import { WriterLink } from '@/components/writers/WriterLink';
 import { useDates } from '@/lib/i18n/dates';
+import { sendFocusTo, useFocusPlace } from '@/lib/ui/focus-places';
 
 type AnswerContentProps = {
   answer: Answer;
@@ -29,9 +30,10 @@ export function AnswerContent({ answer, writer, onPick }: AnswerContentProps) {
   const navigation = useNavigation();
   const dates = useDates();
   const { id: answerId, questionId, can } = answer;
+  const top = useFocusPlace(`answer/${answerId}`);
   return (
     <View className="gap-3 px-4 pb-3 pt-4">
-      <WriterLink writer={writer} />
+      <WriterLink ref={top} writer={writer} />
       {answer.visibility === 'hidden' && (
         <View className="flex-row items-center gap-2">
           <StatusChip status="hidden" />
@@ -78,7 +80,11 @@ export function AnswerContent({ answer, writer, onPick }: AnswerContentProps) {
           variant="secondary"
           icon={Award}
           label={t('answers.pick')}
-          onPress={onPick}
+          onPress={() => {
+            // At once, or a recycled button would offer another answer to the next key.
+            sendFocusTo(`answer/${answerId}`);
+            onPick();
+          }}
         />
       )}
     </View>

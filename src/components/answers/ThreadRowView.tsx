@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/auth/use-me';
 import type { ThreadRow } from '@/lib/questions/thread';
 import { cn } from '@/lib/ui/cn';
+import { useFocusPlace } from '@/lib/ui/focus-places';
 
 import { AnswerContent } from './AnswerContent';
 import { FollowUpContent } from './FollowUpContent';
@@ -60,7 +61,7 @@ type ThreadRowViewProps = {
 
 /** A slice of an answer's card: the first row rounds its top, and the last its bottom. */
 export function ThreadRowView({
-  row: { answer, followUp, isLast },
+  row: { id, answer, followUp, isLast },
   soughtId,
   pendingPickId,
   onPick,
@@ -70,6 +71,7 @@ export function ThreadRowView({
   const isMine = useMe()?.id === answer.writerId;
   const { writer, isBest } = answer;
   const writerLabel = answer.followUps.length > 0 ? 'reply' : 'add';
+  const followUpButton = useFocusPlace(`follow-up-after/${id}`);
   return (
     <View className={cn('px-4', isLast && 'pb-3')}>
       <View
@@ -104,6 +106,7 @@ export function ThreadRowView({
         )}
         {isLast && answer.can.followUp && (
           <Button
+            ref={followUpButton}
             variant="ghost"
             size="sm"
             icon={Reply}

@@ -12,6 +12,7 @@ import { TextField } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import type { Attachment } from '@/lib/images/kept-images';
 import { imagePath } from '@/lib/images/uploads';
+import { sendFocusTo, useFocusPlace } from '@/lib/ui/focus-places';
 
 import { PrivateImage } from './PrivateImage';
 import { UploadStatus } from './UploadStatus';
@@ -41,6 +42,17 @@ export function AttachmentCard({
 }: AttachmentCardProps) {
   const { t } = useTranslation();
   const place = { number: index + 1, total };
+  const upArrow = useFocusPlace(`up/${id}`);
+  const downArrow = useFocusPlace(`down/${id}`);
+
+  function move(to: number): void {
+    onMove(to);
+    // At either end the pressed arrow is disabled, so the other takes the focus.
+    const canGoOn = to > 0 && to < total - 1;
+    const isUp = to < index;
+    sendFocusTo(`${isUp === canGoOn ? 'up' : 'down'}/${id}`);
+  }
+
   return (
     <Card className="gap-3 p-3">
       <View className="flex-row gap-3">
@@ -57,16 +69,18 @@ export function AttachmentCard({
             {total > 1 && (
               <>
                 <IconButton
+                  ref={upArrow}
                   icon={ArrowUp}
                   label={t('images.moveUp', place)}
                   disabled={index === 0}
-                  onPress={() => onMove(index - 1)}
+                  onPress={() => move(index - 1)}
                 />
                 <IconButton
+                  ref={downArrow}
                   icon={ArrowDown}
                   label={t('images.moveDown', place)}
                   disabled={index === total - 1}
-                  onPress={() => onMove(index + 1)}
+                  onPress={() => move(index + 1)}
                 />
               </>
             )}

@@ -1,7 +1,7 @@
 import { MAX_IMAGES, type MediaParentType } from '@hk-life-q/rules';
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { useFieldArray, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +13,7 @@ import type { ImageSource } from '@/device/images';
 import { openSystemSettings } from '@/device/system-settings';
 import { useImagePicker } from '@/hooks/images/use-image-picker';
 import { imagePath } from '@/lib/images/uploads';
+import { sendFocusTo, useFocusPlace } from '@/lib/ui/focus-places';
 import { announce } from '@/lib/ui/host';
 import { dismissToast, showToast } from '@/lib/ui/toast';
 
@@ -46,6 +47,8 @@ export function ImageAttachments<Values extends WithImages>({
   const picker = useImagePicker();
   const [viewed, setViewed] = useState<number>();
   const total = fields.length;
+  const addPlace = useId();
+  const addButton = useFocusPlace(addPlace);
 
   async function add(source: ImageSource): Promise<void> {
     // An undo while the picker is open would take the room that it was promised.
@@ -61,6 +64,7 @@ export function ImageAttachments<Values extends WithImages>({
   function removeWithUndo(index: number): void {
     const image = getValues(`images.${index}`);
     remove(index);
+    sendFocusTo(addPlace);
     picker.clearProblems();
     const undo = (): void => {
       if (getValues('images').length < limit) {
@@ -119,6 +123,7 @@ export function ImageAttachments<Values extends WithImages>({
         {SOURCES.map(({ source, icon, label }) => (
           <Button
             key={source}
+            ref={source === 'library' ? addButton : undefined}
             variant="secondary"
             size="sm"
             className="grow"

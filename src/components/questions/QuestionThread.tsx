@@ -20,6 +20,7 @@ import {
   withBestAnswer,
   type ThreadRow,
 } from '@/lib/questions/thread';
+import { sendFocusTo } from '@/lib/ui/focus-places';
 import { scrollToRow } from '@/lib/ui/scroll-to-row';
 
 import { QuestionHead } from './QuestionHead';
@@ -52,20 +53,23 @@ export function QuestionThread({
   const question = pendingId ? withBestAnswer(stored, pendingId) : stored;
   const rows = threadRows(question.answers);
 
-  const scrollTo = useEffectEvent((id: string | undefined) => {
+  const scrollTo = useEffectEvent(async (id: string | undefined) => {
     const index = rows.findIndex(row => row.id === id);
     if (index >= 0) {
       const place = rows[index]?.followUp ? FOLLOW_UP_PLACE : ANSWER_PLACE;
-      void scrollToRow(list, { index, ...place });
+      await scrollToRow(list, { index, ...place });
     }
   });
   const isFound = isLaidOut && rows.some(row => row.id === soughtId);
-  useEffect(
-    () => scrollTo(isFound ? soughtId : undefined),
-    [isFound, soughtId],
-  );
+  useEffect(() => {
+    void scrollTo(isFound ? soughtId : undefined);
+  }, [isFound, soughtId]);
   // A picked answer moves to the top, and the reader goes with it.
-  useEffect(() => scrollTo(pendingId), [pendingId]);
+  useEffect(() => {
+    if (pendingId) {
+      void scrollTo(pendingId).then(() => sendFocusTo(`answer/${pendingId}`));
+    }
+  }, [pendingId]);
 
   return (
     <FlashList

@@ -1,6 +1,7 @@
 import type { WriterCard } from '@hk-life-q/contract';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,10 +12,10 @@ import { Touchable } from '@/components/ui/touchable';
 
 import { RoleBadge } from './RoleBadge';
 
-type WriterLinkProps = { writer: WriterCard };
+type WriterLinkProps = { writer: WriterCard; ref?: Ref<View> };
 
 /** Who answered and why to trust them. It opens their profile. */
-export function WriterLink({ writer }: WriterLinkProps) {
+export function WriterLink({ writer, ref }: WriterLinkProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const expertise = writer.expertise
@@ -22,6 +23,7 @@ export function WriterLink({ writer }: WriterLinkProps) {
     .join(t('writers.listSeparator'));
   return (
     <Touchable
+      ref={ref}
       className="flex-row items-center gap-3"
       accessibilityHint={t('writers.openProfile')}
       onPress={() => navigation.navigate('Writer', { writerId: writer.id })}

@@ -1,5 +1,6 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Inbox from 'lucide-react-native/icons/inbox';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MembersOnly } from '@/components/auth/MembersOnly';
@@ -18,19 +19,26 @@ import { useHeader } from '@/hooks/ui/use-header';
 import { describeError } from '@/lib/api';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { announce } from '@/lib/ui/host';
+import { moveFocusToScreen } from '@/lib/ui/screen-focus';
 import { showToast } from '@/lib/ui/toast';
 
 function MarkAllReadButton() {
   const { t } = useTranslation();
-  const unreadCount = useUnreadCount();
-  const { mutate, isPending } = useMarkRead();
+  const isAllRead = useUnreadCount() === 0;
+  const { mutate, isPending, isSuccess } = useMarkRead();
+  useEffect(() => {
+    // The press has disabled the button that held the focus.
+    if (isSuccess && isAllRead) {
+      moveFocusToScreen();
+    }
+  }, [isSuccess, isAllRead]);
   return (
     <Button
       variant="ghost"
       size="sm"
       icon={CheckCheck}
       label={t('inbox.markAllRead')}
-      disabled={unreadCount === 0}
+      disabled={isAllRead}
       pending={isPending}
       className="-mr-2 shrink"
       onPress={() =>

@@ -19,6 +19,7 @@ import { useLiveQuestion } from '@/hooks/questions/use-question';
 import { useHeader } from '@/hooks/ui/use-header';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { threadRows } from '@/lib/questions/thread';
+import { sendFocusTo } from '@/lib/ui/focus-places';
 
 type Exchange = { answerId: string; toName: string };
 
@@ -54,14 +55,25 @@ function QuestionPage({
     setExchange({ answerId: id, toName: other?.displayName ?? '' });
   }
 
+  /** The button that opened the composer stands in the last row of its answer. */
+  function closeComposer(lastRowId: string): void {
+    setExchange(undefined);
+    sendFocusTo(`follow-up-after/${lastRowId}`);
+  }
+
+  function cancelFollowUp({ answerId: openId }: Exchange): void {
+    const answer = question?.answers.find(({ id }) => id === openId);
+    closeComposer(answer?.followUps.at(-1)?.id ?? openId);
+  }
+
   const footer = exchange ? (
     <FollowUpComposer
       key={exchange.answerId}
       questionId={questionId}
       {...exchange}
-      onClose={() => setExchange(undefined)}
+      onClose={() => cancelFollowUp(exchange)}
       onSent={id => {
-        setExchange(undefined);
+        closeComposer(id);
         navigation.setParams({ answerId: exchange.answerId, followUpId: id });
       }}
     />
