@@ -258,6 +258,19 @@ test('the focus follows a moved photo, and outlives a removed one', async ({
   await expect(button(page, 'Add photos')).toBeFocused();
 });
 
+test('a title pasted in several lines becomes one, and the typing goes on', async ({
+  open,
+  server,
+}) => {
+  const page = await open(await server.member(), 'ask');
+  await field(page, 'Title').fill('業主?');
+  await page.keyboard.press('ArrowLeft');
+  await page.keyboard.insertText('唔退按金\n\nwhat');
+  await expect(field(page, 'Title')).toHaveValue('業主唔退按金 what?');
+  await page.keyboard.type(' now');
+  await expect(field(page, 'Title')).toHaveValue('業主唔退按金 what now?');
+});
+
 test('an input method’s composition outlives an autosave, and a deleted draft can be undone', async ({
   open,
   server,

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, test } from 'vitest';
 
 import { answer, ask, idsOf } from './support/samples';
@@ -102,4 +104,24 @@ test('a withdrawn question leaves for good, and each author keeps their own word
   ).toMatchObject([
     { body: given.body, visibility: 'hidden', questionTitle: null },
   ]);
+});
+
+test('a title is one line when drafted, asked and edited, and is measured as one', async () => {
+  const asker = await server.member();
+  const typed = { title: '業主唔退按金\r\n\r\nwhat now?\n' };
+  const stored = { title: '業主唔退按金 what now?' };
+  expect(
+    await asker.ok(`PUT /drafts/${randomUUID()}`, { ...typed, version: 0 }),
+  ).toMatchObject(stored);
+  const question = await ask(asker, typed);
+  expect(question).toMatchObject(stored);
+
+  const edit = `PATCH /questions/${question.id}`;
+  expect(await asker.ok(edit, typed)).toMatchObject({
+    ...stored,
+    editedAt: null,
+  });
+  expect(await asker.outcome(edit, { title: '點\n\n\n算' })).toMatch(
+    /^4\d\d invalid/,
+  );
 });

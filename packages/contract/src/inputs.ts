@@ -2,6 +2,7 @@ import {
   CATEGORIES,
   DEFAULT_PAGE_SIZE,
   findTextProblem,
+  fitLines,
   MAX_PAGE_SIZE,
   tidyText,
   type TextLimit,
@@ -21,6 +22,7 @@ export const CategoryChoice = z.enum(CATEGORIES);
 export function typedText(limit: TextLimit): z.ZodString {
   return z
     .string()
+    .overwrite(text => fitLines(text, limit))
     .superRefine((text, context) => {
       const params = findTextProblem(text, limit);
       if (params) {

@@ -1,10 +1,15 @@
-export type TextLimit = { readonly min: number; readonly max: number };
+export type TextLimit = {
+  readonly min: number;
+  readonly max: number;
+  /** Its line breaks become spaces; see `fitLines`. */
+  readonly isOneLine?: boolean;
+};
 
 /** Lengths in characters as a reader counts them; see `countCharacters`. */
 export const TEXT_LIMITS = {
   displayName: { min: 2, max: 30 },
   bio: { min: 0, max: 500 },
-  questionTitle: { min: 5, max: 120 },
+  questionTitle: { min: 5, max: 120, isOneLine: true },
   questionBody: { min: 20, max: 5000 },
   altText: { min: 0, max: 250 },
   answerBody: { min: 20, max: 10000 },
@@ -15,9 +20,9 @@ export const TEXT_LIMITS = {
   reportNote: { min: 0, max: 500 },
   adminReason: { min: 0, max: 500 },
   watchedTerm: { min: 2, max: 50 },
-  articleTitle: { min: 2, max: 120 },
+  articleTitle: { min: 2, max: 120, isOneLine: true },
   articleBody: { min: 20, max: 20000 },
-  sourceTitle: { min: 1, max: 200 },
+  sourceTitle: { min: 1, max: 200, isOneLine: true },
   sourceUrl: { min: 1, max: 2000 },
   searchQuery: { min: 1, max: 200 },
 } as const satisfies Record<string, TextLimit>;

@@ -1,7 +1,14 @@
 import { expect, test } from 'vitest';
 
 import { chooseLanguage } from './language';
-import { countCharacters, excerptOf, findTextProblem, tidyText } from './text';
+import { TEXT_LIMITS } from './limits';
+import {
+  countCharacters,
+  excerptOf,
+  findTextProblem,
+  fitLines,
+  tidyText,
+} from './text';
 
 test.each([
   ['𨋢', 1],
@@ -14,6 +21,15 @@ test.each([
 ])('%j counts as %i', (text, count) => {
   expect(countCharacters(text)).toBe(count);
 });
+
+test.each(['\n', '\r\n\r\n', '\v', '\f', '\u0085', '\u2028', '\u2029'])(
+  '%j is one space in a title, and stays in the details',
+  lineBreak => {
+    const typed = `lease${lineBreak}deposit`;
+    expect(fitLines(typed, TEXT_LIMITS.questionTitle)).toBe('lease deposit');
+    expect(fitLines(typed, TEXT_LIMITS.questionBody)).toBe(typed);
+  },
+);
 
 test('a problem says how far the text is from its limit', () => {
   const limit = { min: 5, max: 8 };

@@ -6,12 +6,18 @@ import { MAX_CODE_UNITS_PER_CHARACTER, type TextLimit } from './limits';
 const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/u;
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
+const LINE_BREAKS = /[\n\v\f\r\u0085\u2028\u2029]+/g;
 
 /** Text as it is stored: trimmed, with one kind of line break, and empty if nothing shows. */
 export function tidyText(text: string): string {
   return VISIBLE_CHARACTER.test(text)
     ? text.replace(/\r\n?/g, '\n').trim()
     : '';
+}
+
+/** Where the text is one line, each run of line breaks becomes a space, so no words are joined or lost. */
+export function fitLines(text: string, { isOneLine }: TextLimit): string {
+  return isOneLine ? text.replace(LINE_BREAKS, ' ') : text;
 }
 
 /** For numbers and addresses: undoes a Chinese keyboard's wide forms, and the invisible marks that come with a paste. */
@@ -60,7 +66,7 @@ export function findTextProblem(
 
 /** A draft may be as short as it likes. */
 export function maximumOnly(limit: TextLimit): TextLimit {
-  return { min: 0, max: limit.max };
+  return { ...limit, min: 0 };
 }
 
 /** The opening of a text on one line, never cut inside a character. */

@@ -1,6 +1,7 @@
 import {
   countCharacters,
   findTextProblem,
+  fitLines,
   type TextLimit,
 } from '@hk-life-q/rules';
 import type { LucideIcon } from 'lucide-react-native';
@@ -41,7 +42,7 @@ export type TextFieldProps<Values extends FieldValues> = Omit<
   /** Leaves the label to screen readers, as in a search or chat box. */
   hideLabel?: boolean;
   hint?: string;
-  /** One of `TEXT_LIMITS`: it validates the field and drives the counter. */
+  /** One of `TEXT_LIMITS`: it validates the field, drives the counter and keeps a title on one line. */
   limit?: TextLimit;
   counter?: 'always' | 'near-limit';
   /** A further check, which returns what is wrong. */
@@ -153,9 +154,10 @@ export function TextField<Values extends FieldValues>({
             lineHeight: multiline ? LINE_HEIGHT_PT : undefined,
           }}
           onChangeText={typed => {
-            noteTyped(typed);
-            setValue(typed);
-            onChangeText?.(typed);
+            const kept = limit ? fitLines(typed, limit) : typed;
+            noteTyped(typed, kept);
+            setValue(kept);
+            onChangeText?.(kept);
           }}
           onFocus={event => {
             setFocused(true);

@@ -2,14 +2,34 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import type { RefCallBack } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 
+import { placeCaret } from '@/lib/ui/host';
+
 /** What an input mounts with. A new generation is a new input. */
-type Seed = { generation: number; text: string; focused?: boolean };
+type Seed = {
+  generation: number;
+  text: string;
+  focused?: boolean;
+  caret?: number;
+};
 
 type UncontrolledText = {
   seed: Seed;
   attach: (input: TextInput | null) => void;
-  noteTyped: (text: string) => void;
+  /** `kept` is what the form takes of it, and what the input then shows. */
+  noteTyped: (typed: string, kept: string) => void;
 };
+
+/** Where the pasted part ends: what follows it is the end that both texts share. */
+function endOfChange(before: string, after: string): number {
+  let shared = 0;
+  while (
+    shared < before.length &&
+    before.at(-1 - shared) === after.at(-1 - shared)
+  ) {
+    shared += 1;
+  }
+  return after.length - shared;
+}
 
 /** Makes an uncontrolled input follow text that the form set, and leaves typing alone. */
 export function useUncontrolledText(
@@ -19,6 +39,16 @@ export function useUncontrolledText(
   const input = useRef<TextInput | null>(null);
   const shownText = useRef(formText);
   const [seed, setSeed] = useState<Seed>({ generation: 0, text: formText });
+
+  function reseed(text: string, caret?: number): void {
+    const focused = input.current?.isFocused() ?? false;
+    setSeed(({ generation }) => ({
+      generation: generation + 1,
+      text,
+      focused,
+      caret,
+    }));
+  }
 
   useLayoutEffect(() => {
     if (formText === shownText.current) {
@@ -30,13 +60,14 @@ export function useUncontrolledText(
       input.current?.clear();
       return;
     }
-    const focused = input.current?.isFocused() ?? false;
-    setSeed(({ generation }) => ({
-      generation: generation + 1,
-      text: formText,
-      focused,
-    }));
+    reseed(formText);
   }, [formText]);
+
+  useLayoutEffect(() => {
+    if (input.current && seed.caret !== undefined) {
+      placeCaret(input.current, seed.caret);
+    }
+  }, [seed]);
 
   // After every render, since a reset makes the form forget what to focus.
   useLayoutEffect(() => {
@@ -48,8 +79,11 @@ export function useUncontrolledText(
     attach: node => {
       input.current = node;
     },
-    noteTyped: text => {
-      shownText.current = text;
+    noteTyped: (typed, kept) => {
+      if (kept !== typed) {
+        reseed(kept, endOfChange(shownText.current, kept));
+      }
+      shownText.current = kept;
     },
   };
 }

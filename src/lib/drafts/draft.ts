@@ -3,6 +3,7 @@ import {
   type Category,
   excerptOf,
   findTextProblem,
+  fitLines,
   maximumOnly,
   TEXT_LIMITS,
   type TextLimit,
@@ -72,7 +73,7 @@ export function contentOf(written: {
 function asStored({ category, title, body, images }: DraftContent): string {
   return JSON.stringify([
     category,
-    tidyText(title),
+    tidyText(fitLines(title, TEXT_LIMITS.questionTitle)),
     tidyText(body),
     images.map(({ id, altText }) => [id, tidyText(altText)]),
   ]);

@@ -1,5 +1,5 @@
 import type { Language } from '@hk-life-q/rules';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, type TextInput } from 'react-native';
 
 import type { Theme } from '@/lib/theme/theme';
 
@@ -14,6 +14,10 @@ export function dressPage(_theme: Theme, _language: Language): void {}
 /** A phone needs no help to press a control from a keyboard. */
 export function pressOnKey(_key: string): object {
   return {};
+}
+
+export function placeCaret(input: TextInput, at: number): void {
+  input.setSelection(at, at);
 }
 
 /** Props that stop text of this size growing past `maxScale`, where there is no room for more. */

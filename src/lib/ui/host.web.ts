@@ -1,6 +1,7 @@
 /// <reference lib="dom" />
 import type { Language } from '@hk-life-q/rules';
 import type { KeyboardEvent } from 'react';
+import type { TextInput } from 'react-native';
 
 import type { Theme } from '@/lib/theme/theme';
 
@@ -42,6 +43,10 @@ export function pressOnKey(key: string): object {
       }
     },
   };
+}
+
+export function placeCaret(input: TextInput, at: number): void {
+  (input as unknown as HTMLInputElement).setSelectionRange(at, at);
 }
 
 /** A browser has no `maxFontSizeMultiplier`, so enlarged text is zoomed back out. */
