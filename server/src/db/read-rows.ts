@@ -15,34 +15,36 @@ type Internals = {
   customResultMapper?: (rows: unknown[][]) => unknown[];
 };
 
-function cellReader({ field, at }: Field): Read {
+function decoderOf({ field }: Field): Decoder {
   const source = is(field, SQL.Aliased) ? field.sql : field;
-  const decoder = is(source, Column)
+  return is(source, Column)
     ? source
     : (source as unknown as { decoder: Decoder }).decoder;
-  return cells =>
-    cells[at] === null ? null : decoder.mapFromDriverValue(cells[at]);
 }
 
-function objectReader(fields: Field[], depth: number): Read {
-  const keys = [...new Set(fields.map(({ path }) => path[depth] ?? ''))];
+/** The source of an object literal. It holds our own field names, and never a value. */
+function literalOf(fields: Field[], depth: number): string {
+  const keys = [...new Set(fields.map(({ path }) => path[depth]))];
   const members = keys.map(key => {
     const own = fields.filter(({ path }) => path[depth] === key);
-    const leaf = own.find(({ path }) => path.length === depth + 1);
-    return {
-      key,
-      read: leaf ? cellReader(leaf) : objectReader(own, depth + 1),
-    };
+    const at = own.find(({ path }) => path.length === depth + 1)?.at;
+    const value =
+      at === undefined
+        ? literalOf(own, depth + 1)
+        : `cells[${at}] === null ? null : decoders[${at}].mapFromDriverValue(cells[${at}])`;
+    return `${JSON.stringify(key)}: ${value}`;
   });
-  // Copies of one blank share a shape, which keeps all later work on them quick.
-  const blank = { ...Object.fromEntries(keys.map(key => [key, null])) };
-  return cells => {
-    const row: Record<string, unknown> = { ...blank };
-    for (const { key, read } of members) {
-      row[key] = read(cells);
-    }
-    return row;
-  };
+  return `{ ${members.join(', ')} }`;
+}
+
+/** Rows from one literal share a shape in V8. Copies of a blank row each get their own, which slows all later work on them. */
+function compileReader(fields: Field[]): Read {
+  // eslint-disable-next-line no-new-func
+  const withDecoders = new Function(
+    'decoders',
+    `return cells => (${literalOf(fields, 0)});`,
+  );
+  return withDecoders(fields.map(decoderOf));
 }
 
 export function withRowReader<Statement extends object>(
@@ -58,10 +60,7 @@ export function withRowReader<Statement extends object>(
       !joinsNotNullableMap?.[getTableName(field.table)],
   );
   if (fields && !hasOptionalGroup) {
-    const read = objectReader(
-      fields.map((field, at) => ({ ...field, at })),
-      0,
-    );
+    const read = compileReader(fields.map((field, at) => ({ ...field, at })));
     internals.customResultMapper = rows => rows.map(read);
   }
   return statement;
