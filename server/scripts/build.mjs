@@ -19,6 +19,8 @@ export async function buildServer() {
     target: 'node20',
     format: 'esm',
     charset: 'utf8',
+    // In Node 20, each object made by `{ ...one, more }` has a shape of its own, which slows all that reads it.
+    supported: { 'object-rest-spread': false },
     external: Object.keys(dependencies),
     write: false,
   });

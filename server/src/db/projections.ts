@@ -14,7 +14,7 @@ import { articles, blocks, media, users } from './schema';
 import { shownVisibility } from './visibility';
 
 // What several areas show of one another's tables. Listing the fields keeps private ones out.
-// Presenters add to their rows with Object.assign, which V8 runs ten times as fast as a spread.
+// Presenters add to their rows with Object.assign, which spares a copy of each.
 
 export const personColumns = {
   id: users.id,
