@@ -167,7 +167,7 @@ function checkBundle(platform, linked) {
     `${platform} is over ${MAX_BYTECODE_BYTES} bytes`,
   );
   console.log(
-    `${platform}: ${sources.length} modules, ${(size / 1e6).toFixed(2)} MB of bytecode`,
+    `${platform}: ${sources.length} modules, ${(size / 1e6).toFixed(2)} MB of bytecode against a limit of ${MAX_BYTECODE_BYTES / 1e6}`,
   );
 }
 
