@@ -1,10 +1,11 @@
-import { answer, ask, pick } from '../server/test/support/samples';
+import { answer, aPicture, ask, pick } from '../server/test/support/samples';
 import {
   button,
   card,
   field,
   heading,
   radio,
+  sheet,
   tab,
   text,
 } from './support/controls';
@@ -222,4 +223,23 @@ test('no tab label or title is cut short at doubled text', async ({ open }) => {
       ),
     )
     .toEqual([]);
+});
+
+test('a photo that failed to load can be tried again', async ({
+  open,
+  server,
+}) => {
+  const asker = await server.member();
+  const { body: image } = await asker.upload(
+    await aPicture(80, 60).jpeg().toBuffer(),
+    { altText: 'The lease' },
+  );
+  const question = await ask(asker, { images: [image] });
+  const page = await open(asker, `questions/${question.id}`);
+  await page.route(`**${image.url}`, route => route.fulfill({ status: 500 }), {
+    times: 1,
+  });
+  await button(page, /The lease/).click();
+  await button(sheet(page), 'Try again').click();
+  await expect(sheet(page).locator('img')).toHaveJSProperty('naturalWidth', 80);
 });

@@ -12,8 +12,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 
-import { PrivateImage } from './PrivateImage';
-import { CLOSE_UP_ZOOM, Zoomable } from './Zoomable';
+import { WholeImage } from './WholeImage';
+import { CLOSE_UP_ZOOM } from './Zoomable';
 
 export type ViewedImage = {
   url: string;
@@ -66,14 +66,14 @@ export function ImageViewer({ images, first, onClose }: ImageViewerProps) {
             onPress={() => setZoom(zoom > 1 ? 1 : CLOSE_UP_ZOOM)}
           />
         </View>
-        <Zoomable key={image.url} zoom={zoom} onZoom={setZoom} onSwipe={turn}>
-          <PrivateImage
-            url={image.url}
-            keptId={image.keptId}
-            fit="contain"
-            className="flex-1"
-          />
-        </Zoomable>
+        <WholeImage
+          key={image.url}
+          url={image.url}
+          keptId={image.keptId}
+          zoom={zoom}
+          onZoom={setZoom}
+          onSwipe={turn}
+        />
         <View className="max-h-48 flex-row items-center gap-2 p-3">
           {total > 1 && (
             <IconButton

@@ -12,14 +12,12 @@ type PrivateImageProps = Pick<ViewProps, 'className' | 'style'> & {
   url: string;
   /** The id under which this device may hold its own copy. */
   keptId?: string;
-  fit?: 'cover' | 'contain';
 };
 
-/** An image fetched with the reader's sign-in. The control around it carries the label. */
+/** A thumbnail fetched with the reader's sign-in. The control around it carries the label. */
 export function PrivateImage({
   url,
   keptId,
-  fit = 'cover',
   className,
   style,
 }: PrivateImageProps) {
@@ -29,19 +27,12 @@ export function PrivateImage({
     <View
       aria-hidden
       className={cn(
-        'items-center justify-center gap-1 overflow-hidden',
-        (fit === 'cover' || failed) && 'bg-muted',
+        'items-center justify-center gap-1 overflow-hidden bg-muted',
         className,
       )}
       style={style}
     >
-      {uri && (
-        <Image
-          source={{ uri }}
-          resizeMode={fit}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {uri && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
       {failed && (
         <>
           <Icon as={ImageOff} color="muted-foreground" />

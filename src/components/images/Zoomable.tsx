@@ -13,7 +13,7 @@ export const CLOSE_UP_ZOOM = 2.5;
 const MAX_ZOOM = 5;
 const SWIPE_PT = 60;
 
-type ZoomableProps = {
+export type ZoomableProps = {
   zoom: number;
   onZoom: (zoom: number) => void;
   /** A sideways swipe while the whole image shows: 1 is onward. */

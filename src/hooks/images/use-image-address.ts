@@ -18,10 +18,14 @@ async function locate(
 }
 
 /** A local address for a server's image. A failed one is tried again when the network returns. */
-export function useImageAddress(url: string, keptId?: string): ImageAddress {
+export function useImageAddress(
+  url: string,
+  keptId?: string,
+): ImageAddress & { retry: () => void } {
   const accountId = useMe()?.id ?? null;
   const isOnline = useIsOnline();
   const [found, setFound] = useState<ImageAddress & { url: string }>();
+  const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
     let isWanted = true;
@@ -32,8 +36,15 @@ export function useImageAddress(url: string, keptId?: string): ImageAddress {
     return () => {
       isWanted = false;
     };
-  }, [accountId, url, keptId, isOnline]);
+  }, [accountId, url, keptId, isOnline, attempt]);
+
+  function retry(): void {
+    setFound(undefined);
+    setAttempt(attempt + 1);
+  }
 
   // A recycled list row must not show the image of the row that it was.
-  return found?.url === url ? found : { uri: peekPrivateMedia(url, accountId) };
+  const address =
+    found?.url === url ? found : { uri: peekPrivateMedia(url, accountId) };
+  return { ...address, retry };
 }
