@@ -54,6 +54,9 @@ test('tidying changes no character of any script', () => {
 
 test('an excerpt is one line and never cuts a character', () => {
   expect(excerptOf('一\n\n👨‍👩‍👧‍👦𨋢四', 4)).toBe('一 👨‍👩‍👧‍👦𨋢…');
+  expect(excerptOf('from noon on', 6)).toBe('from…');
+  expect(excerptOf('from noon on', 9)).toBe('from noon…');
+  expect(excerptOf('noon', 1)).toBe('n…');
   expect(excerptOf('𨋢𨋢', 2)).toBe('𨋢𨋢');
 });
 

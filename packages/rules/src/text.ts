@@ -69,7 +69,9 @@ export function maximumOnly(limit: TextLimit): TextLimit {
   return { ...limit, min: 0 };
 }
 
-/** The opening of a text on one line, never cut inside a character. */
+const CUT_WORD = / [a-z]{2,20}$/i;
+
+/** The opening of a text on one line, never cut inside a character, nor inside a later English word. */
 export function excerptOf(text: string, maxCharacters: number): string {
   const line = text.replace(/\s+/g, ' ').trim();
   if (line.length <= maxCharacters) {
@@ -78,7 +80,8 @@ export function excerptOf(text: string, maxCharacters: number): string {
   let seen = 0;
   for (const { index } of graphemeSegments(line)) {
     if (seen++ === maxCharacters) {
-      return `${line.slice(0, index).trimEnd()}…`;
+      const opening = line.slice(0, index + 1).match(CUT_WORD)?.index ?? index;
+      return `${line.slice(0, opening).trimEnd()}…`;
     }
   }
   return line;
