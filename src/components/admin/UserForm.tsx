@@ -77,7 +77,7 @@ export function UserForm({ user, onDone }: UserFormProps) {
       )}
       <RowGroup>
         <SwitchRow
-          label={t('admin.disabled')}
+          label={t('admin.acts.disable')}
           hint={t('admin.disabledHint')}
           value={status === 'disabled'}
           onChange={isOn => setStatus(isOn ? 'disabled' : 'active')}

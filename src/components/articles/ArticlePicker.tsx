@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SearchField } from '@/components/search/SearchField';
 import { ScreenStates } from '@/components/states/ScreenStates';
@@ -18,6 +18,7 @@ import { useSearch, useSearchWords } from '@/hooks/search/use-search';
 import { ArticleCard } from './ArticleCard';
 
 const SHOWN = 8;
+const LEAST_OF_WINDOW = 0.7;
 
 type ArticleChoicesProps = {
   about: string;
@@ -28,21 +29,21 @@ type ArticleChoicesProps = {
 function ArticleChoices({ about, chosen, onChoose }: ArticleChoicesProps) {
   const { t } = useTranslation();
   const { control } = useForm({ defaultValues: { q: '' } });
-  const query = useSearch(
-    { q: useSearchWords(control, 'q') || about, type: 'articles' },
-    SHOWN,
-  );
+  const { height } = useWindowDimensions();
+  const typed = useSearchWords(control, 'q');
+  const query = useSearch({ q: typed || about, type: 'articles' }, SHOWN);
   const unchosen = (query.data?.articles.items ?? []).filter(
     article => !chosen.some(({ id }) => id === article.id),
   );
   return (
-    <View className="gap-3">
+    // Tall even when empty, so that the field hardly moves while the results change.
+    <View className="gap-3" style={{ minHeight: height * LEAST_OF_WINDOW }}>
       <SearchField control={control} label={t('articles.picker.search')} />
       <ScreenStates
         query={query}
         empty={{
           when: () => unchosen.length === 0,
-          title: t('articles.picker.none'),
+          title: t(typed ? 'articles.picker.none' : 'articles.picker.start'),
         }}
       >
         {() =>

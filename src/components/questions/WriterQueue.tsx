@@ -35,7 +35,10 @@ export function WriterQueue() {
 
   function counted(label: string, change: Partial<QueueFilter>): string {
     return counts
-      ? `${label} ${showCount(counts, { ...filter, ...change })}`
+      ? t('questions.queue.counted', {
+          label,
+          number: showCount(counts, { ...filter, ...change }),
+        })
       : label;
   }
 

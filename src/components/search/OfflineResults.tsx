@@ -40,7 +40,11 @@ export function OfflineResults({ request, onRetry }: OfflineResultsProps) {
         />
       ))}
       {cached && request.q !== '' && hits.length === 0 && (
-        <EmptyState {...noResults} />
+        <EmptyState
+          {...noResults}
+          hint={t('search.offlineHint')}
+          action={{ ...noResults.action, variant: 'secondary' }}
+        />
       )}
     </Screen>
   );

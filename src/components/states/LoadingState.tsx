@@ -29,7 +29,11 @@ export function LoadingState({ skeleton }: LoadingStateProps) {
   return (
     <View aria-busy>
       <View className="gap-3">{skeleton ?? <CardSkeletons />}</View>
-      {isSlow && <Spinner className="absolute inset-0" />}
+      {isSlow && (
+        <View className="absolute inset-0 items-center justify-center">
+          <Spinner className="size-11 rounded-full border border-border bg-card" />
+        </View>
+      )}
     </View>
   );
 }

@@ -80,8 +80,8 @@ export function PagedList<Item extends { id: string }>({
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
         <View className="gap-3 pb-3">
+          {data && <StaleBanner query={query} className="mx-4 mt-3" />}
           {header}
-          {data && <StaleBanner query={query} className="mx-4" />}
         </View>
       }
       ListEmptyComponent={

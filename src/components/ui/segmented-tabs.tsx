@@ -37,7 +37,7 @@ export function SegmentedTabs<Value>({
             <View
               className={cn(
                 'grow flex-row items-center justify-center gap-1.5 rounded-[9px] border px-2 py-1',
-                selected ? 'border-border bg-card' : 'border-transparent',
+                selected ? 'border-input bg-card' : 'border-transparent',
               )}
             >
               <Text

@@ -54,7 +54,7 @@ function AdminLog() {
           icon: ScrollText,
           tone: 'neutral',
           title: t('admin.noLog'),
-          hint: t('admin.partHints.AdminLog'),
+          hint: t('admin.noLogHint'),
         }}
         renderItem={entry => (
           <Card className="gap-0.5">

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { adminsOnly } from '@/components/admin/admins-only';
 import { MissingWriters } from '@/components/admin/MissingWriters';
+import { NoDataState } from '@/components/states/NoDataState';
 import { LinkRow, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { useReportQueue } from '@/hooks/admin/use-console';
@@ -37,6 +38,10 @@ function Console({ navigation }: ScreenProps<'Admin'>) {
       : undefined;
   return (
     <Screen>
+      {/* Unread, the queue would look empty. */}
+      {!queue.data && (queue.isError || queue.isPaused) && (
+        <NoDataState query={queue} compact />
+      )}
       <RowGroup>
         {PARTS.map(({ name, icon, tone }) => (
           <LinkRow

@@ -19,7 +19,7 @@ import type { ScreenProps } from '@/lib/navigation/routes';
 import { confirm } from '@/lib/ui/confirm';
 
 const LOOKS = {
-  hide: 'primary',
+  hide: 'destructive',
   dismiss: 'secondary',
   disable: 'danger',
 } as const;
@@ -82,6 +82,7 @@ function Report({ route, navigation }: ScreenProps<'AdminReport'>) {
       <Button
         size="sm"
         className="px-6"
+        variant={LOOKS.hide}
         label={t('admin.acts.hide')}
         pending={visibilityChange.isPending}
         onPress={handleSubmit(({ reason }) =>

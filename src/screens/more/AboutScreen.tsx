@@ -6,6 +6,7 @@ import { ScreenStates } from '@/components/states/ScreenStates';
 import { Disclaimer } from '@/components/ui/disclaimer';
 import { LinkRow, Row, RowGroup } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { copyText } from '@/device/clipboard';
@@ -31,22 +32,24 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
         <Text variant="caption">{t('account.version', { version })}</Text>
         <Text className="pt-2">{t('account.about')}</Text>
       </View>
-      <ScreenStates
-        query={query}
-        compact
-        skeleton={<Skeleton className="h-28" />}
-      >
-        {({ contactEmail }) => (
-          <RowGroup title={t('account.operator')}>
-            <Row
-              icon={Mail}
-              label={contactEmail}
-              hint={t('account.contactHint')}
-              onPress={() => copy(contactEmail)}
-            />
-          </RowGroup>
-        )}
-      </ScreenStates>
+      <Section title={t('account.operator')}>
+        <ScreenStates
+          query={query}
+          compact
+          skeleton={<Skeleton className="h-20" />}
+        >
+          {({ contactEmail }) => (
+            <RowGroup>
+              <Row
+                icon={Mail}
+                label={contactEmail}
+                hint={t('account.contactHint')}
+                onPress={() => copy(contactEmail)}
+              />
+            </RowGroup>
+          )}
+        </ScreenStates>
+      </Section>
       <RowGroup>
         <LinkRow
           label={t('common.screens.terms')}

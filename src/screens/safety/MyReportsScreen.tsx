@@ -23,7 +23,9 @@ function OwnReports() {
       renderItem={report => (
         <Card>
           <ReportBadges report={report} />
-          {report.note ? <Text>{report.note}</Text> : null}
+          {report.note ? (
+            <Text>{t('safety.ownNote', { note: report.note })}</Text>
+          ) : null}
           <Text variant="muted">{t(`safety.outcomes.${report.status}`)}</Text>
         </Card>
       )}

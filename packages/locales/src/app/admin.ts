@@ -76,7 +76,7 @@ export const admin = defineMessages({
     },
     roleHints: {
       member: 'Asks, posts and chats.',
-      writer: 'Also answers questions, under a public profile.',
+      writer: 'Answers questions, under a public profile.',
       admin: 'Uses this whole console, and cannot answer questions.',
     },
     expertise: 'Answers in (choose at least one)',
@@ -89,7 +89,8 @@ export const admin = defineMessages({
       'To hide something that nobody reported, use its ⋯ button.',
     withdrawn: 'Withdrawn by its asker, so it cannot be restored.',
     term: 'Term',
-    termHint: 'It matches in either script, any width and any case.',
+    termHint:
+      'It matches Traditional and Simplified Chinese, capitals and full-width letters alike.',
     termAction: 'When a text contains it',
     termActions: {
       refuse: 'Refuse the text',
@@ -98,6 +99,7 @@ export const admin = defineMessages({
     noTerms: 'No terms are watched',
     noTermsHint: 'Add one above, such as a phrase that scammers use.',
     noLog: 'Nothing has been done yet',
+    noLogHint: 'What administrators do is listed here.',
   },
   'zh-Hant': {
     parts: {
@@ -109,7 +111,7 @@ export const admin = defineMessages({
       AdminLog: '管理紀錄',
     },
     partHints: {
-      AdminReports: '隱藏內容、駁回或停用帳戶',
+      AdminReports: '隱藏內容、駁回舉報或停用帳戶',
       AdminUsers: '委任答主、停用帳戶',
       AdminHidden: '還原被隱藏的內容',
       AdminArticles: '撰寫、編輯及翻譯',
@@ -135,7 +137,7 @@ export const admin = defineMessages({
     },
     effects: {
       hide: '隱藏後只有作者和管理員看到，其下的內容亦會一併隱藏。你可以日後還原。',
-      restore: '還原後，原本看到的人都會再次看到。',
+      restore: '還原後，內容會重新顯示。',
     },
     reason: '原因（選填）',
     reasonHint: '原因會永久保留在紀錄中，請勿填寫個人資料。',
@@ -173,7 +175,7 @@ export const admin = defineMessages({
     },
     roleHints: {
       member: '可以發問、發帖和聊天。',
-      writer: '另可回答問題，並設有公開的個人檔案。',
+      writer: '可以回答問題，並設有公開的個人檔案。',
       admin: '可使用整個管理後台，但不能回答問題。',
     },
     expertise: '負責的分類（最少選一個）',
@@ -194,6 +196,7 @@ export const admin = defineMessages({
     noTerms: '未有監察任何字詞',
     noTermsHint: '可在上面加入，例如騙徒的常用字眼。',
     noLog: '暫時未有紀錄',
+    noLogHint: '管理員的操作會記錄在這裏。',
   },
   'zh-Hans': {
     parts: {
@@ -205,7 +208,7 @@ export const admin = defineMessages({
       AdminLog: '管理记录',
     },
     partHints: {
-      AdminReports: '隐藏内容、驳回或停用账户',
+      AdminReports: '隐藏内容、驳回举报或停用账户',
       AdminUsers: '任命答主、停用账户',
       AdminHidden: '恢复被隐藏的内容',
       AdminArticles: '撰写、编辑和翻译',
@@ -269,7 +272,7 @@ export const admin = defineMessages({
     },
     roleHints: {
       member: '可以提问、发帖和聊天。',
-      writer: '还可以回答问题，并有公开的个人主页。',
+      writer: '可以回答问题，并有公开的个人主页。',
       admin: '可使用整个管理后台，但不能回答问题。',
     },
     expertise: '负责的分类（至少选一个）',
@@ -290,5 +293,6 @@ export const admin = defineMessages({
     noTerms: '还没有监测任何字词',
     noTermsHint: '可在上面添加，例如骗子的常用说法。',
     noLog: '暂时还没有记录',
+    noLogHint: '管理员的操作会记录在这里。',
   },
 });

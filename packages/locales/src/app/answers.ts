@@ -108,7 +108,7 @@ export const answers = defineMessages({
       reply: '回覆',
       add: '向發問者追問',
       label: '追問內容',
-      sent: '已送出',
+      sent: '已傳送',
       to: '給 {{name}}',
       public: '內容會公開',
       askOf: '追問 {{name}}',

@@ -28,6 +28,7 @@ export const articles = defineMessages({
       unlink: 'Remove the link to {{title}}',
       search: 'Search articles',
       none: 'No article matches; try other words',
+      start: 'Search for an article by topic',
     },
     editor: {
       add: 'New article',
@@ -84,6 +85,7 @@ export const articles = defineMessages({
       unlink: '移除「{{title}}」的連結',
       search: '搜尋文章',
       none: '找不到相關文章，試試其他字眼',
+      start: '輸入關鍵字搜尋文章',
     },
     editor: {
       add: '新增文章',
@@ -139,6 +141,7 @@ export const articles = defineMessages({
       unlink: '移除“{{title}}”的链接',
       search: '搜索文章',
       none: '找不到相关文章，试试其他字词',
+      start: '输入关键词搜索文章',
     },
     editor: {
       add: '新建文章',

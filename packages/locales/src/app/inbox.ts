@@ -29,7 +29,7 @@ export const inbox = defineMessages({
       },
       writer_update: {
         name: 'Writer update',
-        hint: 'A writer you follow answers or publishes',
+        hint: 'New answers and articles from writers you follow',
       },
       report_result: {
         name: 'Report outcome',
@@ -53,7 +53,7 @@ export const inbox = defineMessages({
         'Your inbox gets every notice, whatever you choose. A notification never shows a name or a question.',
       limitTitle: 'Only while the app is running',
       limit:
-        'This app uses no outside push service, so a notice cannot wake it once it is closed or asleep. Open the app to see what has arrived.',
+        'You get no notifications while the app is closed or asleep. Open it to see what has arrived.',
     },
   },
   'zh-Hant': {
@@ -93,8 +93,7 @@ export const inbox = defineMessages({
     },
     push: {
       body: '你有一則新通知。',
-      offer:
-        '開啟通知後，應用程式運行期間一有新回覆便會通知你，而且不會顯示回覆內容。',
+      offer: '應用程式運行時，有新回覆便會通知你。通知不會顯示回覆內容。',
       notNow: '暫時不用',
       turnOn: '開啟通知',
       off: '這部裝置未開啟通知，但收件箱仍會照常收到。',
@@ -106,7 +105,7 @@ export const inbox = defineMessages({
         '無論怎樣選擇，收件箱都會收到所有通知。系統通知不會顯示名字或問題內容。',
       limitTitle: '只限應用程式運行期間',
       limit:
-        '本應用程式不使用第三方推送服務，關閉或休眠後便不會彈出通知。再次開啟時，即可在收件箱查看。',
+        '應用程式關閉或休眠後便不會彈出通知。再次開啟時，即可在收件箱查看。',
     },
   },
   'zh-Hans': {
@@ -146,8 +145,7 @@ export const inbox = defineMessages({
     },
     push: {
       body: '你有一条新通知。',
-      offer:
-        '开启通知后，应用运行期间一有新回复就会通知你，而且不会显示回复内容。',
+      offer: '应用运行时，有新回复就会通知你。通知不会显示回复内容。',
       notNow: '暂时不用',
       turnOn: '开启通知',
       off: '这台设备未开启通知，但收件箱仍会照常收到。',
@@ -158,8 +156,7 @@ export const inbox = defineMessages({
       kindsNote:
         '无论怎样选择，收件箱都会收到所有通知。系统通知不会显示名字或问题内容。',
       limitTitle: '仅限应用运行期间',
-      limit:
-        '本应用不使用第三方推送服务，关闭或休眠后便不会弹出通知。再次打开时，即可在收件箱查看。',
+      limit: '应用关闭或休眠后便不会弹出通知。再次打开时，即可在收件箱查看。',
     },
   },
 });

@@ -55,6 +55,7 @@ export const questions = defineMessages({
       days_other: 'waiting {{count}} days',
       begun: 'Continue your unsent answer',
       emptyTitle: 'Nobody is waiting',
+      counted: '{{label}} ({{number}})',
       emptyHint:
         'Thank you. New questions in your categories will appear here.',
       emptyFiltered: 'Take a filter off to see the rest of your queue.',
@@ -90,7 +91,7 @@ export const questions = defineMessages({
       title: 'Earlier versions',
       private: 'Only the author and administrators can read these.',
       replaced: 'Replaced {{when}}',
-      none: 'There is no earlier text',
+      none: 'There is no earlier version',
     },
   },
   'zh-Hant': {
@@ -145,7 +146,8 @@ export const questions = defineMessages({
       days_other: '已等 {{count}} 日',
       begun: '繼續寫未發表的回答',
       emptyTitle: '暫時沒有問題等你回答',
-      emptyHint: '辛苦晒！你負責的分類有新問題時，會在這裏出現。',
+      counted: '{{label}}（{{number}}）',
+      emptyHint: '辛苦晒！有新問題便會在這裏出現。',
       emptyFiltered: '取消篩選，即可查看其餘待答的問題。',
     },
     progress: {
@@ -178,7 +180,7 @@ export const questions = defineMessages({
       title: '較早版本',
       private: '只有作者和管理員可以查看較早版本。',
       replaced: '{{when}} 被取代',
-      none: '沒有較早的文字',
+      none: '沒有較早版本',
     },
   },
   'zh-Hans': {
@@ -233,7 +235,8 @@ export const questions = defineMessages({
       days_other: '已等 {{count}} 天',
       begun: '继续写未发表的回答',
       emptyTitle: '暂时没有问题等你回答',
-      emptyHint: '辛苦了！你负责的分类有新问题时，会出现在这里。',
+      counted: '{{label}}（{{number}}）',
+      emptyHint: '辛苦了！有新问题就会显示在这里。',
       emptyFiltered: '取消筛选，即可查看其余待答的问题。',
     },
     progress: {
@@ -266,7 +269,7 @@ export const questions = defineMessages({
       title: '较早版本',
       private: '只有作者和管理员可以查看较早版本。',
       replaced: '{{when}} 被取代',
-      none: '没有较早的文字',
+      none: '没有较早版本',
     },
   },
 });

@@ -38,6 +38,7 @@ export const safety = defineMessages({
       dismissed: 'No breach of the rules was found.',
     },
     noReports: 'You have made no reports',
+    ownNote: 'Your note: {{note}}',
     howTo:
       'To report or block, use the ⋯ button beside any question, answer, post or message.',
     block: 'Block',
@@ -87,6 +88,7 @@ export const safety = defineMessages({
       dismissed: '未有發現違規。',
     },
     noReports: '你未曾舉報任何內容',
+    ownNote: '你的補充說明：{{note}}',
     howTo: '如要舉報或封鎖，請按問題、回答、帖文或訊息旁的「⋯」。',
     block: '封鎖',
     blockNamed: '封鎖 {{name}}',
@@ -135,6 +137,7 @@ export const safety = defineMessages({
       dismissed: '未发现违规。',
     },
     noReports: '你还没有举报过任何内容',
+    ownNote: '你的补充说明：{{note}}',
     howTo: '如需举报或屏蔽，请点问题、回答、帖子或消息旁的“⋯”。',
     block: '屏蔽',
     blockNamed: '屏蔽 {{name}}',
