@@ -137,11 +137,11 @@ export async function readCandidates(
   passes: Pass[],
 ): Promise<CandidateRow[][]> {
   const asked = passes.map(pass => ({
-    ...pass,
     lexemes: query.terms.flatMap(term => [
       lexemeOf(pass.group, term, true),
       lexemeOf(pass.group, term, false),
     ]),
+    ...pass,
   }));
   const found = await selectCandidates(db, {
     ...audience,

@@ -48,6 +48,18 @@ const exceptions = lazily(() => {
   return stems.set('businesses', 'business');
 });
 
+const formsByStem = lazily(() => {
+  const forms = new Map<string, string[]>();
+  exceptions().forEach((stem, form) =>
+    forms.set(stem, [...(forms.get(stem) ?? []), form]),
+  );
+  return forms;
+});
+
+export function irregularFormsOf(stem: string): string[] {
+  return formsByStem().get(stem) ?? [];
+}
+
 const remembered = new Map<string, string>();
 
 export function stemOf(word: string): string {

@@ -1,32 +1,8 @@
 import { foldText, unfoldRanges, type TextRange } from './fold';
 import { wordsAt } from './lexicon';
 import type { SearchQuery } from './query';
+import { stretchesToRead } from './stretches';
 import { pairEndingAt, tokenize } from './tokens';
-
-const LONGEST_WORD_UNITS = 8;
-
-/** Most of a Chinese text cannot begin a match, and one look at each character shows it. */
-function* stretchesToRead(
-  { marked }: SearchQuery,
-  folded: string,
-): Generator<TextRange> {
-  let start = -1;
-  let end = 0;
-  for (let at = 0; at < folded.length; at++) {
-    const unit = folded.charCodeAt(at);
-    const isChineseOrMark = unit < 0x30 || (unit >= 0x3000 && unit < 0xa000);
-    if (!isChineseOrMark || marked.hasNumber || marked.firstUnits.has(unit)) {
-      start = start < 0 ? at : start;
-      end = at + LONGEST_WORD_UNITS;
-    } else if (start >= 0 && at >= end) {
-      yield { start, end };
-      start = -1;
-    }
-  }
-  if (start >= 0) {
-    yield { start, end };
-  }
-}
 
 function joinTouching(ranges: TextRange[]): TextRange[] {
   const joined: TextRange[] = [];
@@ -43,11 +19,14 @@ function joinTouching(ranges: TextRange[]): TextRange[] {
 
 /** Where a text holds the query's words, or others that mean the same. */
 export function findMarks(query: SearchQuery, text: string): TextRange[] {
-  const { spellings, concepts, firstKeys, hasNumber } = query.marked;
+  const { spellings, concepts, firstKeys, openings, hasNumber } = query.marked;
   const isAsked = (concept: string): boolean => concepts.has(concept);
   const folded = foldText(text);
   const ranges: TextRange[] = [];
-  for (const { start, end } of stretchesToRead(query, folded)) {
+  const stretches = hasNumber
+    ? [{ start: 0, end: folded.length }]
+    : stretchesToRead(openings, folded);
+  for (const { start, end } of stretches) {
     const tokens = tokenize(folded.slice(start, end));
     tokens.forEach((token, from) => {
       let to = spellings.has(pairEndingAt(tokens, from + 1) ?? '')

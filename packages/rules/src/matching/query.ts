@@ -1,4 +1,5 @@
 import { firstKeysOf, readWords, type Word } from './lexicon';
+import { openingsOf, type Openings } from './stretches';
 import { pairEndingAt, tokensOfText, type Token } from './tokens';
 
 /** One thing that a query asks for: a known word, or a piece of an unknown one. */
@@ -19,9 +20,9 @@ export type QueryPart = {
 type Marked = {
   spellings: ReadonlySet<string>;
   concepts: ReadonlySet<string>;
-  /** The tokens that such words begin with, and the first code unit of each. */
+  /** The tokens that such words begin with. */
   firstKeys: ReadonlySet<string>;
-  firstUnits: ReadonlySet<number>;
+  openings: Openings;
   /** A number has too many spellings to list. */
   hasNumber: boolean;
 };
@@ -89,7 +90,7 @@ function markedOf(parts: QueryPart[]): Marked {
     spellings: new Set(spellings),
     concepts: new Set(concepts),
     firstKeys: new Set(keys),
-    firstUnits: new Set([...spellings, ...keys].map(key => key.charCodeAt(0))),
+    openings: openingsOf([...spellings, ...keys]),
     hasNumber: !concepts.every(firstKeysOf),
   };
 }

@@ -87,6 +87,24 @@ describe('matching', () => {
     expect(snippet.text).toMatch(/^….{40,100}…$/u);
   });
 
+  test('an English match is marked in any form, and only as a whole word', () => {
+    const padding = 'one more word here and '.repeat(4);
+    const title = [
+      'ate',
+      'Easter',
+      'Deposits',
+      'security deposit',
+      'eating',
+    ].join(` ${padding}`);
+    const [hit] = searchInMemory('eat 按金', [{ title, body: '' }]);
+    expect(marked(hit.title)).toEqual([
+      'ate',
+      'Deposits',
+      'security deposit',
+      'eating',
+    ]);
+  });
+
   test('any text finds itself, with marks in order and no broken character', () => {
     const text = fc.string({ unit: 'grapheme', maxLength: 150, size: 'max' });
     fc.assert(

@@ -74,7 +74,7 @@ export function snippetOf(query: SearchQuery, text: string): MarkedText {
     marks: shifted(
       marks
         .filter(mark => mark.start < end)
-        .map(mark => ({ ...mark, end: Math.min(mark.end, end) })),
+        .map(mark => ({ start: mark.start, end: Math.min(mark.end, end) })),
       opening.length - start,
     ),
   };
