@@ -88,7 +88,7 @@ test('a writer steps through the queue, and a skipped answer is kept', async ({
   await answer(await server.writer(['fraud']), second);
 
   const page = await open(writer, 'questions?section=queue');
-  await expect(radio(page, 'All categories (3)')).toBeVisible();
+  await expect(radio(page, 'Any category (3)')).toBeVisible();
   await page.getByRole('checkbox', { name: 'No answer yet (2)' }).click();
   await expect(card(page, second.title)).toBeHidden();
   await card(page, first.title).click();

@@ -26,7 +26,7 @@ export const questions = defineMessages({
     },
     filter: {
       category: 'Category',
-      anyCategory: 'All categories',
+      anyCategory: 'Any category',
       status: 'Status',
       anyStatus: 'Any status',
     },

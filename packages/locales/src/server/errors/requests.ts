@@ -7,7 +7,7 @@ export const requests = defineMessages({
     malformed_request: 'The request’s address or headers are malformed.',
     wrong_content_type: 'Send the request body as application/json.',
     too_large: 'That is too large. The limit is {{megabytes}} MB.',
-    too_fast: 'That was too fast. Try again in {{seconds}} seconds.',
+    too_fast: 'That was too fast. Try again in {{seconds}} sec.',
     not_found: 'This is no longer available.',
     unknown_event: 'The server does not know this event.',
     not_allowed: 'You are not allowed to do that.',
