@@ -96,7 +96,14 @@ const SHEETS = {
   },
   more: { 'sign-out': opens(press('auth.signOut.label')) },
   'delete-account': { confirm: opens(press('account.delete')) },
-  answer: { articles: opens(press('articles.picker.link')) },
+  answer: {
+    articles: opens(press('articles.picker.link')),
+    unsent: opens(async (page, t) => {
+      await field(page, t('common.screens.answer')).fill('先保留租約同收據，');
+      await page.getByText(t('answers.saving.kept')).waitFor();
+      await page.goto('./more');
+    }, press('unsent.title')),
+  },
   'admin-users': {
     user: opens(page => page.getByRole('button', { name: '陳答主' }).click()),
   },
