@@ -94,7 +94,7 @@ test('a notification gives nothing away, opens its answer, and obeys its switch'
   );
 
   await press('More', 'tab');
-  await press('Notifications');
+  await press('Notification settings');
   await press(/^New answer/, 'switch');
   const { id } = await answer(writer, question);
   const followUp = { id: aQuestion().id, body: '你有冇留低收據？' };

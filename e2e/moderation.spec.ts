@@ -39,7 +39,7 @@ async function openUser(page, person) {
 }
 
 const disabledSwitch = page =>
-  sheet(page).getByRole('switch', { name: /^Disabled/ });
+  sheet(page).getByRole('switch', { name: /^Disable account/ });
 
 async function save(page) {
   await button(sheet(page), 'Save').click();

@@ -29,7 +29,7 @@ export const inbox = defineMessages({
       },
       writer_update: {
         name: 'Writer update',
-        hint: 'New answers and articles from writers you follow',
+        hint: 'Answers and articles from writers you follow',
       },
       report_result: {
         name: 'Report outcome',
