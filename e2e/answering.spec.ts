@@ -14,6 +14,16 @@ import { goOffline, goOnline } from './support/network';
 
 const ADVICE = '先寫信向對方查詢，並保留所有單據和對話紀錄，方便日後跟進。';
 
+async function beginAnswer(open, server, words) {
+  const question = await ask(await server.member());
+  const page = await open(
+    await server.writer(),
+    `questions/${question.id}/answer`,
+  );
+  await field(page, 'Your answer').fill(words);
+  return { page, question };
+}
+
 test('acceptance check 2: first answer', async ({ open, server }) => {
   const asker = await server.member();
   const writer = await server.writer(['health']);
@@ -126,12 +136,7 @@ test('a sheet that leads to another screen hands the focus on, and Back returns 
   open,
   server,
 }) => {
-  const question = await ask(await server.member());
-  const page = await open(
-    await server.writer(),
-    `questions/${question.id}/answer`,
-  );
-  await field(page, 'Your answer').fill('寫到一半');
+  const { page } = await beginAnswer(open, server, '寫到一半');
   await expect(text(page, 'Saved on this device')).toBeVisible();
   await page.goto('./more');
   await button(page, 'Unsent texts 1').press('Enter');
@@ -191,12 +196,7 @@ test('an answer that is sent offline, or whose reply is lost, is posted once', a
   open,
   server,
 }) => {
-  const question = await ask(await server.member());
-  const page = await open(
-    await server.writer(),
-    `questions/${question.id}/answer`,
-  );
-  await field(page, 'Your answer').fill(ADVICE);
+  const { page, question } = await beginAnswer(open, server, ADVICE);
   await goOffline(page);
   await button(page, 'Post answer').click();
   await expect(text(page, 'Offline, try again')).toBeVisible();
