@@ -48,7 +48,6 @@ export function FollowUpComposer({
         control={form.control}
         name="body"
         label={t('answers.followUp.label')}
-        placeholder={t('answers.followUp.label')}
         autoFocus
         limit={TEXT_LIMITS.followUpBody}
         isSending={isSending}

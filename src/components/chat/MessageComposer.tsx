@@ -96,7 +96,6 @@ export function MessageComposer(destination: Destination) {
               control={form.control}
               name="text"
               label={t('chat.message')}
-              placeholder={t('chat.message')}
               limit={TEXT_LIMITS.messageText}
               isSending={isSending}
               onChangeText={recorder.dismissProblem}

@@ -25,6 +25,7 @@ export function SendRow<Values extends FieldValues>({
     <View className={cn('flex-row items-start gap-2', className)}>
       <TextField
         hideLabel
+        placeholder={field.label}
         multiline
         minLines={1}
         maxLines={5}

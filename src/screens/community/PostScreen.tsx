@@ -56,7 +56,6 @@ function PostWithComments({ postId }: PostWithCommentsProps) {
         control={form.control}
         name="body"
         label={t('community.commentLabel')}
-        placeholder={t('community.commentLabel')}
         limit={TEXT_LIMITS.commentBody}
         isSending={isSending}
         onSend={submit}

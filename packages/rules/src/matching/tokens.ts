@@ -41,8 +41,7 @@ function keyOfWord(word: string): string {
   );
 }
 
-export const isCommonHan = (unit: number): boolean =>
-  unit >= 0x3400 && unit < 0xa000;
+const isCommonHan = (unit: number): boolean => unit >= 0x3400 && unit < 0xa000;
 
 export function tokenize(folded: string): Token[] {
   const tokens: Token[] = [];
